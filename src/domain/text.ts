@@ -1,0 +1,31 @@
+/** Latin letters that Unicode normalization does not decompose. */
+const LETTER_EQUIVALENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+};
+
+export function hasContent(text: string): boolean {
+  return text.trim() !== '';
+}
+
+export function straightenQuotes(text: string): string {
+  return text.replace(/[‘’‚‛ʼ]/g, "'").replace(/[“”„‟]/g, '"');
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Removes the differences that search ignores: case, accents, quote style and extra spaces. */
+export function normalizeSearchText(text: string): string {
+  return collapseWhitespace(straightenQuotes(text))
+    .toLowerCase()
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßæđıłøœ]/g, (letter) => LETTER_EQUIVALENTS[letter] ?? letter);
+}

@@ -1,0 +1,43 @@
+import { millisecondsInDay, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+import { isAfter } from 'date-fns/isAfter';
+
+export interface Clock {
+  /** Epoch milliseconds. */
+  getNow(): number;
+  /** The device's current offset, in minutes east of UTC. */
+  getUtcOffsetMinutes(): number;
+}
+
+function getMinuteIndex(instant: number): number {
+  return Math.floor(instant / millisecondsInMinute);
+}
+
+/** Days since the epoch, in the calendar of `utcOffsetMinutes`. */
+export function getDayIndex(instant: number, utcOffsetMinutes: number): number {
+  return Math.floor((instant + utcOffsetMinutes * millisecondsInMinute) / millisecondsInDay);
+}
+
+export function isInLaterMinute(instant: number, reference: number): boolean {
+  return isAfter(getMinuteIndex(instant), getMinuteIndex(reference));
+}
+
+/** The difference between the displayed minutes, clamped to zero. */
+export function getElapsedMinutes(start: number, end: number): number {
+  return Math.max(0, getMinuteIndex(end) - getMinuteIndex(start));
+}
+
+/** Parses HMM or HHMM into minutes since midnight. Returns null for any other input. */
+export function parseTimeDigits(digits: string): number | null {
+  const match = /^([01]?\d|2[0-3])([0-5]\d)$/.exec(digits);
+  return match ? Number(match[1]) * minutesInHour + Number(match[2]) : null;
+}
+
+/** Returns the instant at `minuteOfDay` on the day that contains `instant`. */
+export function setMinuteOfDay(
+  instant: number,
+  minuteOfDay: number,
+  utcOffsetMinutes: number,
+): number {
+  const dayStart = getDayIndex(instant, utcOffsetMinutes) * millisecondsInDay;
+  return dayStart + (minuteOfDay - utcOffsetMinutes) * millisecondsInMinute;
+}

@@ -1,0 +1,18 @@
+/** Joins names into a phrase in which only the first is capitalized: "Head, left arm". */
+export function formatNameList(names: string[]): string {
+  return names.map((name, index) => (index === 0 ? name : name.toLowerCase())).join(', ');
+}
+
+/** Joins the non-empty parts, and ends each with a period unless it has closing punctuation. */
+export function joinSentences(parts: (string | null)[]): string {
+  return parts
+    .map((part) => part?.trim() ?? '')
+    .filter((part) => part !== '')
+    .map((part) => (/[.!?]$/.test(part) ? part : `${part}.`))
+    .join(' ');
+}
+
+/** Returns "label: text", or null if `text` is blank. */
+export function formatLabeledText(label: string, text: string): string | null {
+  return text.trim() === '' ? null : `${label}: ${text}`;
+}
