@@ -1,0 +1,86 @@
+import * as v from 'valibot';
+
+import { readStoredJson, type KeyValueStorage } from '../domain/keyValueStorage';
+import type { DatabaseFiles, NoteStorage } from '../domain/repository';
+import type { Clock } from '../domain/time';
+import { convertToStorageError, type SqlDriver } from './connection';
+import { migrateDatabase } from './migrate';
+import { createNoteRepository } from './noteRepository';
+import { createDatabaseSession, type DatabaseSession } from './session';
+
+// Separate from the settings key, so that corrupt settings cannot change which file is opened.
+const FILES_KEY = 'talus.databaseFiles';
+const FILES_SCHEMA = v.object({ fileNumbers: v.array(v.number()), activeFileNumber: v.number() });
+const INITIAL_FILES: DatabaseFiles = { fileNumbers: [1], activeFileNumber: 1 };
+
+// secure_delete overwrites deleted text. It requires the default DELETE journal: a WAL retains it.
+const CONNECTION_PRAGMAS = 'PRAGMA secure_delete = ON; PRAGMA synchronous = FULL';
+
+export interface NoteStorageOptions {
+  driver: SqlDriver;
+  migrations: readonly string[];
+  keyValueStorage: KeyValueStorage;
+  clock: Clock;
+  createId: () => string;
+}
+
+export function getDatabaseFileName(fileNumber: number): string {
+  return `talus-${fileNumber}.db`;
+}
+
+export function createNoteStorage(options: NoteStorageOptions): NoteStorage {
+  const { driver, migrations, keyValueStorage, clock, createId } = options;
+  let session: DatabaseSession | undefined;
+  let cachedFiles: DatabaseFiles | undefined;
+
+  async function getFiles(): Promise<DatabaseFiles> {
+    cachedFiles ??= await readStoredJson(keyValueStorage, FILES_KEY, FILES_SCHEMA, INITIAL_FILES);
+    return cachedFiles;
+  }
+
+  async function storeFiles(files: DatabaseFiles): Promise<void> {
+    await keyValueStorage.setItem(FILES_KEY, JSON.stringify(files));
+    cachedFiles = files;
+  }
+
+  return {
+    getFiles,
+
+    async openRepository() {
+      await session?.close().catch(() => undefined);
+      session = undefined;
+      try {
+        const connection = await driver.openFile(
+          getDatabaseFileName((await getFiles()).activeFileNumber),
+        );
+        session = createDatabaseSession(connection);
+        await connection.execute(CONNECTION_PRAGMAS);
+        await migrateDatabase(connection, migrations);
+        return createNoteRepository(session, clock, createId);
+      } catch (error) {
+        throw convertToStorageError(error);
+      }
+    },
+
+    async selectFile(fileNumber) {
+      const { fileNumbers } = await getFiles();
+      await storeFiles({
+        fileNumbers: [...new Set([...fileNumbers, fileNumber])],
+        activeFileNumber: fileNumber,
+      });
+    },
+
+    async deleteInactiveFiles() {
+      const { fileNumbers, activeFileNumber } = await getFiles();
+      const inactiveFileNumbers = fileNumbers.filter(
+        (fileNumber) => fileNumber !== activeFileNumber,
+      );
+      if (inactiveFileNumbers.length === 0) return;
+      for (const fileName of inactiveFileNumbers.map(getDatabaseFileName)) {
+        await driver.deleteFile(fileName);
+        await driver.deleteFile(`${fileName}-journal`);
+      }
+      await storeFiles({ fileNumbers: [activeFileNumber], activeFileNumber });
+    },
+  };
+}
