@@ -16,9 +16,12 @@ export interface DatabaseSession {
 
 export function createDatabaseSession(connection: SqlConnection): DatabaseSession {
   // The callback returns row arrays for every method, so Drizzle's single-row get() is unsupported.
-  const database = drizzle(async (sql, params) => ({ rows: await connection.query(sql, params) }), {
-    casing: 'snake_case',
-  });
+  // sqlite-proxy reads `casing` only from its third argument, which follows the batch callback.
+  const database = drizzle(
+    async (sql, params) => ({ rows: await connection.query(sql, params) }),
+    undefined,
+    { casing: 'snake_case' },
+  );
   let queueTail: Promise<unknown> = Promise.resolve();
 
   function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
