@@ -38,7 +38,7 @@ const IMAGES: ImageDefinition[] = [
     fileName: 'splash.png',
     strokeColor: markStroke,
     markScale: ICON_MARK_SCALE,
-    background: { color: markBackground, cornerRadius: 22 },
+    background: { color: markBackground, cornerRadius: 24 },
   },
 ];
 
