@@ -9,7 +9,8 @@ export function roundToDecimals(value: number, decimalPlaces: number): number {
 
 /** Returns null for blank text, and NaN for text that is not a decimal number. */
 export function parseKeypadNumber(text: string): number | null {
-  return text === '' ? null : Number(text);
+  if (text === '') return null;
+  return /^[\d.]+$/.test(text) ? Number(text) : NaN;
 }
 
 export function findNumberIssue(value: number, range: NumberRange): NumberIssueCode | null {

@@ -1,4 +1,4 @@
-/** Latin letters that Unicode normalization does not decompose. */
+/** Letters that Unicode normalization does not decompose, and the word-final form of sigma. */
 const LETTER_EQUIVALENTS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -7,6 +7,7 @@ const LETTER_EQUIVALENTS: Record<string, string> = {
   ł: 'l',
   ø: 'o',
   œ: 'oe',
+  ς: 'σ',
 };
 
 export function hasContent(text: string): boolean {
@@ -24,8 +25,8 @@ export function collapseWhitespace(text: string): string {
 /** Removes the differences that search ignores: case, accents, quote style and extra spaces. */
 export function normalizeSearchText(text: string): string {
   return collapseWhitespace(straightenQuotes(text))
-    .toLowerCase()
     .normalize('NFKD')
+    .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæđıłøœ]/g, (letter) => LETTER_EQUIVALENTS[letter] ?? letter);
+    .replace(/[ßæđıłøœς]/g, (letter) => LETTER_EQUIVALENTS[letter] ?? letter);
 }
