@@ -112,10 +112,8 @@ export function createNoteRepository(
       }),
 
     deleteNote: (noteId) =>
-      session.write(async (database) => {
-        await database.delete(notes).where(eq(notes.id, noteId));
-      }),
-    deleteAllNotes: () => session.write(deleteAllNotes),
+      session.erase((database) => database.delete(notes).where(eq(notes.id, noteId))),
+    deleteAllNotes: () => session.erase(deleteAllNotes),
 
     updateFields: (noteId, group, patch) =>
       editNote(noteId, (database, now) => {

@@ -14,7 +14,9 @@ const FILES_SCHEMA = v.object({ fileNumbers: v.array(v.number()), activeFileNumb
 const INITIAL_FILES: DatabaseFiles = { fileNumbers: [1], activeFileNumber: 1 };
 
 // secure_delete overwrites deleted text. It requires the default DELETE journal: a WAL retains it.
-const CONNECTION_PRAGMAS = 'PRAGMA secure_delete = ON; PRAGMA synchronous = FULL';
+// temp_store keeps the copy of the database that VACUUM makes out of temporary files.
+const CONNECTION_PRAGMAS =
+  'PRAGMA secure_delete = ON; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY';
 
 export interface NoteStorageOptions {
   driver: SqlDriver;
@@ -49,6 +51,8 @@ export function createNoteStorage(options: NoteStorageOptions): NoteStorage {
     async openRepository() {
       await session?.close().catch(() => undefined);
       session = undefined;
+      // The cache holds INITIAL_FILES after a failed read, which a retry must not reuse.
+      cachedFiles = undefined;
       try {
         const connection = await driver.openFile(
           getDatabaseFileName((await getFiles()).activeFileNumber),

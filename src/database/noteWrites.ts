@@ -24,9 +24,10 @@ export async function updateChangedRows(
   patch: object,
 ): Promise<boolean> {
   const columns = getTableColumns(table);
-  const differences = Object.entries(patch).map(
-    ([name, value]) => sql`${columns[name]} IS NOT ${sql.param(value, columns[name])}`,
-  );
+  const differences = Object.entries(patch)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => sql`${columns[name]} IS NOT ${sql.param(value, columns[name])}`);
+  if (differences.length === 0) return false;
   const updatedRows = await database
     .update(table)
     .set(patch)
@@ -53,7 +54,8 @@ export function updateFieldGroup<Group extends FieldGroupName>(
   patch: Partial<FieldGroups[Group]>,
 ): Promise<boolean> {
   if (group === 'details') {
-    const flags = 'incidentAt' in patch ? { isIncidentTimeEntered: true } : {};
+    const hasIncidentTime = 'incidentAt' in patch && patch.incidentAt !== undefined;
+    const flags = hasIncidentTime ? { isIncidentTimeEntered: true } : {};
     return updateChangedRows(database, notes, eq(notes.id, noteId), { ...patch, ...flags });
   }
   const table = CHILD_GROUP_TABLES[group as Exclude<FieldGroupName, 'details'>];

@@ -11,6 +11,8 @@ type Task<Result> = (database: Database) => Promise<Result>;
 export interface DatabaseSession {
   read<Result>(task: Task<Result>): Promise<Result>;
   write<Result>(task: Task<Result>): Promise<Result>;
+  /** Runs a write that deletes notes, then removes every remnant of their text from the file. */
+  erase(task: Task<unknown>): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -35,6 +37,13 @@ export function createDatabaseSession(connection: SqlConnection): DatabaseSessio
   return {
     read: (task) => enqueueTask(() => task(database)),
     write: (task) => enqueueTask(() => runInTransaction(connection, () => task(database))),
+    erase: (task) =>
+      enqueueTask(async () => {
+        await runInTransaction(connection, () => task(database));
+        // secure_delete misses the stale copies of a row that B-tree rebalancing leaves in the unused
+        // space of live pages. VACUUM needs free disk space; if it fails, the deletion still stands.
+        await connection.execute('VACUUM').catch(() => undefined);
+      }),
     close: () => enqueueTask(() => connection.close()),
   };
 }

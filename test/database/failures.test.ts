@@ -1,0 +1,205 @@
+import { inspect } from 'node:util';
+
+import { buildIntervention, buildPendingVitalSet, buildVitalSet } from '../builders/entries';
+import { DEFAULT_NOW } from '../fakes/fakeClock';
+import { failStatementAt, openRepositoryWithNote, readAllRows } from './repositoryFixture';
+import { openRepositoryWithFullNote, SAMPLE_EDITS } from './sampleEdits';
+
+const NEXT_MINUTE = DEFAULT_NOW + 60_000;
+const PATIENT_TEXT = 'Penicillin';
+
+const ALL_WRITES = [
+  ...SAMPLE_EDITS,
+  ['createNote', (repository) => repository.createNote({ providerName: '' })],
+  ['completeNote', (repository, noteId) => repository.completeNote(noteId)],
+  ['deleteNote', (repository, noteId) => repository.deleteNote(noteId)],
+  ['deleteAllNotes', (repository) => repository.deleteAllNotes()],
+  ['savePendingEntry', (repository, id) => repository.savePendingEntry(id, buildPendingVitalSet())],
+  ['deletePendingEntry', (repository, noteId) => repository.deletePendingEntry(noteId, 'set')],
+];
+
+async function countTransactionStatements(applyWrite) {
+  const { repository, driver, note } = await openRepositoryWithFullNote();
+  let statementCount = 0;
+  driver.setStatementHook((sql) => {
+    if (sql !== 'VACUUM') statementCount++;
+  });
+  await applyWrite(repository, note.id);
+  return statementCount;
+}
+
+it.each(ALL_WRITES)('%s (write %#) rolls back whichever statement fails', async (_, applyWrite) => {
+  expect.hasAssertions();
+  const statementCount = await countTransactionStatements(applyWrite);
+  const { repository, driver, note } = await openRepositoryWithFullNote();
+  const expectedRows = readAllRows(driver.getDatabase());
+
+  for (let failureIndex = 0; failureIndex < statementCount; failureIndex++) {
+    failStatementAt(driver, failureIndex);
+    await expect(applyWrite(repository, note.id)).rejects.toMatchObject({ name: 'StorageError' });
+    expect(readAllRows(driver.getDatabase())).toEqual(expectedRows);
+  }
+});
+
+it.each([
+  ['outOfRange', 'saveVitalSet', [buildVitalSet({ id: 'set', hr: 310, rr: 16 })]],
+  ['notBelowSystolic', 'saveVitalSet', [buildVitalSet({ sbp: 80, dbp: 80 })]],
+  ['empty', 'saveVitalSet', [buildVitalSet()]],
+  ['inFuture', 'saveVitalSet', [buildVitalSet({ id: 'set', hr: 96, takenAt: NEXT_MINUTE })]],
+  ['empty', 'saveIntervention', [buildIntervention({ description: '' })]],
+  ['inFuture', 'saveIntervention', [buildIntervention({ at: NEXT_MINUTE })]],
+  ['tooLong', 'saveDifferential', [{ id: 'first', text: 'a'.repeat(201) }]],
+  ['tooLong', 'updateExamFinding', ['head', { state: 'Findings', text: 'a'.repeat(501) }]],
+  ['tooLong', 'updateFields', ['subjective', { events: 'Fall', notes: 'a'.repeat(2001) }]],
+  ['inFuture', 'updateFields', ['details', { incidentAt: NEXT_MINUTE }]],
+])('the issue %s in %s changes no row, pending entries included', async (code, method, values) => {
+  const { repository, driver, note } = await openRepositoryWithFullNote();
+  const expectedRows = readAllRows(driver.getDatabase());
+
+  await expect(repository[method](note.id, ...values)).rejects.toMatchObject({
+    name: 'ValidationError',
+    code,
+  });
+
+  expect(readAllRows(driver.getDatabase())).toEqual(expectedRows);
+});
+
+describe('the queue', () => {
+  it('runs a read after a slow write that was called before it', async () => {
+    const { repository, driver, note } = await openRepositoryWithNote();
+    driver.setWriteDelay(20);
+
+    const [updatedNote, readNote] = await Promise.all([
+      repository.updateFields(note.id, 'plan', { monitoring: 'Hourly' }),
+      repository.getNote(note.id),
+    ]);
+
+    expect(readNote).toEqual(updatedNote);
+  });
+
+  it('commits a write that was queued behind a failing one', async () => {
+    const { repository, driver, note } = await openRepositoryWithNote();
+    failStatementAt(driver, 2);
+
+    await Promise.allSettled([
+      repository.updateFields(note.id, 'subjective', { allergies: 'Bees' }),
+      repository.updateFields(note.id, 'subjective', { events: 'Fall' }),
+    ]);
+
+    expect((await repository.getNote(note.id)).subjective).toMatchObject({
+      allergies: '',
+      events: 'Fall',
+    });
+  });
+
+  it('recovers on retry from a failed ROLLBACK, without committing the failed write', async () => {
+    const { repository, driver, note } = await openRepositoryWithNote();
+    driver.setStatementHook((sql) => {
+      if (sql === 'COMMIT' || sql === 'ROLLBACK') throw new Error(`Injected ${sql} failure`);
+    });
+    await expect(
+      repository.updateFields(note.id, 'plan', { monitoring: 'Lost' }),
+    ).rejects.toThrow();
+    driver.setStatementHook(null);
+
+    const saveAssessment = () =>
+      repository.updateFields(note.id, 'assessment', { anticipated: 'Swelling' });
+    await saveAssessment().catch(saveAssessment);
+
+    expect(await repository.getNote(note.id)).toMatchObject({
+      plan: { monitoring: '' },
+      assessment: { anticipated: 'Swelling' },
+    });
+  });
+});
+
+describe('a full disk', () => {
+  const LONG_TEXT = '山'.repeat(2000);
+
+  async function openFullDatabase() {
+    const fixture = await openRepositoryWithNote();
+    const database = fixture.driver.getDatabase();
+    database.pragma(`max_page_count = ${database.pragma('page_count', { simple: true })}`);
+    const saveLongText = () =>
+      fixture.repository.updateFields(fixture.note.id, 'subjective', { notes: LONG_TEXT });
+    return { ...fixture, database, saveLongText };
+  }
+
+  it('rejects with the reason diskFull, and leaves the note unchanged', async () => {
+    const { repository, note, saveLongText } = await openFullDatabase();
+
+    await expect(saveLongText()).rejects.toMatchObject({ reason: 'diskFull' });
+
+    expect(await repository.getNote(note.id)).toEqual(note);
+  });
+
+  it('accepts a retry after space is freed', async () => {
+    const { database, saveLongText } = await openFullDatabase();
+    await expect(saveLongText()).rejects.toThrow();
+
+    database.pragma('max_page_count = 1000');
+
+    expect((await saveLongText()).subjective.notes).toBe(LONG_TEXT);
+  });
+
+  it('still allows a note to be deleted', async () => {
+    const { repository, note } = await openFullDatabase();
+
+    await repository.deleteNote(note.id);
+
+    expect(await repository.countNotes()).toBe(0);
+  });
+});
+
+describe('errors', () => {
+  async function expectErrorWithoutPatientText(result, expectedName) {
+    const error = await result.catch((rejection) => rejection);
+    expect(error.name).toBe(expectedName);
+    expect(inspect(error, { showHidden: true, depth: null })).not.toMatch(
+      new RegExp(PATIENT_TEXT, 'i'),
+    );
+  }
+
+  it('omit the parameters of a failed write', async () => {
+    const { repository, driver, note } = await openRepositoryWithNote();
+    failStatementAt(driver, 1);
+
+    const result = repository.updateFields(note.id, 'subjective', { allergies: PATIENT_TEXT });
+
+    await expectErrorWithoutPatientText(result, 'StorageError');
+  });
+
+  it('omit the text of a failed search', async () => {
+    const { repository, driver } = await openRepositoryWithNote();
+    driver.injectFailure('read');
+
+    const result = repository.listNotes({ searchText: PATIENT_TEXT, status: null, limit: 1 });
+
+    await expectErrorWithoutPatientText(result, 'StorageError');
+  });
+
+  it('omit a refused value', async () => {
+    const { repository, note } = await openRepositoryWithNote();
+
+    const patientLabel = PATIENT_TEXT.repeat(5);
+    const result = repository.updateFields(note.id, 'details', { patientLabel });
+
+    await expectErrorWithoutPatientText(result, 'ValidationError');
+  });
+
+  it('omit stored JSON that cannot be parsed', async () => {
+    const { repository, driver, note } = await openRepositoryWithFullNote();
+    driver.getDatabase().prepare('UPDATE pending_entries SET entry = ?').run(PATIENT_TEXT);
+
+    await expectErrorWithoutPatientText(repository.getNote(note.id), 'StorageError');
+  });
+
+  it('take their reason from the driver, not from patient text', async () => {
+    const { repository, driver, note } = await openRepositoryWithNote();
+    failStatementAt(driver, 1);
+
+    await expect(
+      repository.updateFields(note.id, 'subjective', { notes: 'disk is full' }),
+    ).rejects.toMatchObject({ reason: 'unknown' });
+  });
+});

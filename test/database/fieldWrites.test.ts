@@ -1,0 +1,120 @@
+import { EXAM_REGIONS } from '../../src/domain/exam';
+import { buildExam } from '../builders/note';
+import { DEFAULT_NOW } from '../fakes/fakeClock';
+import { openRepositoryWithNote } from './repositoryFixture';
+
+const EARLIER = DEFAULT_NOW - 3_600_000;
+
+/** Gives each field its own name as its value, so that swapped columns are detected. */
+const buildNamedTexts = (...fields) => Object.fromEntries(fields.map((field) => [field, field]));
+
+describe('updateFields', () => {
+  it.each(
+    Object.entries({
+      details: {
+        ...buildNamedTexts('patientLabel', 'emergencyContact', 'locationText', 'providerName'),
+        age: { value: 18, unit: 'months' },
+        sex: 'Other',
+        weight: { value: 11.5, unit: 'kg' },
+        incidentAt: EARLIER,
+      },
+      subjective: {
+        ...buildNamedTexts('chiefComplaint', 'mechanism', 'symptoms', 'allergies', 'medications'),
+        ...buildNamedTexts('history', 'lastIntake', 'events', 'notes'),
+        onsetAt: EARLIER,
+        painScore: 0,
+      },
+      assessment: buildNamedTexts('anticipated'),
+      plan: buildNamedTexts('monitoring'),
+      evacuation: {
+        ...buildNamedTexts('reasons', 'conditions', 'destination', 'handoverTo'),
+        urgency: 'None',
+        mode: 'Air',
+        handoverAt: EARLIER,
+      },
+    }),
+  )('stores every field of %s', async (group, values) => {
+    const { repository, note } = await openRepositoryWithNote();
+
+    await repository.updateFields(note.id, group, values);
+
+    expect((await repository.getNote(note.id))[group]).toEqual(values);
+  });
+
+  it('keeps both of two concurrent patches to one group', async () => {
+    const { repository, note } = await openRepositoryWithNote();
+
+    await Promise.all([
+      repository.updateFields(note.id, 'subjective', { allergies: 'Bees' }),
+      repository.updateFields(note.id, 'subjective', { medications: 'Insulin' }),
+    ]);
+
+    expect((await repository.getNote(note.id)).subjective).toMatchObject({
+      allergies: 'Bees',
+      medications: 'Insulin',
+    });
+  });
+
+  it.each(['  CRT <3 sec\n\n', `'); DROP TABLE notes; --`, '🏔 山田 José', '007'])(
+    'stores the text %j unchanged',
+    async (notes) => {
+      const { repository, note } = await openRepositoryWithNote();
+
+      const { subjective } = await repository.updateFields(note.id, 'subjective', { notes });
+
+      expect(subjective.notes).toBe(notes);
+    },
+  );
+
+  it('clears a quantity to SQL NULL', async () => {
+    const { repository, driver, note } = await openRepositoryWithNote();
+    await repository.updateFields(note.id, 'details', { age: { value: 34, unit: 'years' } });
+
+    await repository.updateFields(note.id, 'details', { age: null });
+
+    expect(driver.getDatabase().prepare('SELECT age FROM notes').pluck().get()).toBeNull();
+  });
+
+  it.each([
+    [{ incidentAt: EARLIER }, true],
+    [{ incidentAt: DEFAULT_NOW }, true],
+    [{ incidentAt: undefined, locationText: 'North col' }, false],
+  ])('after %j sets isIncidentTimeEntered to %s', async (patch, expected) => {
+    const { repository, note } = await openRepositoryWithNote();
+
+    const updatedNote = await repository.updateFields(note.id, 'details', patch);
+
+    expect(updatedNote.isIncidentTimeEntered).toBe(expected);
+  });
+});
+
+describe('exam', () => {
+  it('keeps the text of a region that leaves the Findings state', async () => {
+    const { repository, note } = await openRepositoryWithNote();
+    await repository.updateExamFinding(note.id, 'head', { state: 'Findings', text: 'Cut' });
+
+    const { exam } = await repository.updateExamFinding(note.id, 'head', { state: 'NoFindings' });
+
+    expect(exam).toEqual({ ...note.exam, head: { state: 'NoFindings', text: 'Cut' } });
+  });
+
+  it('changes only the regions that are in the from state', async () => {
+    const { repository, note } = await openRepositoryWithNote();
+    const finding = { state: 'Findings', text: 'Bruised' };
+    await repository.updateExamFinding(note.id, 'chest', finding);
+    await repository.updateExamFinding(note.id, 'leftArm', finding);
+
+    const change = { regions: [...EXAM_REGIONS], from: 'NotExamined', to: 'NoFindings' };
+    const { exam } = await repository.changeExamStates(note.id, change);
+
+    expect(exam).toEqual({ ...buildExam('NoFindings'), chest: finding, leftArm: finding });
+  });
+
+  it('changes nothing for an empty list of regions', async () => {
+    const { repository, note } = await openRepositoryWithNote();
+
+    const change = { regions: [], from: 'NotExamined', to: 'NoFindings' };
+
+    expect(await repository.changeExamStates(note.id, change)).toEqual(note);
+  });
+});

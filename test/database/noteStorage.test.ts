@@ -1,0 +1,196 @@
+import { readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { createFakeServices } from '../fakes/fakeServices';
+import { createFakeSqlDriver } from '../fakes/fakeSqlDriver';
+import { openRepositoryWithNote } from './repositoryFixture';
+import { createTemporaryDirectory } from './temporaryDirectory';
+
+const PAGE_SIZE = 4096;
+const USER_VERSION_OFFSET = 60;
+
+const overwriteHeader = (path) => writeFileSync(path, readFileSync(path).fill('x', 0, 100));
+const overwriteSchema = (path) => writeFileSync(path, readFileSync(path).fill('x', 100, PAGE_SIZE));
+const overwriteTables = (path) => {
+  const bytes = readFileSync(path);
+  writeFileSync(path, bytes.fill('x', PAGE_SIZE, 2 * PAGE_SIZE));
+};
+const truncateFile = (path) => truncateSync(path, 2 * PAGE_SIZE);
+
+function setNewerVersion(path) {
+  const bytes = readFileSync(path);
+  bytes.writeInt32BE(bytes.readInt32BE(USER_VERSION_OFFSET) + 1, USER_VERSION_OFFSET);
+  writeFileSync(path, bytes);
+}
+
+/** Stores one note in a real file, quits, and passes the path of the file to `modifyFile`. */
+async function relaunchWithModifiedFile(modifyFile) {
+  const directory = createTemporaryDirectory();
+  const fixture = await openRepositoryWithNote({ driver: createFakeSqlDriver(directory) });
+  const services = fixture.services.relaunch();
+  const path = join(directory, 'talus-1.db');
+  modifyFile(path);
+  const originalBytes = readFileSync(path);
+  const isFileUnchanged = () => readFileSync(path).equals(originalBytes);
+  return { services, ...services, directory, note: fixture.note, isFileUnchanged };
+}
+
+async function continueInSecondFile(noteStorage) {
+  await expect(noteStorage.openRepository()).rejects.toThrow();
+  await noteStorage.selectFile(2);
+  const repository = await noteStorage.openRepository();
+  return repository.createNote({ providerName: '' });
+}
+
+describe('openRepository', () => {
+  it.each([
+    ['journal_mode', 'delete'],
+    ['synchronous', 2],
+    ['secure_delete', 1],
+    ['foreign_keys', 1],
+    ['temp_store', 2],
+  ])('leaves PRAGMA %s at %s', async (pragma, expectedValue) => {
+    const driver = createFakeSqlDriver(createTemporaryDirectory());
+
+    await createFakeServices({ driver }).noteStorage.openRepository();
+
+    expect(driver.getDatabase().pragma(pragma, { simple: true })).toBe(expectedValue);
+  });
+
+  describe.each([
+    ['an overwritten header', overwriteHeader, 'corrupt'],
+    ['an overwritten schema', overwriteSchema, 'corrupt'],
+    ['a truncated file', truncateFile, 'corrupt'],
+    ['a newer version', setNewerVersion, 'newerVersion'],
+  ])('with %s', (_name, modifyFile, reason) => {
+    it(`rejects with the reason ${reason}, and leaves the file byte-identical`, async () => {
+      const { noteStorage, isFileUnchanged } = await relaunchWithModifiedFile(modifyFile);
+
+      await expect(noteStorage.openRepository()).rejects.toMatchObject({ reason });
+
+      expect(isFileUnchanged()).toBe(true);
+    });
+
+    it('continues in a new file, and leaves the first byte-identical', async () => {
+      const { noteStorage, isFileUnchanged } = await relaunchWithModifiedFile(modifyFile);
+
+      await continueInSecondFile(noteStorage);
+
+      expect(isFileUnchanged()).toBe(true);
+    });
+  });
+
+  it('reports a damaged table as corrupt when it is read', async () => {
+    const { noteStorage, note } = await relaunchWithModifiedFile(overwriteTables);
+    const repository = await noteStorage.openRepository();
+
+    await expect(repository.getNote(note.id)).rejects.toMatchObject({ reason: 'corrupt' });
+  });
+
+  it('succeeds when it is called again after a failure', async () => {
+    const { services, driver, note } = await openRepositoryWithNote();
+    driver.injectFailure('open');
+    await expect(services.noteStorage.openRepository()).rejects.toMatchObject({
+      reason: 'unknown',
+    });
+    driver.clearFailures();
+
+    const repository = await services.noteStorage.openRepository();
+
+    expect(await repository.getNote(note.id)).toEqual(note);
+  });
+
+  it('commits a queued write before it closes the previous repository', async () => {
+    const { services, repository, driver, note } = await openRepositoryWithNote();
+    driver.setWriteDelay(20);
+
+    const [updatedNote, nextRepository] = await Promise.all([
+      repository.updateFields(note.id, 'plan', { monitoring: 'Hourly' }),
+      services.noteStorage.openRepository(),
+    ]);
+
+    expect(await nextRepository.getNote(note.id)).toEqual(updatedNote);
+  });
+});
+
+describe('selectFile', () => {
+  it('persists across a relaunch', async () => {
+    const { services, noteStorage } = await relaunchWithModifiedFile(overwriteHeader);
+    const note = await continueInSecondFile(noteStorage);
+
+    const repository = await services.relaunch().getRepository();
+
+    expect(await repository.getNote(note.id)).toEqual(note);
+  });
+
+  it('is read again on retry after its stored value could not be read', async () => {
+    const { services, keyValueStorage, noteStorage } =
+      await relaunchWithModifiedFile(overwriteHeader);
+    const note = await continueInSecondFile(noteStorage);
+    const relaunchedStorage = services.relaunch().noteStorage;
+    keyValueStorage.injectFailure('read');
+    await expect(relaunchedStorage.openRepository()).rejects.toThrow();
+    keyValueStorage.clearFailures();
+
+    const repository = await relaunchedStorage.openRepository();
+
+    expect(await repository.getNote(note.id)).toEqual(note);
+  });
+
+  it('switches back to a file, and keeps both listed', async () => {
+    const { noteStorage } = createFakeServices();
+    await noteStorage.selectFile(2);
+
+    await noteStorage.selectFile(1);
+
+    expect(await noteStorage.getFiles()).toEqual({ fileNumbers: [1, 2], activeFileNumber: 1 });
+  });
+
+  it('keeps the active file when the selection cannot be stored', async () => {
+    const { noteStorage, keyValueStorage } = createFakeServices();
+    keyValueStorage.injectFailure('write');
+
+    await expect(noteStorage.selectFile(2)).rejects.toThrow();
+
+    expect(await noteStorage.getFiles()).toEqual({ fileNumbers: [1], activeFileNumber: 1 });
+  });
+});
+
+describe('deleteInactiveFiles', () => {
+  it('deletes the inactive file and its journal, and keeps the active file', async () => {
+    const { noteStorage, directory } = await relaunchWithModifiedFile(overwriteHeader);
+    await continueInSecondFile(noteStorage);
+    writeFileSync(join(directory, 'talus-1.db-journal'), 'Journal content');
+
+    await noteStorage.deleteInactiveFiles();
+
+    expect(readdirSync(directory)).toEqual(['talus-2.db']);
+  });
+
+  it('removes the deleted file from the stored list', async () => {
+    const { services, noteStorage } = await relaunchWithModifiedFile(overwriteHeader);
+    await continueInSecondFile(noteStorage);
+
+    await noteStorage.deleteInactiveFiles();
+
+    expect((await services.relaunch().noteStorage.getFiles()).fileNumbers).toEqual([2]);
+  });
+
+  it('keeps a file listed when it cannot be deleted, so that a retry finds it', async () => {
+    const { noteStorage, driver } = await relaunchWithModifiedFile(overwriteHeader);
+    await continueInSecondFile(noteStorage);
+    driver.injectFailure('deleteFile');
+
+    await expect(noteStorage.deleteInactiveFiles()).rejects.toThrow();
+
+    expect((await noteStorage.getFiles()).fileNumbers).toEqual([1, 2]);
+  });
+
+  it('deletes nothing when there is one file', async () => {
+    const { noteStorage, isFileUnchanged } = await relaunchWithModifiedFile(overwriteHeader);
+
+    await noteStorage.deleteInactiveFiles();
+
+    expect(isFileUnchanged()).toBe(true);
+  });
+});
