@@ -26,6 +26,7 @@ const ALLOWED_IMPORTS = {
   platform: ['domain', 'database', 'services'],
   stores: ['domain', 'services'],
   ui: ['i18n', 'services'],
+  shell: ['domain', 'i18n', 'services', 'stores', 'ui', 'notes', 'recovery'],
   notes: ['domain', 'i18n', 'services', 'stores', 'ui'],
   entries: ['domain', 'i18n', 'services', 'stores', 'ui', 'notes'],
   ...Object.fromEntries(

@@ -30,6 +30,7 @@ module.exports = {
     fontSize: {
       display: ['36px', { lineHeight: '42px', letterSpacing: '-0.8px' }],
       title: ['28px', { lineHeight: '36px', letterSpacing: '-0.5px' }],
+      value: ['26px', { lineHeight: '32px', letterSpacing: '-0.5px' }],
       heading: ['22px', { lineHeight: '28px', letterSpacing: '-0.2px' }],
       handoff: ['22px', '30px'],
       input: '20px',

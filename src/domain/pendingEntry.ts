@@ -32,3 +32,9 @@ export function setEntryTime(entry: PendingEntry, instant: number): PendingEntry
     ? { ...entry, record: { ...entry.record, takenAt: instant } }
     : { ...entry, record: { ...entry.record, at: instant } };
 }
+
+/** What the provider entered that the record does not hold. */
+export interface UnsavedWork {
+  pendingEntries: PendingEntry[];
+  hasFailedSave: boolean;
+}

@@ -95,3 +95,7 @@ export class StorageError extends Error {
     this.reason = reason;
   }
 }
+
+export function getFailureReason(error: unknown): StorageErrorReason {
+  return error instanceof StorageError ? error.reason : 'unknown';
+}

@@ -8,7 +8,7 @@ export interface Clock {
   getUtcOffsetMinutes(): number;
 }
 
-function getMinuteIndex(instant: number): number {
+export function getMinuteIndex(instant: number): number {
   return Math.floor(instant / millisecondsInMinute);
 }
 

@@ -19,11 +19,9 @@ export const strings = {
     required: 'required',
     limitReached: 'Limit reached',
     saveFailed: 'Could not save, try again',
-    deleteFailed: 'Could not delete, try again',
     notRecorded: 'Not recorded',
     blankValue: '—',
     cannotUndo: 'This cannot be undone.',
-    characterCount: (length: number, limit: number) => `${length} of ${limit} characters`,
   },
 
   keypad: { deleteDigit: 'Delete digit', next: 'Next', count: 'Count' },
@@ -159,7 +157,6 @@ export const strings = {
   },
 
   overview: {
-    editDetails: 'Edit details',
     noLocation: 'Add location, age and label',
     useTheme: { Dark: 'Switch to dark theme', Light: 'Switch to light theme' },
     latestVitals: (time: string) => `Latest vitals, ${time}`,
@@ -189,6 +186,7 @@ export const strings = {
     missingVitals: 'At least one set',
     allRegions: (count: number) => `All ${count} regions`,
     unsavedTitle: 'Not in the note yet',
+    backToNote: 'Back to the note',
     completeAnyway: 'Mark complete anyway',
   },
 
@@ -198,7 +196,6 @@ export const strings = {
       intervention: 'An unsaved intervention exists and is not included.',
     },
     failedSave: 'A change could not be saved and is not included.',
-    settingsFailed: 'Could not save settings, try again',
     entryTitle: { vitalSet: 'Unsaved vitals', intervention: 'Unsaved intervention' },
     startedAt: (time: string) => `Started ${time}`,
     changesTo: (time: string) => `Changes to the ${time} entry`,
@@ -214,8 +211,12 @@ export const strings = {
     incidentGroup: 'Incident',
     defaultIncidentTime: 'This is when the note was started, until you change it.',
     unit: 'Unit',
-    ageInUnit: { years: 'Age in years', months: 'Age in months' },
-    weightInUnit: { kg: 'Weight in kg', lb: 'Weight in lb' },
+    quantityNames: {
+      years: 'Age in years',
+      months: 'Age in months',
+      kg: 'Weight in kg',
+      lb: 'Weight in lb',
+    },
   },
 
   subjective: {
@@ -317,8 +318,8 @@ export const strings = {
     emptyTitle: 'No vitals recorded',
     emptyBody: 'Each set that you add appears here, with a chart for every value.',
     noReadings: 'No values recorded',
-    chartSummary: (name: string, count: number, range: string) =>
-      `${name} chart, ${formatCount(count, 'value')}: ${range}`,
+    chartSummary: (name: string, count: number, latestValues: string[]) =>
+      `${name} chart, ${formatCount(count, 'value')}${latestValues.length < count ? ', ending with' : ':'} ${latestValues.join(', ')}`,
     addSet: 'Add set',
     addTitle: 'Add vitals',
     editTitle: 'Edit vitals',
@@ -375,7 +376,6 @@ export const strings = {
     back: 'Back',
     patientLeft: 'L',
     patientRight: 'R',
-    sidesNote: 'L and R are the patient’s.',
   },
 
   assessment: {
@@ -421,18 +421,16 @@ export const strings = {
     shareText: 'Share as text',
     shareFailed: 'Could not open the share sheet',
     documentTitle: 'SOAP note',
-    draftNotice: 'Draft: this note is not marked complete.',
-    notice: 'Notice',
+    draftNotice: 'Draft, not marked complete',
     patient: 'Patient',
     patientNumber: 'Patient number',
     incident: 'Incident',
     noteStarted: 'Note started',
     firstNoteStarted: 'First note of this incident started',
-    defaultIncidentTime: 'not entered',
-    timeZone: 'All times',
+    record: 'Record',
+    noteStatus: 'Note status',
     status: 'Status',
     completed: 'Completed',
-    editedAfterCompletion: 'Edited after completion',
     objective: 'Objective',
     sectionLetters: {
       subjective: 'S',
@@ -441,7 +439,6 @@ export const strings = {
       plan: 'P',
       evacuation: 'E',
     },
-    vitalsTable: 'Vitals',
     timeColumn: 'Time',
     setAt: (time: string) => `Set at ${time}`,
     problem: (position: number) => `Problem ${position}`,
@@ -451,6 +448,7 @@ export const strings = {
   },
 
   radio: {
+    ageAndSex: 'Age and sex',
     time: 'Time',
     complaint: 'Complaint',
     findings: 'Findings',
@@ -473,7 +471,12 @@ export const strings = {
     opened: 'Share sheet opened',
   },
 
-  timeline: { vitals: 'Vitals', intervention: 'Intervention', completed: 'Marked complete' },
+  timeline: {
+    vitals: 'Vitals',
+    intervention: 'Intervention',
+    completed: 'Marked complete',
+    noTime: 'Time not recorded',
+  },
 
   settings: {
     title: 'Settings',
@@ -484,7 +487,6 @@ export const strings = {
     about: 'About',
     disclaimer: 'Disclaimer',
     data: 'Your data',
-    onThisPhone: 'On this phone only',
     noteCount: (count: number) => `${formatCount(count, 'note')}, on this phone only`,
     localTitle: 'On this phone only',
     localBody:

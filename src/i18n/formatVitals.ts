@@ -46,14 +46,63 @@ export function formatReading(metric: Metric, value: number, tempUnit: TempUnit)
   return metric === 'tempC' ? formatTemperature(value, tempUnit) : String(value);
 }
 
+export function formatTrendArrow({ trend }: MetricSummary): string {
+  return trend ? strings.trend.arrows[trend] : strings.common.blankValue;
+}
+
+/** "at 14:12" and "was 96". `ownTime` is set for a value that is not from the latest set. */
+export function listTrendCaptions(
+  metric: Metric,
+  { previous }: MetricSummary,
+  tempUnit: TempUnit,
+  ownTime: string | null,
+): string[] {
+  return [
+    ...(ownTime ? [strings.trend.at(ownTime)] : []),
+    ...(previous ? [strings.trend.was(formatReading(metric, previous.value, tempUnit))] : []),
+  ];
+}
+
 /** The spoken form of a value and its arrow: "Heart rate 104, up from 96". */
-export function describeTrend(metric: Metric, summary: MetricSummary, tempUnit: TempUnit): string {
+export function describeTrend(
+  metric: Metric,
+  summary: MetricSummary,
+  tempUnit: TempUnit,
+  ownTime: string | null = null,
+): string {
   const { latest, previous, trend } = summary;
   const name = metrics.names[metric];
   if (!latest) return `${name}, ${strings.common.notRecorded.toLowerCase()}`;
-  const description = `${name} ${formatReading(metric, latest.value, tempUnit)}`;
+  const value = formatReading(metric, latest.value, tempUnit);
+  const description = ownTime
+    ? `${name} ${value} ${strings.trend.at(ownTime)}`
+    : `${name} ${value}`;
   if (!previous || !trend) return description;
   return `${description}, ${strings.trend.spoken[trend]} ${formatReading(metric, previous.value, tempUnit)}`;
+}
+
+export function listTableHeadings({ spo2Name, tempSymbol }: VitalsNotation): string[] {
+  const { hr, rr, tempC, avpu } = metrics.shortNames;
+  return [
+    hr,
+    rr,
+    metrics.bloodPressure,
+    `${spo2Name} ${metrics.units.spo2}`,
+    `${tempC} ${tempSymbol}`,
+    avpu,
+  ];
+}
+
+/** One cell per heading of `listTableHeadings`. A blank is null. */
+export function listTableCells(
+  vitalSet: VitalSet,
+  { tempUnit }: VitalsNotation,
+): (string | null)[] {
+  const { hr, rr, spo2, tempC, avpu } = vitalSet;
+  const temperature = tempC === null ? null : formatTemperature(tempC, tempUnit);
+  return [hr, rr, formatBloodPressure(vitalSet), spo2, temperature, avpu].map((cell) =>
+    cell === null ? null : String(cell),
+  );
 }
 
 export function formatBloodPressure({ sbp, dbp }: VitalSet): string | null {
