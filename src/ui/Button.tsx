@@ -1,0 +1,86 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useLayout } from './useLayout';
+
+const VARIANTS = {
+  accent: { className: 'border-accent bg-accent', color: 'onAccent' },
+  primary: { className: 'border-primary bg-primary', color: 'onPrimary' },
+  outline: { className: 'border-outline', color: 'text' },
+  danger: { className: 'border-danger bg-danger', color: 'onDanger' },
+  dangerOutline: { className: 'border-outline', color: 'danger' },
+} as const;
+
+const DISABLED_APPEARANCE = {
+  className: 'border-dashed border-divider',
+  color: 'textSecondary',
+} as const;
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: keyof typeof VARIANTS;
+  icon?: LucideIcon;
+  accessibilityHint?: string;
+  disabled?: boolean;
+}
+
+export function Button({ label, variant = 'outline', icon, ...props }: ButtonProps): ReactElement {
+  const { className, color } = props.disabled ? DISABLED_APPEARANCE : VARIANTS[variant];
+  const { isNarrow } = useLayout();
+  return (
+    <Touchable
+      aria-label={label}
+      className={`min-h-button flex-row items-center justify-center gap-1.5 rounded-[30px] border px-2 py-1 ${className}`}
+      {...props}
+    >
+      {icon && !isNarrow && <Icon icon={icon} color={color} />}
+      <Text variant="label" color={color} className="shrink text-center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps {
+  label: string;
+  icon: LucideIcon;
+  onPress(): void;
+  accessibilityHint?: string;
+}
+
+/** A pill as wide as its label, for a row or a header. */
+export function InlineButton({
+  label,
+  icon,
+  accessibleName = label,
+  ...props
+}: IconButtonProps & { accessibleName?: string }): ReactElement {
+  return (
+    <Touchable
+      aria-label={accessibleName}
+      className="flex-row items-center justify-center gap-1.5 rounded-[28px] border border-outline px-3"
+      {...props}
+    >
+      <Icon icon={icon} />
+      <Text variant="label" className="text-center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function IconButton({ label, icon, ...props }: IconButtonProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      className="h-target w-target items-center justify-center rounded-full border border-divider bg-surface"
+      {...props}
+    >
+      <Icon icon={icon} size={26} />
+    </Touchable>
+  );
+}

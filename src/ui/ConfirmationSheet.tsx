@@ -1,0 +1,50 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+
+import { strings } from '../i18n/en';
+import { Button } from './Button';
+import { FailureNotice } from './Notice';
+import { ScrollContent } from './ScrollContent';
+import { Sheet } from './Sheet';
+import { useSheets } from './SheetHost';
+import { Text } from './Text';
+import { useAction } from './useAction';
+
+interface ConfirmationSheetProps {
+  title: string;
+  body: string;
+  confirmLabel: string;
+  /** If it rejects, the sheet stays open and offers a retry. */
+  onConfirm(): Promise<void>;
+}
+
+/** Confirms a deletion. Cancel is lowest, where the button that opened the sheet usually was. */
+export function ConfirmationSheet({
+  title,
+  body,
+  confirmLabel,
+  onConfirm,
+}: ConfirmationSheetProps): ReactElement {
+  const { closeSheet } = useSheets();
+  const confirmation = useAction(async () => {
+    await onConfirm();
+    closeSheet();
+  });
+
+  return (
+    <Sheet
+      title={title}
+      footer={
+        <>
+          <FailureNotice {...confirmation} />
+          <Button label={confirmLabel} variant="danger" icon={Trash} onPress={confirmation.run} />
+          <Button label={strings.common.cancel} onPress={closeSheet} />
+        </>
+      }
+    >
+      <ScrollContent>
+        <Text color="textSecondary">{body}</Text>
+      </ScrollContent>
+    </Sheet>
+  );
+}

@@ -1,0 +1,20 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useColors, type ColorName } from './theme';
+
+interface IconProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  size?: number;
+}
+
+/** Decorative: the control or text beside it carries the accessible name. */
+export function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps): ReactElement {
+  return (
+    <View aria-hidden>
+      <Glyph color={useColors()[color]} size={size} strokeWidth={2.25} />
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { useRef, useState } from 'react';
+
+export interface Action<Parameters extends unknown[]> {
+  /** Ignored while an earlier run is in progress, so a double tap acts once. */
+  run(...parameters: Parameters): void;
+  hasFailed: boolean;
+  /** Runs again with the parameters of the failed run. */
+  retry(): void;
+}
+
+/** Tracks the failure of an asynchronous command, such as a delete. */
+export function useAction<Parameters extends unknown[] = []>(
+  perform: (...parameters: Parameters) => Promise<void>,
+): Action<Parameters> {
+  const isRunning = useRef(false);
+  const [failedParameters, setFailedParameters] = useState<Parameters | null>(null);
+
+  async function runOnce(parameters: Parameters): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    // Removing the error first makes a repeated failure visible, and announced again.
+    setFailedParameters(null);
+    try {
+      await perform(...parameters);
+    } catch {
+      setFailedParameters(parameters);
+    } finally {
+      isRunning.current = false;
+    }
+  }
+
+  return {
+    run: (...parameters) => void runOnce(parameters),
+    hasFailed: failedParameters !== null,
+    retry: () => void (failedParameters && runOnce(failedParameters)),
+  };
+}
