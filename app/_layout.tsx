@@ -1,0 +1,2 @@
+export { RootRenderFailureScreen as ErrorBoundary } from '../src/recovery/RecoveryScreens';
+export { RootLayout as default } from '../src/shell/RootLayout';

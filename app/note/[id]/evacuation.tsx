@@ -1,0 +1,1 @@
+export { EvacuationScreen as default } from '../../../src/evacuation/EvacuationScreen';

@@ -1,0 +1,1 @@
+export { SubjectiveScreen as default } from '../../../src/subjective/SubjectiveScreen';

@@ -1,0 +1,112 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactElement } from 'react';
+
+import { QUANTITY_RANGES } from '../domain/limits';
+import type { AgeUnit, Quantity, WeightUnit } from '../domain/note';
+import { findNumberIssue, parseKeypadNumber } from '../domain/number';
+import { strings } from '../i18n/en';
+import { describeNumberIssue } from '../i18n/formatIssue';
+import { formatQuantity } from '../i18n/formatPatient';
+import { usePatientHeader } from '../notes/NoteContext';
+import type { AutosavedValue } from '../notes/useAutosave';
+import { Button } from '../ui/Button';
+import { ChoiceGroup, createChoices } from '../ui/ChoiceGroup';
+import { Field, ValueButton } from '../ui/Field';
+import { applyKeypadKey, Keypad, type KeypadKey } from '../ui/Keypad';
+import { KeypadLayout, KeypadReadout } from '../ui/KeypadLayout';
+import { FailureNotice, Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+import { useSheets } from '../ui/SheetHost';
+
+interface QuantityFieldProps<Unit extends AgeUnit | WeightUnit> {
+  label: string;
+  units: readonly Unit[];
+  defaultUnit: Unit | null;
+  field: AutosavedValue<Quantity<Unit> | null>;
+}
+
+export function QuantityField<Unit extends AgeUnit | WeightUnit>(
+  props: QuantityFieldProps<Unit>,
+): ReactElement {
+  const { label, field } = props;
+  const { openSheet } = useSheets();
+  return (
+    <Field label={label}>
+      <ValueButton
+        label={label}
+        value={field.value && formatQuantity(field.value)}
+        onPress={() => openSheet(<QuantitySheet {...props} />)}
+      />
+      <FailureNotice hasFailed={field.hasFailed} retry={field.flush} />
+    </Field>
+  );
+}
+
+function QuantitySheet<Unit extends AgeUnit | WeightUnit>({
+  label,
+  units,
+  defaultUnit,
+  field,
+}: QuantityFieldProps<Unit>): ReactElement {
+  const { closeSheet } = useSheets();
+  const [text, setText] = useState(field.value ? String(field.value.value) : '');
+  const [unit, setUnit] = useState(field.value?.unit ?? defaultUnit);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  function handleKey(key: KeypadKey): void {
+    setText((current) => applyKeypadKey(current, key));
+    setErrorMessage(null);
+  }
+
+  function selectUnit(selectedUnit: Unit): void {
+    setUnit(selectedUnit);
+    setErrorMessage(null);
+  }
+
+  function storeQuantity(quantity: Quantity<Unit> | null): void {
+    field.setValue(quantity);
+    closeSheet();
+  }
+
+  function submitQuantity(): void {
+    const value = parseKeypadNumber(text);
+    if (value === null) return storeQuantity(null);
+    if (unit === null) return setErrorMessage(strings.validation.unitMissing);
+    const range = QUANTITY_RANGES[unit];
+    const issueCode = findNumberIssue(value, range);
+    if (issueCode)
+      return setErrorMessage(
+        describeNumberIssue(strings.details.quantityNames[unit], issueCode, range),
+      );
+    storeQuantity({ value, unit });
+  }
+
+  return (
+    <Sheet
+      {...usePatientHeader()}
+      title={label}
+      footer={
+        <Button
+          label={strings.common.save}
+          variant="accent"
+          icon={Check}
+          onPress={submitQuantity}
+        />
+      }
+    >
+      <KeypadLayout
+        message={errorMessage && <Notice isError message={errorMessage} />}
+        keypad={<Keypad hasDecimalPoint onKey={handleKey} />}
+      >
+        <KeypadReadout label={label} text={text} isInvalid={errorMessage !== null} />
+        <ChoiceGroup
+          label={strings.details.unit}
+          choices={createChoices<Unit>(units, strings.patient.units)}
+          selectedValue={unit}
+          minColumnWidth={72}
+          onSelect={selectUnit}
+        />
+      </KeypadLayout>
+    </Sheet>
+  );
+}

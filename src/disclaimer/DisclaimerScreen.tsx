@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { strings } from '../i18n/en';
+import { DisclaimerStatements } from '../notes/DisclaimerStatements';
+import { useServices } from '../services/ServicesContext';
+import { useStores } from '../stores/StoresContext';
+import { BrandMark } from '../ui/BrandMark';
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
+import { Text } from '../ui/Text';
+import { useColors } from '../ui/theme';
+import { useLayout } from '../ui/useLayout';
+
+/** One closed contour around the origin. The summit is drawn by scaling it. */
+const CONTOUR_PATH =
+  'M-30 2C-30-10-18-12-10-18S10-26 17-18 31-8 29 4 16 17 4 19-12 14-20 13-30 9-30 2z';
+const CONTOUR_SCALES = [1, 1.9, 2.9, 4, 5.2];
+
+function ContourLines(): ReactElement {
+  const colors = useColors();
+  return (
+    <View aria-hidden className="pointer-events-none absolute right-0 top-0">
+      <Svg width={230} height={190}>
+        {CONTOUR_SCALES.map((scale, index) => (
+          <Path
+            key={scale}
+            d={CONTOUR_PATH}
+            transform={`translate(180 54) rotate(${index * -4}) scale(${scale})`}
+            fill="none"
+            stroke={colors.divider}
+            strokeWidth={1.5 / scale}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+export function DisclaimerScreen(): ReactElement {
+  const { clock } = useServices();
+  const { updateSettings } = useStores().settingsStore.getState();
+  const { isShort } = useLayout();
+  return (
+    <Screen
+      header={<ContourLines />}
+      footer={
+        <Button
+          label={strings.disclaimer.accept}
+          variant="accent"
+          onPress={() => updateSettings({ disclaimerAcceptedAt: clock.getNow() })}
+        />
+      }
+    >
+      <ScrollContent>
+        <View className={isShort ? 'gap-3 pt-3' : 'gap-5 pt-8'}>
+          <BrandMark size={isShort ? 56 : 76} />
+          <Text role="heading" variant={isShort ? 'title' : 'display'}>
+            {strings.disclaimer.headline}
+          </Text>
+        </View>
+        <DisclaimerStatements />
+      </ScrollContent>
+    </Screen>
+  );
+}

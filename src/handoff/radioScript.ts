@@ -1,0 +1,137 @@
+import { listRegionsInState, type Exam } from '../domain/exam';
+import type { Note } from '../domain/note';
+import { hasContent } from '../domain/text';
+import { METRICS } from '../domain/vitalSet';
+import { strings } from '../i18n/en';
+import { formatQuantity } from '../i18n/formatPatient';
+import { formatLabeledText, joinSentences } from '../i18n/formatText';
+import { formatUtcOffset } from '../i18n/formatTime';
+import { describeUnsavedWork } from '../i18n/formatUnsavedWork';
+import { describePain, describeVitalSet, type VitalsNotation } from '../i18n/formatVitals';
+import {
+  createEntryTimeFormat,
+  createOptionalField,
+  createRequiredField,
+  getIncidentTimeLabel,
+  type EntryTimeFormat,
+  type HandoffField,
+  type HandoffInput,
+} from './handoffModel';
+import { selectLatestSigns } from './latestSigns';
+import { createInterventionField, listFindingFields } from './noteFields';
+
+const { fields, radio, handoff } = strings;
+const { notRecorded } = strings.common;
+
+function describePatient({ details: { age, sex, weight } }: Note): string | null {
+  if (!age && !sex && !weight) return null;
+  const parts = [
+    age ? formatQuantity(age) : `${fields.age} ${notRecorded.toLowerCase()}`,
+    (sex ? strings.patient.sexes[sex] : `${fields.sex} ${notRecorded}`).toLowerCase(),
+    weight && formatQuantity(weight),
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
+function describeTime(note: Note, times: EntryTimeFormat): string {
+  const { onsetAt } = note.subjective;
+  return joinSentences([
+    `${getIncidentTimeLabel(note)} ${times.formatInstant(note.details.incidentAt)} (${formatUtcOffset(note.utcOffsetMinutes)})`,
+    onsetAt === null ? null : `${fields.onsetAt} ${times.formatInstant(onsetAt)}`,
+  ]);
+}
+
+function describeComplaint({ subjective: { chiefComplaint, painScore } }: Note): string {
+  if (painScore === null) return chiefComplaint;
+  return joinSentences([
+    hasContent(chiefComplaint) ? chiefComplaint : notRecorded,
+    describePain(painScore),
+  ]);
+}
+
+function describeFindings(exam: Exam): string | null {
+  const findings = listFindingFields(exam).map(({ label, value }) => `${label}: ${value}`);
+  const clearCount = listRegionsInState(exam, 'NoFindings').length;
+  const unexaminedCount = listRegionsInState(exam, 'NotExamined').length;
+  if (findings.length + clearCount === 0) return null;
+  return joinSentences([
+    ...findings,
+    clearCount > 0 ? radio.noFindings(clearCount) : null,
+    unexaminedCount > 0 ? radio.notExamined(unexaminedCount) : null,
+  ]);
+}
+
+function listSignFields(
+  { vitalSets }: Note,
+  times: EntryTimeFormat,
+  notation: VitalsNotation,
+): HandoffField[] {
+  if (vitalSets.length === 0) return createRequiredField(radio.signs, null);
+  const latestSets = selectLatestSigns(vitalSets);
+  const missingNames = METRICS.filter((metric) =>
+    latestSets.every((vitalSet) => vitalSet[metric] === null),
+  ).map((metric) => (metric === 'spo2' ? notation.spo2Name : strings.metrics.shortNames[metric]));
+  return [
+    ...latestSets.map((vitalSet) => ({
+      label: radio.signsAt(times.formatInstant(vitalSet.takenAt)),
+      value: describeVitalSet(vitalSet, notation),
+    })),
+    ...(missingNames.length > 0 ? createRequiredField(missingNames.join(', '), null) : []),
+  ];
+}
+
+function listTreatmentFields({ interventions }: Note, times: EntryTimeFormat): HandoffField[] {
+  if (interventions.length === 0) return createRequiredField(radio.treatment, null);
+  return interventions.map((intervention) =>
+    createInterventionField(radio.treatmentAt(times.formatInstant(intervention.at)), intervention),
+  );
+}
+
+/** Undecided is the initial mode, so it alone is not a decision. */
+function describeEvacuation({
+  evacuation: { urgency, mode, destination, reasons },
+}: Note): string | null {
+  if (urgency === null && mode === 'Undecided' && !hasContent(destination + reasons)) return null;
+  return joinSentences([
+    formatLabeledText(
+      fields.urgency,
+      urgency ? strings.evacuation.urgencies[urgency] : notRecorded,
+    ),
+    formatLabeledText(fields.mode, strings.evacuation.modes[mode]),
+    formatLabeledText(fields.destination, destination),
+    formatLabeledText(radio.reasons, reasons),
+  ]);
+}
+
+/** Location, then ATMIST, allergies and evacuation. The label is omitted: a radio is not private. */
+export function buildRadioScript({
+  note,
+  unsavedWork,
+  notation,
+  now,
+}: HandoffInput): HandoffField[] {
+  const times = createEntryTimeFormat(note, now);
+  const remarks = [
+    note.status === 'Draft' ? strings.statuses.Draft : null,
+    ...describeUnsavedWork(unsavedWork),
+  ];
+  return [
+    ...createRequiredField(fields.locationText, note.details.locationText),
+    ...createRequiredField(radio.ageAndSex, describePatient(note)),
+    { label: radio.time, value: describeTime(note, times) },
+    ...createRequiredField(fields.mechanism, note.subjective.mechanism),
+    ...createRequiredField(radio.complaint, describeComplaint(note)),
+    ...createRequiredField(radio.findings, describeFindings(note.exam)),
+    ...listSignFields(note, times, notation),
+    ...listTreatmentFields(note, times),
+    ...createRequiredField(fields.allergies, note.subjective.allergies),
+    ...createRequiredField(strings.sections.evacuation, describeEvacuation(note)),
+    ...createOptionalField(handoff.noteStatus, joinSentences(remarks)),
+  ];
+}
+
+export function formatRadioText(script: HandoffField[]): string {
+  return joinSentences(
+    script.flatMap(({ label, value, detail }) => [`${label}: ${value}`, detail ?? null]),
+  );
+}

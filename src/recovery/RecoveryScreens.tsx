@@ -1,0 +1,105 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import FileQuestion from 'lucide-react-native/icons/file-question-mark';
+import Signpost from 'lucide-react-native/icons/signpost';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+
+import { strings } from '../i18n/en';
+import { returnToNoteList } from '../notes/navigation';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
+
+const { recovery } = strings;
+
+interface RecoveryScreenProps {
+  icon: LucideIcon;
+  title: string;
+  body: string;
+  onRetry?(): void;
+  onBack?(): void;
+}
+
+function RecoveryScreen({ onRetry, onBack, ...message }: RecoveryScreenProps): ReactElement {
+  return (
+    <Screen
+      footer={
+        <>
+          {onBack && (
+            <Button
+              label={recovery.backToNotes}
+              variant={onRetry ? 'outline' : 'accent'}
+              onPress={onBack}
+            />
+          )}
+          {onRetry && <Button label={strings.common.tryAgain} variant="accent" onPress={onRetry} />}
+        </>
+      }
+    >
+      <ScrollContent>
+        <EmptyState {...message} isError={onRetry !== undefined} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function RouteNotFoundScreen(): ReactElement {
+  return (
+    <RecoveryScreen
+      icon={Signpost}
+      title={recovery.routeMissingTitle}
+      body={recovery.routeMissingBody}
+      onBack={returnToNoteList}
+    />
+  );
+}
+
+export function NoteNotFoundScreen(): ReactElement {
+  return (
+    <RecoveryScreen
+      icon={FileQuestion}
+      title={recovery.noteMissingTitle}
+      body={recovery.noteMissingBody}
+      onBack={returnToNoteList}
+    />
+  );
+}
+
+export function NoteReadFailureScreen({ onRetry }: { onRetry(): void }): ReactElement {
+  return (
+    <RecoveryScreen
+      icon={TriangleAlert}
+      title={recovery.noteFailedTitle}
+      body={recovery.reasons.unknown}
+      onRetry={onRetry}
+      onBack={returnToNoteList}
+    />
+  );
+}
+
+/** The error boundary of a note. The error is not shown, because it may quote patient text. */
+export function NoteRenderFailureScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <RecoveryScreen
+      icon={TriangleAlert}
+      title={recovery.renderFailedTitle}
+      body={recovery.renderFailedBody}
+      onRetry={retry}
+      onBack={returnToNoteList}
+    />
+  );
+}
+
+/** The root error boundary. It replaces the navigator, so it cannot offer Back. */
+export function RootRenderFailureScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <RecoveryScreen
+      icon={TriangleAlert}
+      title={recovery.renderFailedTitle}
+      body={recovery.renderFailedBody}
+      onRetry={retry}
+    />
+  );
+}

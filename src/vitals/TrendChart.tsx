@@ -1,0 +1,148 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts';
+
+import { convertFromCelsius } from '../domain/temperature';
+import type { Reading } from '../domain/trend';
+import { getAvpuLevel, type Metric } from '../domain/vitalSet';
+import { strings } from '../i18n/en';
+import { formatReading } from '../i18n/formatVitals';
+import { useNoteTimeFormat } from '../notes/NoteContext';
+import { useNow, useSetting } from '../stores/StoresContext';
+import { Text } from '../ui/Text';
+import { useColors } from '../ui/theme';
+import { useLayout } from '../ui/useLayout';
+import {
+  calculateValueAxis,
+  positionReadings,
+  selectLabeledPoints,
+  thinPoints,
+} from './chartLayout';
+
+/** The padding and border of the card around the chart, both sides together. */
+const CARD_INSET = 34;
+const PLOT_HEIGHT = 84;
+/** gifted-charts leaves this much room above the top rule. */
+const PLOT_TOP_MARGIN = 10;
+const MAX_LABEL_SCALE = 1.3;
+const MAX_MARKED_POINT_COUNT = 24;
+const MAX_SPOKEN_READING_COUNT = 6;
+
+/** The axis labels are drawn here, because those of gifted-charts clip at 18 pt. */
+export function TrendChart({
+  metric,
+  readings,
+}: {
+  metric: Metric;
+  readings: Reading[];
+}): ReactElement {
+  const colors = useColors();
+  const tempUnit = useSetting('tempUnit');
+  const now = useNow();
+  const { formatTime, formatShortDate, formatRecentTime, isSameDay } = useNoteTimeFormat();
+  const { contentWidth, textScale } = useLayout();
+  const [width, setWidth] = useState(contentWidth - CARD_INSET);
+
+  const labelScale = Math.min(textScale, MAX_LABEL_SCALE);
+  const valueLabelWidth = 40 * labelScale;
+  const timeLabelWidth = 68 * labelScale;
+  const sectionHeight = metric === 'avpu' ? (PLOT_HEIGHT / 3) * labelScale : PLOT_HEIGHT;
+  const chartWidth = width - valueLabelWidth;
+  const edgeSpacing = timeLabelWidth / 2 - 6;
+
+  const points = thinPoints(positionReadings(readings, chartWidth - 2 * edgeSpacing));
+  const data = points.map(({ x, value }) => ({
+    x,
+    value: metric === 'tempC' ? convertFromCelsius(value, tempUnit) : value,
+  }));
+  const axis = calculateValueAxis(
+    metric,
+    data.map(({ value }) => value),
+  );
+  const axisValues = Array.from(
+    { length: axis.sectionCount + 1 },
+    (_, index) => axis.max - (index * (axis.max - axis.min)) / axis.sectionCount,
+  );
+  const hasDates = !isSameDay(readings[0]?.takenAt ?? now, now);
+  const spokenReadings = readings
+    .slice(-MAX_SPOKEN_READING_COUNT)
+    .map(
+      ({ value, takenAt }) =>
+        `${formatReading(metric, value, tempUnit)} ${strings.trend.at(formatRecentTime(takenAt))}`,
+    );
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={strings.vitals.chartSummary(
+        strings.metrics.names[metric],
+        readings.length,
+        spokenReadings,
+      )}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <View
+        className="pointer-events-none"
+        style={{
+          paddingLeft: valueLabelWidth,
+          height: sectionHeight * axis.sectionCount + 2 * PLOT_TOP_MARGIN + 2,
+        }}
+      >
+        <LineChart
+          data={data}
+          xOffset={0}
+          xScale={1}
+          width={chartWidth}
+          height={sectionHeight * axis.sectionCount}
+          initialSpacing={edgeSpacing}
+          endSpacing={0}
+          yAxisOffset={axis.min}
+          maxValue={axis.max - axis.min}
+          noOfSections={axis.sectionCount}
+          hideYAxisText
+          yAxisLabelWidth={0}
+          yAxisThickness={0}
+          xAxisLabelsHeight={0}
+          xAxisColor={colors.divider}
+          rulesColor={colors.divider}
+          rulesType="solid"
+          color={colors.accent}
+          thickness={points.length > MAX_MARKED_POINT_COUNT ? 2 : 3}
+          dataPointsColor={colors.accent}
+          dataPointsRadius={6}
+          hideDataPoints={points.length > MAX_MARKED_POINT_COUNT}
+          disableScroll
+        />
+      </View>
+      {axisValues.map((value, index) => (
+        <Text
+          key={value}
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          className="absolute left-0"
+          style={{ top: PLOT_TOP_MARGIN + index * sectionHeight - 12 * labelScale }}
+        >
+          {metric === 'avpu' ? getAvpuLevel(value) : value}
+        </Text>
+      ))}
+      <View style={{ height: (hasDates ? 48 : 24) * labelScale }}>
+        {selectLabeledPoints(points, timeLabelWidth).map(({ x, takenAt }) => (
+          <Text
+            key={x}
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            className="absolute text-center"
+            style={{
+              width: timeLabelWidth,
+              left: valueLabelWidth + edgeSpacing + x - timeLabelWidth / 2,
+            }}
+          >
+            {hasDates ? `${formatTime(takenAt)}\n${formatShortDate(takenAt)}` : formatTime(takenAt)}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
