@@ -1,0 +1,34 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { App } from '../src/App';
+import { MIGRATIONS } from '../src/database/migrations';
+import { createNoteStorage } from '../src/database/noteStorage';
+import { createDeviceServices } from '../src/platform/deviceServices';
+import { sqliteDriver } from '../src/platform/sqliteDriver';
+import { BROWSER_STAND_INS } from './browserStandIns';
+import { exposeConnections, previewControls } from './previewControls';
+import { createSampleStorage } from './sampleNotes';
+
+const isBrowser = Platform.OS === 'web';
+const areSamplesRequested =
+  process.env.EXPO_PUBLIC_SAMPLES === '1' ||
+  (isBrowser && new URLSearchParams(window.location.search).has('samples'));
+
+const deviceServices = createDeviceServices();
+const createStorage = areSamplesRequested ? createSampleStorage : createNoteStorage;
+const services = {
+  ...deviceServices,
+  ...(isBrowser ? BROWSER_STAND_INS : {}),
+  noteStorage: createStorage({
+    ...deviceServices,
+    driver: exposeConnections(sqliteDriver),
+    migrations: MIGRATIONS,
+  }),
+};
+
+Object.assign(globalThis, { talusPreview: previewControls });
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,38 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Talus</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        background: #060908;
+      }
+      #root {
+        display: flex;
+        height: 100%;
+        max-width: 430px;
+        margin: 0 auto;
+      }
+      /* On a phone, a multiline input grows with its text, and scroll bars take no width. */
+      #root textarea {
+        field-sizing: content;
+        flex-shrink: 0;
+      }
+      #root :is(input, textarea) {
+        outline: none;
+      }
+      #root * {
+        scrollbar-width: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
