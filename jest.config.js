@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 /** Tests that render run once per phone platform. Tests of logic run once, on Node. */
 function createPlatformProject(platform) {
   return {
@@ -6,9 +8,20 @@ function createPlatformProject(platform) {
     roots: ['<rootDir>/test', '<rootDir>/app', '<rootDir>/src'],
     testMatch: ['<rootDir>/test/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
+    // The package's react-native entry is .mjs, which Jest does not transform.
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    // The chart libraries are published as ES modules.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(gifted-charts-core|'),
+    ),
+    globalSetup: '<rootDir>/test/setup/compileStyles.js',
     setupFilesAfterEnv: [
       '<rootDir>/test/setup/failOnConsole.ts',
       '<rootDir>/test/setup/nativeModules.ts',
+      '<rootDir>/test/setup/registerStyles.ts',
     ],
   };
 }
