@@ -1,33 +1,60 @@
 import { hasContent } from '../domain/text';
-import { METRICS, OBSERVATION_NAMES, type VitalSet } from '../domain/vitalSet';
+import { METRICS, OBSERVATION_NAMES, type Metric, type VitalSet } from '../domain/vitalSet';
 
 /** A temperature outside the accepted range is written in the set's note, as in "16.9 °C". */
-const TEMPERATURE_IN_TEXT = /\d\s*(?:[°º]|deg|[CF]\b)|temp\D{0,20}\d/i;
+const TEMPERATURE_IN_TEXT = /\d\s*(?:[°º]|deg|[CF]\b)|\btemp[^\d.]{0,20}\d/i;
+
+const PRESSURE_METRICS: Metric[] = ['sbp', 'dbp'];
+
+function hasTemperatureInNote({ note }: VitalSet): boolean {
+  return TEMPERATURE_IN_TEXT.test(note);
+}
 
 function listRecordedSigns(vitalSet: VitalSet): string[] {
   return [
     ...[...METRICS, ...OBSERVATION_NAMES].filter((name) => vitalSet[name] !== null),
     ...(['skin', 'note'] as const).filter((name) => hasContent(vitalSet[name])),
-    ...(TEMPERATURE_IN_TEXT.test(vitalSet.note) ? ['temperatureInNote'] : []),
+    ...(hasTemperatureInNote(vitalSet) ? ['temperatureInNote'] : []),
   ];
 }
 
-/**
- * The sets that hold the latest value of at least one sign, newest first. Each keeps its
- * observations and note, and loses the metrics that a later set supersedes.
- */
+/** A blood pressure stays whole. Observations stay whole beside a metric, which they qualify. */
+function removeSupersededSigns(vitalSet: VitalSet, latestSigns: string[]): VitalSet {
+  const isLatest = (name: string): boolean => latestSigns.includes(name);
+  const supersededMetrics = METRICS.filter((metric) =>
+    PRESSURE_METRICS.includes(metric) ? !PRESSURE_METRICS.some(isLatest) : !isLatest(metric),
+  );
+  const hasLatestMetric = METRICS.some(isLatest);
+  const supersededObservations = OBSERVATION_NAMES.filter(
+    (name) => !hasLatestMetric && !isLatest(name),
+  );
+  return {
+    ...vitalSet,
+    ...Object.fromEntries(
+      [...supersededMetrics, ...supersededObservations].map((name) => [name, null]),
+    ),
+    skin: hasLatestMetric || isLatest('skin') ? vitalSet.skin : '',
+  };
+}
+
+/** The sets that hold the latest value of at least one sign, newest first. Each keeps its note. */
 export function selectLatestSigns(vitalSets: VitalSet[]): VitalSet[] {
   const reportedSigns = new Set<string>();
   const latestSets: VitalSet[] = [];
   for (const vitalSet of [...vitalSets].reverse()) {
-    const signs = listRecordedSigns(vitalSet);
-    if (signs.every((sign) => reportedSigns.has(sign))) continue;
-    const supersededMetrics = METRICS.filter((metric) => reportedSigns.has(metric));
-    latestSets.push({
-      ...vitalSet,
-      ...Object.fromEntries(supersededMetrics.map((metric) => [metric, null])),
-    });
-    signs.forEach((sign) => reportedSigns.add(sign));
+    const latestSigns = listRecordedSigns(vitalSet).filter((sign) => !reportedSigns.has(sign));
+    if (latestSigns.length > 0) latestSets.push(removeSupersededSigns(vitalSet, latestSigns));
+    latestSigns.forEach((sign) => reportedSigns.add(sign));
   }
   return latestSets;
+}
+
+/** The metrics that no set holds. A temperature in a set's note counts as recorded. */
+export function listMissingMetrics(vitalSets: VitalSet[]): Metric[] {
+  return METRICS.filter((metric) =>
+    vitalSets.every(
+      (vitalSet) =>
+        vitalSet[metric] === null && !(metric === 'tempC' && hasTemperatureInNote(vitalSet)),
+    ),
+  );
 }

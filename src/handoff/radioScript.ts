@@ -1,7 +1,12 @@
-import { listRegionsInState, type Exam } from '../domain/exam';
+import {
+  countExaminedRegions,
+  listRegionsInState,
+  type Exam,
+  type ExamState,
+} from '../domain/exam';
 import type { Note } from '../domain/note';
 import { hasContent } from '../domain/text';
-import { METRICS } from '../domain/vitalSet';
+import type { VitalSet } from '../domain/vitalSet';
 import { strings } from '../i18n/en';
 import { formatQuantity } from '../i18n/formatPatient';
 import { formatLabeledText, joinSentences } from '../i18n/formatText';
@@ -17,7 +22,7 @@ import {
   type HandoffField,
   type HandoffInput,
 } from './handoffModel';
-import { selectLatestSigns } from './latestSigns';
+import { listMissingMetrics, selectLatestSigns } from './latestSigns';
 import { createInterventionField, listFindingFields } from './noteFields';
 
 const { fields, radio, handoff } = strings;
@@ -49,16 +54,40 @@ function describeComplaint({ subjective: { chiefComplaint, painScore } }: Note):
   ]);
 }
 
-function describeFindings(exam: Exam): string | null {
-  const findings = listFindingFields(exam).map(({ label, value }) => `${label}: ${value}`);
+function nameRegions(exam: Exam, state: ExamState): string {
+  const names = listRegionsInState(exam, state).map((region) => strings.exam.regions[region]);
+  return `${strings.exam.states[state]}: ${names.join(', ').toLowerCase()}`;
+}
+
+/** Where both groups exist, the smaller is named, so that the state of every region follows. */
+function describeRemainingRegions(exam: Exam): string[] {
   const clearCount = listRegionsInState(exam, 'NoFindings').length;
   const unexaminedCount = listRegionsInState(exam, 'NotExamined').length;
-  if (findings.length + clearCount === 0) return null;
+  if (clearCount === 0) return unexaminedCount === 0 ? [] : [radio.notExamined(unexaminedCount)];
+  if (unexaminedCount === 0) return [radio.noFindings(clearCount)];
+  return unexaminedCount <= clearCount
+    ? [radio.noFindings(clearCount), nameRegions(exam, 'NotExamined')]
+    : [nameRegions(exam, 'NoFindings'), radio.notExamined(unexaminedCount)];
+}
+
+function describeFindings(exam: Exam): string | null {
+  if (countExaminedRegions(exam) === 0) return null;
   return joinSentences([
-    ...findings,
-    clearCount > 0 ? radio.noFindings(clearCount) : null,
-    unexaminedCount > 0 ? radio.notExamined(unexaminedCount) : null,
+    ...listFindingFields(exam).map(({ label, value }) => `${label}: ${value}`),
+    ...describeRemainingRegions(exam),
   ]);
+}
+
+function listMissingSignNames(vitalSets: VitalSet[], notation: VitalsNotation): string[] {
+  const { shortNames, bloodPressure } = strings.metrics;
+  const missingMetrics = listMissingMetrics(vitalSets);
+  const isPressureMissing = missingMetrics.includes('sbp') && missingMetrics.includes('dbp');
+  const names = {
+    ...shortNames,
+    spo2: notation.spo2Name,
+    ...(isPressureMissing ? { sbp: bloodPressure, dbp: bloodPressure } : {}),
+  };
+  return [...new Set(missingMetrics.map((metric) => names[metric]))];
 }
 
 function listSignFields(
@@ -67,12 +96,9 @@ function listSignFields(
   notation: VitalsNotation,
 ): HandoffField[] {
   if (vitalSets.length === 0) return createRequiredField(radio.signs, null);
-  const latestSets = selectLatestSigns(vitalSets);
-  const missingNames = METRICS.filter((metric) =>
-    latestSets.every((vitalSet) => vitalSet[metric] === null),
-  ).map((metric) => (metric === 'spo2' ? notation.spo2Name : strings.metrics.shortNames[metric]));
+  const missingNames = listMissingSignNames(vitalSets, notation);
   return [
-    ...latestSets.map((vitalSet) => ({
+    ...selectLatestSigns(vitalSets).map((vitalSet) => ({
       label: radio.signsAt(times.formatInstant(vitalSet.takenAt)),
       value: describeVitalSet(vitalSet, notation),
     })),
@@ -92,12 +118,10 @@ function describeEvacuation({
   evacuation: { urgency, mode, destination, reasons },
 }: Note): string | null {
   if (urgency === null && mode === 'Undecided' && !hasContent(destination + reasons)) return null;
+  const { urgencies, modes } = strings.evacuation;
   return joinSentences([
-    formatLabeledText(
-      fields.urgency,
-      urgency ? strings.evacuation.urgencies[urgency] : notRecorded,
-    ),
-    formatLabeledText(fields.mode, strings.evacuation.modes[mode]),
+    `${fields.urgency} ${(urgency ? urgencies[urgency] : notRecorded).toLowerCase()}`,
+    `${fields.mode} ${modes[mode].toLowerCase()}`,
     formatLabeledText(fields.destination, destination),
     formatLabeledText(radio.reasons, reasons),
   ]);

@@ -14,28 +14,40 @@ export interface ShortMessages {
   lengthLimit: number;
 }
 
-/**
- * The length of the first part of `text`. A part never ends in a number, which would separate it
- * from its unit, unless no other space fits. Where possible, a number also stays with its name.
- */
+/** A break after a number separates it from its unit or from the event that it times. */
+const ENDS_IN_NUMBER = /\d[.,:;]?$/;
+/** A label or a negation. Without it, the next message can read as the opposite: "No" "injury". */
+const ENDS_IN_QUALIFIER = /(?::|\b(?:no|not|none|without|denies|left|right))$/i;
+const ENDS_IN_HIGH_SURROGATE = /[\ud800-\udbff]$/;
+/** A break at punctuation is preferred if it leaves the message at least this full. */
+const MIN_FILL_RATIO = 0.7;
+
+/** The length of the first part of `text`: the last break of the best kind that fits. */
 function findBreakIndex(text: string, capacity: number): number {
   if (text.length <= capacity) return text.length;
-  const spaceIndexes: number[] = [];
-  for (let index = capacity; index > 0; index--) {
-    if (text[index] === ' ') spaceIndexes.push(index);
-  }
-  const notAfterNumber = spaceIndexes.filter((index) => !isDigit(text[index - 1]));
-  const breakIndex =
-    notAfterNumber.find((index) => !isDigit(text[index + 1])) ??
-    notAfterNumber[0] ??
-    spaceIndexes[0];
-  if (breakIndex !== undefined) return breakIndex;
-  // One word exceeds the capacity. It is cut, though not inside a surrogate pair.
-  return /[\ud800-\udbff]/.test(text.charAt(capacity - 1)) ? capacity - 1 : capacity;
-}
+  const descendingIndexes = Array.from({ length: capacity }, (_, offset) => capacity - offset);
+  const isAfter = (pattern: RegExp, index: number): boolean => pattern.test(text.slice(0, index));
 
-function isDigit(character: string | undefined): boolean {
-  return character !== undefined && character >= '0' && character <= '9';
+  const spaces = descendingIndexes.filter((index) => text[index] === ' ');
+  const safeSpaces = spaces.filter((index) => !isAfter(ENDS_IN_NUMBER, index));
+  // A number also stays with its name, and away from the digits of the next prefix.
+  const clearSpaces = safeSpaces.filter(
+    (index) => !isAfter(ENDS_IN_QUALIFIER, index) && !/\d/.test(text.charAt(index + 1)),
+  );
+  const lateSpaces = clearSpaces.filter((index) => index >= capacity * MIN_FILL_RATIO);
+  // These apply only to a word that exceeds the capacity.
+  const wordCuts = descendingIndexes.filter((index) => !isAfter(ENDS_IN_HIGH_SURROGATE, index));
+
+  return (
+    lateSpaces.find((index) => isAfter(/[.!?]$/, index)) ??
+    lateSpaces.find((index) => isAfter(/[,;]$/, index)) ??
+    clearSpaces[0] ??
+    safeSpaces[0] ??
+    spaces[0] ??
+    wordCuts.find((index) => !isAfter(ENDS_IN_NUMBER, index)) ??
+    wordCuts[0] ??
+    capacity
+  );
 }
 
 function splitText(text: string, capacity: number): string[] {
