@@ -11,7 +11,7 @@ import { TimeField } from '../notes/TimeField';
 import { useNoteField } from '../notes/useNoteField';
 import { Button } from '../ui/Button';
 import { createChoices } from '../ui/ChoiceGroup';
-import { GroupHeading } from '../ui/Field';
+import { RuledHeading } from '../ui/Field';
 import { Grid } from '../ui/Grid';
 import { FailureNotice } from '../ui/Notice';
 import { ScrollContent } from '../ui/ScrollContent';
@@ -81,7 +81,7 @@ export function DetailsScreen(): ReactElement {
         <AgeAndWeightFields />
         <SexField />
         <NoteTextField group="details" name="emergencyContact" isSingleLine />
-        <GroupHeading>{strings.details.incidentGroup}</GroupHeading>
+        <RuledHeading>{strings.details.incidentGroup}</RuledHeading>
         <NoteTextField group="details" name="locationText" isSingleLine />
         <IncidentTimeField />
         <NoteTextField group="details" name="providerName" isSingleLine />

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { QUANTITY_RANGES } from '../domain/limits';
 import type { AgeUnit, Quantity, WeightUnit } from '../domain/note';
@@ -52,6 +53,14 @@ function QuantitySheet<Unit extends AgeUnit | WeightUnit>({
   const [text, setText] = useState(field.value ? String(field.value.value) : '');
   const [unit, setUnit] = useState(field.value?.unit ?? defaultUnit);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
+
+  /** On a small phone, an error leaves room for the number or the units. Shows the one at fault. */
+  function scrollToRefusedInput(): void {
+    if (errorMessage === strings.validation.unitMissing)
+      scrollRef.current?.scrollToEnd({ animated: false });
+    else scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   function handleKey(key: KeypadKey): void {
     setText((current) => applyKeypadKey(current, key));
@@ -95,6 +104,8 @@ function QuantitySheet<Unit extends AgeUnit | WeightUnit>({
       }
     >
       <KeypadLayout
+        scrollRef={scrollRef}
+        onViewportLayout={scrollToRefusedInput}
         message={errorMessage && <Notice isError message={errorMessage} />}
         keypad={<Keypad hasDecimalPoint onKey={handleKey} />}
       >

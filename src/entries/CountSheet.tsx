@@ -15,7 +15,7 @@ import { useServices } from '../services/ServicesContext';
 import { Button } from '../ui/Button';
 import { ButtonPair } from '../ui/Grid';
 import { applyKeypadKey, Keypad } from '../ui/Keypad';
-import { KeypadLayout, KeypadReadout } from '../ui/KeypadLayout';
+import { KeypadLayout } from '../ui/KeypadLayout';
 import { Notice } from '../ui/Notice';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Sheet } from '../ui/Sheet';
@@ -23,6 +23,7 @@ import { useSheets } from '../ui/SheetHost';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/theme';
 import { useAnnouncement } from '../ui/useAnnouncement';
+import { useLayout } from '../ui/useLayout';
 import { useWakeLock } from '../ui/useWakeLock';
 import { useCountdown } from './useCountdown';
 
@@ -88,6 +89,7 @@ function RunningCount({
   const { count } = strings;
   const { playHaptic } = useServices();
   const { closeSheet } = useSheets();
+  const { isShort } = useLayout();
   const secondsLeft = useCountdown(timer.endsAt);
   const [digits, setDigits] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -137,12 +139,15 @@ function RunningCount({
             />
           }
         >
-          <View className="grow justify-center rounded-card bg-accent p-3">
-            <Text variant="title" color="onAccent" className="text-center">
+          <View className="grow justify-center rounded-card bg-accent px-3 py-1">
+            <Text
+              variant={isShort ? 'heading' : 'display'}
+              color="onAccent"
+              className="text-center"
+            >
               {statusLine}
             </Text>
           </View>
-          <KeypadReadout label={count.counted} text={digits} isInvalid={errorMessage !== null} />
         </KeypadLayout>
       ) : (
         <CountdownRing secondsLeft={secondsLeft} durationSeconds={timer.durationSeconds} />

@@ -25,7 +25,7 @@ export function EntryCard({
   const { formatTime } = useNoteTimeFormat();
   const now = useNow();
   return (
-    <View>
+    <View className="gap-2">
       <DayHeading instant={instant} previousInstant={previousInstant} />
       <Card className="gap-1 py-3 pl-4 pr-3">
         <View className="flex-row flex-wrap items-center justify-between gap-1">

@@ -8,7 +8,7 @@ import type { PendingIntervention } from '../domain/pendingEntry';
 import type { ValidationError } from '../domain/validation';
 import { strings } from '../i18n/en';
 import { describeEntryIssue } from '../i18n/formatIssue';
-import { ClockSetBackNotice } from '../notes/ClockSetBackNotice';
+import { useClockSetBackNotice } from '../notes/useClockSetBackNotice';
 import { useNoteTimeFormat, usePatientHeader } from '../notes/NoteContext';
 import { TimeField } from '../notes/TimeField';
 import { useSetting } from '../stores/StoresContext';
@@ -35,6 +35,7 @@ export function InterventionEditor({
   const { openSheet, closeSheet } = useSheets();
   const { formatRecentTime } = useNoteTimeFormat();
   const tempUnit = useSetting('tempUnit');
+  const clockNotice = useClockSetBackNotice();
   const { record } = entry;
 
   function updateRecord(patch: Partial<Intervention>): void {
@@ -72,7 +73,7 @@ export function InterventionEditor({
       }
     >
       <ScrollContent>
-        <ClockSetBackNotice />
+        {clockNotice}
         <TextField
           isRequired
           autoFocus={initialEntry.record.description === ''}

@@ -22,7 +22,6 @@ import {
 import { getCellText } from '../domain/vitalSetEntry';
 import { strings } from '../i18n/en';
 import { formatReading, getMetricLabel, getMetricUnit } from '../i18n/formatVitals';
-import { ClockSetBackNotice } from '../notes/ClockSetBackNotice';
 import { useNote, useNoteTimeFormat } from '../notes/NoteContext';
 import { ChoiceGroup } from '../ui/ChoiceGroup';
 import { Grid } from '../ui/Grid';
@@ -58,23 +57,29 @@ const MetricCell = memo(function MetricCell({
   isInvalid,
   dispatch,
 }: MetricCellProps): ReactElement {
-  const activeClass = isActive
-    ? 'border-2 border-accent bg-accentSubtle px-[7px] py-[3px]'
-    : 'border border-outline px-2 py-1';
+  const { isNarrow } = useLayout();
+  const highlightClass = isInvalid
+    ? 'border-danger bg-dangerSubtle'
+    : 'border-accent bg-accentSubtle';
+  // The padding makes up for the thicker border, so that the text does not shift.
+  const frameClass =
+    isActive || isInvalid ? `border-2 ${highlightClass}` : 'border border-outline p-px';
   return (
     <Touchable
       aria-label={text === '' ? label : `${label}, ${text}`}
       accessibilityState={{ selected: isActive }}
       haptic="key"
-      className={`min-h-[72px] grow rounded-control ${isInvalid ? 'border-2 border-danger bg-dangerSubtle px-[7px] py-[3px]' : activeClass}`}
+      className={`grow rounded-control ${frameClass}`}
       onPress={() => dispatch({ type: 'selectMetric', metric })}
     >
-      <Text color="textSecondary">{label}</Text>
-      <View className="flex-row items-center gap-0.5">
-        <Text variant="title" className="min-h-9 shrink">
-          {text}
-        </Text>
-        {isActive && <Caret />}
+      <View className={isNarrow ? 'px-1' : 'px-2 py-1'}>
+        <Text color="textSecondary">{label}</Text>
+        <View className="flex-row items-center gap-0.5">
+          <Text variant="title" className="min-h-9 shrink">
+            {text}
+          </Text>
+          {isActive && <Caret />}
+        </View>
       </View>
     </Touchable>
   );
@@ -205,7 +210,6 @@ export function MetricsPage({
       message={message}
       keypad={<EditorKeypad activeMetric={activeMetric} dispatch={dispatch} />}
     >
-      <ClockSetBackNotice />
       <View onLayout={handleGridLayout}>
         <Grid {...CELL_GRID}>
           {NUMERIC_METRICS.map((metric) => (

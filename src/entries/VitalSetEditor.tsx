@@ -9,6 +9,7 @@ import { describeEntryIssue } from '../i18n/formatIssue';
 import { useNoteTimeFormat, usePatientHeader } from '../notes/NoteContext';
 import { TimeSheet } from '../notes/TimeSheet';
 import { Button, InlineButton } from '../ui/Button';
+import { useClockSetBackNotice } from '../notes/useClockSetBackNotice';
 import { ButtonPair } from '../ui/Grid';
 import { FailureNotice, Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
@@ -63,6 +64,10 @@ export function VitalSetEditor({ initialEntry }: { initialEntry: PendingVitalSet
     />
   );
   const failureNotice = persistence.hasFailed && <FailureNotice {...persistence} />;
+  const issueNotice = issue && (
+    <Notice isError message={describeEntryIssue(issue, entry.tempUnit)} />
+  );
+  const clockNotice = useClockSetBackNotice();
   // Where pinned controls would leave no room for the cells, these two scroll with the cells.
   const isPageButtonPinned = !isLargeText || page === 'observations';
 
@@ -91,13 +96,7 @@ export function VitalSetEditor({ initialEntry }: { initialEntry: PendingVitalSet
         <MetricsPage
           state={state}
           dispatch={dispatch}
-          message={
-            issue ? (
-              <Notice isError message={describeEntryIssue(issue, entry.tempUnit)} />
-            ) : (
-              failureNotice
-            )
-          }
+          message={issueNotice || failureNotice || clockNotice}
         >
           {isNarrow && timeButton}
           {!isPageButtonPinned && pageButton}

@@ -8,7 +8,7 @@ import { NextSectionButton, NoteScreen } from '../notes/NoteScreen';
 import { OptionalTimeField } from '../notes/TimeField';
 import { useNoteField } from '../notes/useNoteField';
 import { createChoices } from '../ui/ChoiceGroup';
-import { GroupHeading } from '../ui/Field';
+import { RuledHeading } from '../ui/Field';
 import { ScrollContent } from '../ui/ScrollContent';
 
 const URGENCY_CHOICES = createChoices(URGENCIES, strings.evacuation.urgencies);
@@ -65,7 +65,7 @@ export function EvacuationScreen(): ReactElement {
         <NoteTextField group="evacuation" name="reasons" />
         <NoteTextField group="evacuation" name="conditions" />
         <NoteTextField group="evacuation" name="destination" isSingleLine />
-        <GroupHeading>{strings.evacuation.handover}</GroupHeading>
+        <RuledHeading>{strings.evacuation.handover}</RuledHeading>
         <NoteTextField group="evacuation" name="handoverTo" isSingleLine />
         <HandoverTimeField />
       </ScrollContent>

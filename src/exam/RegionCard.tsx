@@ -65,7 +65,8 @@ export function RegionCard({ region }: { region: ExamRegion }): ReactElement {
         label={name}
         choices={EXAM_STATES.map((value) => ({
           value,
-          label: strings.exam.states[value],
+          // Two-word labels always take two lines, so that none fills its button to the edges.
+          label: strings.exam.states[value].replace(' ', '\n'),
           accessibleName: `${name}: ${strings.exam.states[value]}`,
           isMuted: value === 'NotExamined',
         }))}

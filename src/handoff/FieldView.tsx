@@ -19,7 +19,7 @@ export function FieldView({ label, value, detail, isGap }: HandoffField): ReactE
 /** Short fields share a row, and a long one takes a row of its own. */
 export function FieldList({ fields }: { fields: HandoffField[] }): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-x-7 gap-y-3">
+    <View className="flex-row flex-wrap gap-x-6 gap-y-3">
       {fields.map((field, index) => (
         <FieldView key={index} {...field} />
       ))}

@@ -36,7 +36,7 @@ function EventRow({ event, previousEvent, isLast }: EventRowProps): ReactElement
   );
 
   return (
-    <View>
+    <View className="gap-2">
       {isNewDay && <RuledHeading>{formatDate(event)}</RuledHeading>}
       <View accessible className="flex-row gap-2.5">
         {!isLargeText && time}

@@ -186,7 +186,6 @@ export const strings = {
     missingVitals: 'At least one set',
     allRegions: (count: number) => `All ${count} regions`,
     unsavedTitle: 'Not in the note yet',
-    backToNote: 'Back to the note',
     completeAnyway: 'Mark complete anyway',
   },
 
@@ -340,7 +339,6 @@ export const strings = {
     secondsLeft: 'seconds left',
     restart: 'Start over',
     finished: 'Time is up. Enter your count.',
-    counted: 'Counted',
     arithmetic: (count: number, seconds: number, rate: number) =>
       `${count} in ${seconds} s = ${rate} per min`,
     accept: 'Accept',

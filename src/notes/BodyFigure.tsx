@@ -13,6 +13,7 @@ import { strings } from '../i18n/en';
 import { formatNameList } from '../i18n/formatText';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/theme';
+import { useLayout } from '../ui/useLayout';
 import {
   BACK_SHAPES,
   FIGURE_SIZE,
@@ -23,6 +24,10 @@ import {
 
 // The side and view labels are sized to the drawing, which does not follow the text scale.
 const MAX_LABEL_SCALE = 1.3;
+
+/** Both views, with the gaps and the card padding around them. */
+const FIGURES_WIDTH = 2 * FIGURE_SIZE.width + 32;
+const KEY_WIDTH = 148;
 
 /** The states differ in outline and fill as well as color, and Findings carries a cross. */
 function ShapeInState({ shape, state }: { shape: RegionShape; state: ExamState }): ReactElement {
@@ -113,8 +118,10 @@ export function BodyFigure({
   children?: ReactElement;
 }): ReactElement {
   const { front, back, patientLeft, patientRight, states, regions } = strings.exam;
+  const { contentWidth, textScale } = useLayout();
+  const isSideBySide = contentWidth >= FIGURES_WIDTH + KEY_WIDTH * textScale;
   return (
-    <View className="flex-row flex-wrap items-center justify-around gap-x-2 gap-y-3">
+    <View className={`items-center justify-around gap-2 ${isSideBySide ? 'flex-row' : ''}`}>
       <View accessible role="img" aria-label={describeExam(exam)} className="items-center gap-1">
         <View className="flex-row gap-1">
           <FigureView
@@ -132,7 +139,13 @@ export function BodyFigure({
         </View>
         <Swatch state={exam.skin.state} label={regions.skin} />
       </View>
-      <View className="gap-3">
+      <View
+        className={
+          isSideBySide
+            ? 'gap-3'
+            : 'flex-row flex-wrap items-center justify-around gap-2 self-stretch'
+        }
+      >
         {children}
         <View aria-hidden className="gap-1">
           {[...EXAM_STATES].reverse().map((state) => (

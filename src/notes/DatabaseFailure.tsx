@@ -40,7 +40,14 @@ export function DatabaseFailure({
   return (
     <Screen
       header={header}
-      footer={<Button label={strings.common.tryAgain} variant="accent" onPress={retrying.run} />}
+      footer={
+        <Button
+          label={strings.common.tryAgain}
+          variant="accent"
+          isBusy={retrying.isBusy}
+          onPress={retrying.run}
+        />
+      }
     >
       <ScrollContent>
         <EmptyState isError icon={DatabaseX} title={title} body={recovery.reasons[reason]}>

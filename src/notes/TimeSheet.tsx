@@ -17,8 +17,7 @@ import { KeypadLayout, KeypadReadout } from '../ui/KeypadLayout';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { useSheets } from '../ui/SheetHost';
-import { Text } from '../ui/Text';
-import { ClockSetBackNotice } from './ClockSetBackNotice';
+import { useClockSetBackNotice } from './useClockSetBackNotice';
 import { useNote, useNoteTimeFormat, usePatientHeader } from './NoteContext';
 
 const EARLIER_STEPS_MINUTES = [5, 15];
@@ -40,6 +39,7 @@ export function TimeSheet({ label, instant, onSet, onClear }: TimeSheetProps): R
   const { closeSheet } = useSheets();
   const { formatTime, formatDay } = useNoteTimeFormat();
   const utcOffsetMinutes = useNote((note) => note.utcOffsetMinutes);
+  const clockNotice = useClockSetBackNotice();
   const scrollRef = useRef<ScrollView>(null);
 
   // baseInstant supplies the day, and also the time of day until a key is pressed.
@@ -94,23 +94,23 @@ export function TimeSheet({ label, instant, onSet, onClear }: TimeSheetProps): R
     >
       <KeypadLayout
         scrollRef={scrollRef}
-        message={errorMessage && <Notice isError message={errorMessage} />}
+        message={errorMessage ? <Notice isError message={errorMessage} /> : clockNotice}
         keypad={<Keypad onKey={handleKey} />}
       >
-        <KeypadReadout
-          label={strings.time.title}
-          text={typedDigits === null ? formatTime(baseInstant) : formatTypedDigits(typedDigits)}
-          isInvalid={errorMessage !== null}
-        />
         <View className="flex-row items-center gap-2">
           <IconButton
             label={strings.time.previousDay}
             icon={ChevronLeft}
             onPress={() => updateSelection(baseInstant - millisecondsInDay, typedDigits)}
           />
-          <Text variant="heading" aria-live="polite" className="flex-1 text-center">
-            {formatDay(baseInstant)}
-          </Text>
+          <View className="flex-1">
+            <KeypadReadout
+              label={strings.time.title}
+              caption={formatDay(baseInstant)}
+              text={typedDigits === null ? formatTime(baseInstant) : formatTypedDigits(typedDigits)}
+              isInvalid={errorMessage !== null}
+            />
+          </View>
           <IconButton
             label={strings.time.nextDay}
             icon={ChevronRight}
@@ -133,7 +133,6 @@ export function TimeSheet({ label, instant, onSet, onClear }: TimeSheetProps): R
           ))}
         </Grid>
         {selectedInstant !== null && <DeviceTimeHint instant={selectedInstant} />}
-        <ClockSetBackNotice />
       </KeypadLayout>
     </Sheet>
   );

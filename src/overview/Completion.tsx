@@ -50,12 +50,13 @@ function CompletionSheet(): ReactElement {
   return (
     <Sheet
       {...usePatientHeader()}
+      isClosedFromFooter
       title={isBlocked ? completion.missingTitle : completion.unsavedTitle}
       footer={
         <>
           <FailureNotice {...completing} />
           {!isBlocked && <Button label={completion.completeAnyway} onPress={completing.run} />}
-          <Button label={completion.backToNote} variant="primary" onPress={closeSheet} />
+          <Button label={strings.common.close} variant="primary" onPress={closeSheet} />
         </>
       }
     >

@@ -10,7 +10,7 @@ import { NextSectionButton, NoteScreen } from '../notes/NoteScreen';
 import { OptionalTimeField } from '../notes/TimeField';
 import { useNoteField } from '../notes/useNoteField';
 import { Button } from '../ui/Button';
-import { GroupHeading } from '../ui/Field';
+import { RuledHeading } from '../ui/Field';
 import { ButtonPair } from '../ui/Grid';
 import { ScrollContent } from '../ui/ScrollContent';
 
@@ -72,7 +72,7 @@ export function SubjectiveScreen(): ReactElement {
         <NoteTextField group="subjective" name="mechanism" isRequired />
         <OnsetField />
         <PainField />
-        <GroupHeading>{strings.subjective.sampleHistory}</GroupHeading>
+        <RuledHeading>{strings.subjective.sampleHistory}</RuledHeading>
         <NoteTextField group="subjective" name="symptoms" />
         <HistoryField name="allergies" />
         <HistoryField name="medications" />

@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useColors } from './theme';
 import { Touchable } from './Touchable';
 import { useLayout } from './useLayout';
 
@@ -26,18 +28,28 @@ interface ButtonProps {
   icon?: LucideIcon;
   accessibilityHint?: string;
   disabled?: boolean;
+  isBusy?: boolean;
 }
 
-export function Button({ label, variant = 'outline', icon, ...props }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  variant = 'outline',
+  icon,
+  isBusy,
+  ...props
+}: ButtonProps): ReactElement {
   const { className, color } = props.disabled ? DISABLED_APPEARANCE : VARIANTS[variant];
   const { isNarrow } = useLayout();
+  const colors = useColors();
   return (
     <Touchable
       aria-label={label}
+      aria-busy={isBusy}
       className={`min-h-button flex-row items-center justify-center gap-1.5 rounded-[30px] border px-2 py-1 ${className}`}
       {...props}
     >
-      {icon && !isNarrow && <Icon icon={icon} color={color} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {icon && !isNarrow && !isBusy && <Icon icon={icon} color={color} />}
       <Text variant="label" color={color} className="shrink text-center">
         {label}
       </Text>

@@ -33,11 +33,18 @@ export function ConfirmationSheet({
 
   return (
     <Sheet
+      isClosedFromFooter
       title={title}
       footer={
         <>
           <FailureNotice {...confirmation} />
-          <Button label={confirmLabel} variant="danger" icon={Trash} onPress={confirmation.run} />
+          <Button
+            label={confirmLabel}
+            variant="danger"
+            icon={Trash}
+            isBusy={confirmation.isBusy}
+            onPress={confirmation.run}
+          />
           <Button label={strings.common.cancel} onPress={closeSheet} />
         </>
       }

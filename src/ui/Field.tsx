@@ -20,14 +20,14 @@ interface FieldProps {
 export function Field({ label, isRequired, accessory, children }: FieldProps): ReactElement {
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap items-end justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-end gap-x-2">
         <Text variant="label" className="shrink">
           {label}
           {isRequired && (
             <Text variant="label" color="accent">{` · ${strings.common.required}`}</Text>
           )}
         </Text>
-        {accessory}
+        {accessory && <View className="ml-auto max-w-full">{accessory}</View>}
       </View>
       {children}
     </View>
@@ -70,7 +70,7 @@ export function GroupHeading({ children }: { children: string }): ReactElement {
 
 export function RuledHeading({ children }: { children: string }): ReactElement {
   return (
-    <View className="flex-row items-center gap-3 pb-2 pt-1">
+    <View className="flex-row items-center gap-3 pt-1">
       <GroupHeading>{children}</GroupHeading>
       <View className="h-px flex-1 bg-divider" />
     </View>

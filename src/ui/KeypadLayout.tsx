@@ -28,6 +28,7 @@ export function KeypadLayout({
     <View className="shrink grow gap-2">
       <ScrollView
         ref={scrollRef}
+        persistentScrollbar
         onLayout={onViewportLayout}
         tabIndex={0}
         contentContainerClassName="grow gap-2 px-4"
@@ -47,18 +48,30 @@ export function KeypadLayout({
 interface KeypadReadoutProps {
   label: string;
   text: string;
+  /** A line above the value. */
+  caption?: string;
   isInvalid?: boolean;
 }
 
 /** The one value that a keypad is editing. */
-export function KeypadReadout({ label, text, isInvalid }: KeypadReadoutProps): ReactElement {
+export function KeypadReadout({
+  label,
+  text,
+  caption,
+  isInvalid,
+}: KeypadReadoutProps): ReactElement {
   return (
     <View
       accessible
       role="status"
-      aria-label={`${label}, ${text}`}
-      className={`min-h-[68px] items-center justify-center rounded-control border-2 px-3 ${isInvalid ? 'border-danger bg-dangerSubtle' : 'border-accent bg-accentSubtle'}`}
+      aria-label={[label, caption, text].filter(Boolean).join(', ')}
+      className={`min-h-[68px] items-center justify-center rounded-control border-2 px-1 ${isInvalid ? 'border-danger bg-dangerSubtle' : 'border-accent bg-accentSubtle'}`}
     >
+      {caption && (
+        <Text variant="label" color="accent" className="text-center">
+          {caption}
+        </Text>
+      )}
       {text === '' ? (
         <Caret />
       ) : (

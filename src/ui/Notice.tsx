@@ -22,14 +22,14 @@ interface NoticeProps {
 /** An inline message. An error is announced when it appears. */
 export function Notice({ message, isError = false, icon, action }: NoticeProps): ReactElement {
   const color = isError ? 'danger' : 'accent';
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   useAnnouncement(isError ? message : null);
   return (
     <View
       className={`min-h-target rounded-control px-3 ${isLargeText ? '' : 'flex-row items-center'} ${isError ? 'bg-dangerSubtle' : 'bg-accentSubtle'}`}
     >
       <View className="shrink grow flex-row items-center gap-2 py-1">
-        <Icon icon={icon ?? (isError ? CircleAlert : Info)} color={color} />
+        {!isNarrow && <Icon icon={icon ?? (isError ? CircleAlert : Info)} color={color} />}
         <Text role={isError ? 'alert' : undefined} variant="label" color={color} className="shrink">
           {message}
         </Text>

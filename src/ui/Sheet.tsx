@@ -28,12 +28,15 @@ export interface SheetProps extends Pick<HeaderProps, 'title' | 'label' | 'capti
   footer?: ReactNode;
   /** Required for a sheet with a text input, which the keyboard would otherwise cover. */
   isFullHeight?: boolean;
+  /** The footer has a Close button, so the header omits its own. */
+  isClosedFromFooter?: boolean;
   children: ReactNode;
 }
 
 export function Sheet({
   footer,
   isFullHeight,
+  isClosedFromFooter,
   children,
   ...headerProps
 }: SheetProps): ReactElement {
@@ -80,7 +83,11 @@ export function Sheet({
               <View className="mt-2 h-1 w-10 self-center rounded-full bg-outline" />
               <Header
                 {...headerProps}
-                leading={<IconButton label={strings.common.close} icon={X} onPress={closeSheet} />}
+                leading={
+                  !isClosedFromFooter && (
+                    <IconButton label={strings.common.close} icon={X} onPress={closeSheet} />
+                  )
+                }
               />
             </View>
           </GestureDetector>

@@ -88,17 +88,18 @@ function Layer({ setSheets, depth, sheetId, isCovered, children }: LayerProps): 
   );
 }
 
+interface SheetHostProps {
+  routePath: string;
+  /** Reports whether any sheet is open. */
+  onCoverChange?(isCovered: boolean): void;
+  children: ReactNode;
+}
+
 /**
  * Draws a stack of sheets above `children`, and closes them when `routePath` changes. They are plain
  * views, because iOS freezes when one native modal is presented while another is being dismissed.
  */
-export function SheetHost({
-  routePath,
-  children,
-}: {
-  routePath: string;
-  children: ReactNode;
-}): ReactElement {
+export function SheetHost({ routePath, onCoverChange, children }: SheetHostProps): ReactElement {
   const [sheets, setSheets] = useState<OpenSheet[]>([]);
   const [sheetsRoutePath, setSheetsRoutePath] = useState(routePath);
   if (sheetsRoutePath !== routePath) {
@@ -106,9 +107,12 @@ export function SheetHost({
     setSheets([]);
   }
 
+  const isCovered = sheets.length > 0;
+  useEffect(() => onCoverChange?.(isCovered), [onCoverChange, isCovered]);
+
   return (
     <View className="flex-1 overflow-hidden">
-      <Layer setSheets={setSheets} depth={0} sheetId={null} isCovered={sheets.length > 0}>
+      <Layer setSheets={setSheets} depth={0} sheetId={null} isCovered={isCovered}>
         {children}
       </Layer>
       {sheets.map(({ id, content }, index) => (

@@ -22,13 +22,16 @@ import {
 /** The padding and border of the card around the chart, both sides together. */
 const CARD_INSET = 34;
 const PLOT_HEIGHT = 84;
-/** gifted-charts leaves this much room above the top rule. */
-const PLOT_TOP_MARGIN = 10;
+/** gifted-charts clips at its axis limits, so its range extends this far beyond the outer rules. */
+const PLOT_MARGIN = 10;
 const MAX_LABEL_SCALE = 1.3;
 const MAX_MARKED_POINT_COUNT = 24;
 const MAX_SPOKEN_READING_COUNT = 6;
 
-/** The axis labels are drawn here, because those of gifted-charts clip at 18 pt. */
+/** Without a label component, gifted-charts labels each point with its x coordinate. */
+const renderNoLabel = (): null => null;
+
+/** gifted-charts draws the series. The axes are drawn here, because its labels clip at 18 pt. */
 export function TrendChart({
   metric,
   readings,
@@ -44,6 +47,7 @@ export function TrendChart({
   const [width, setWidth] = useState(contentWidth - CARD_INSET);
 
   const labelScale = Math.min(textScale, MAX_LABEL_SCALE);
+  const labelHeight = 24 * labelScale;
   const valueLabelWidth = 40 * labelScale;
   const timeLabelWidth = 68 * labelScale;
   const sectionHeight = metric === 'avpu' ? (PLOT_HEIGHT / 3) * labelScale : PLOT_HEIGHT;
@@ -53,6 +57,7 @@ export function TrendChart({
   const points = thinPoints(positionReadings(readings, chartWidth - 2 * edgeSpacing));
   const data = points.map(({ x, value }) => ({
     x,
+    labelComponent: renderNoLabel,
     value: metric === 'tempC' ? convertFromCelsius(value, tempUnit) : value,
   }));
   const axis = calculateValueAxis(
@@ -63,6 +68,8 @@ export function TrendChart({
     { length: axis.sectionCount + 1 },
     (_, index) => axis.max - (index * (axis.max - axis.min)) / axis.sectionCount,
   );
+  const rulesHeight = sectionHeight * axis.sectionCount;
+  const valueMargin = ((axis.max - axis.min) * PLOT_MARGIN) / rulesHeight;
   const hasDates = !isSameDay(readings[0]?.takenAt ?? now, now);
   const spokenReadings = readings
     .slice(-MAX_SPOKEN_READING_COUNT)
@@ -82,31 +89,40 @@ export function TrendChart({
       )}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
+      {axisValues.map((value, index) => (
+        <View
+          key={value}
+          className="absolute inset-x-0 flex-row items-center"
+          style={{ top: PLOT_MARGIN + index * sectionHeight - labelHeight / 2 }}
+        >
+          <Text
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            style={{ width: valueLabelWidth }}
+          >
+            {metric === 'avpu' ? getAvpuLevel(value) : value}
+          </Text>
+          <View className="h-px flex-1 bg-divider" />
+        </View>
+      ))}
       <View
-        className="pointer-events-none"
-        style={{
-          paddingLeft: valueLabelWidth,
-          height: sectionHeight * axis.sectionCount + 2 * PLOT_TOP_MARGIN + 2,
-        }}
+        className="pointer-events-none overflow-hidden"
+        style={{ marginLeft: valueLabelWidth, height: rulesHeight + 2 * PLOT_MARGIN }}
       >
         <LineChart
           data={data}
           xOffset={0}
           xScale={1}
           width={chartWidth}
-          height={sectionHeight * axis.sectionCount}
+          height={rulesHeight + 2 * PLOT_MARGIN}
           initialSpacing={edgeSpacing}
           endSpacing={0}
-          yAxisOffset={axis.min}
-          maxValue={axis.max - axis.min}
-          noOfSections={axis.sectionCount}
-          hideYAxisText
+          yAxisOffset={axis.min - valueMargin}
+          maxValue={axis.max - axis.min + 2 * valueMargin}
+          hideAxesAndRules
+          yAxisExtraHeight={1}
           yAxisLabelWidth={0}
           yAxisThickness={0}
-          xAxisLabelsHeight={0}
-          xAxisColor={colors.divider}
-          rulesColor={colors.divider}
-          rulesType="solid"
           color={colors.accent}
           thickness={points.length > MAX_MARKED_POINT_COUNT ? 2 : 3}
           dataPointsColor={colors.accent}
@@ -115,18 +131,7 @@ export function TrendChart({
           disableScroll
         />
       </View>
-      {axisValues.map((value, index) => (
-        <Text
-          key={value}
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}
-          className="absolute left-0"
-          style={{ top: PLOT_TOP_MARGIN + index * sectionHeight - 12 * labelScale }}
-        >
-          {metric === 'avpu' ? getAvpuLevel(value) : value}
-        </Text>
-      ))}
-      <View style={{ height: (hasDates ? 48 : 24) * labelScale }}>
+      <View style={{ height: (hasDates ? 2 : 1) * labelHeight }}>
         {selectLabeledPoints(points, timeLabelWidth).map(({ x, takenAt }) => (
           <Text
             key={x}

@@ -73,7 +73,7 @@ export const VitalSetRow = memo(function VitalSetRow({
         </>
       }
     >
-      <Grid maxColumnCount={3} minColumnWidth={84} inset={30}>
+      <Grid isDense maxColumnCount={3} minColumnWidth={98} inset={30}>
         {listTableHeadings(notation).map((heading, index) => (
           <View key={heading} accessible>
             <Text color="textSecondary">{heading}</Text>

@@ -11,8 +11,8 @@ function getNewestEntryTime({ createdAt, vitalSets, interventions }: Note): numb
   return Math.max(createdAt, vitalSets.at(-1)?.takenAt ?? 0, interventions.at(-1)?.at ?? 0);
 }
 
-/** Renders nothing unless the phone's clock is earlier than the note's newest entry. */
-export function ClockSetBackNotice(): ReactElement | null {
+/** Returns null unless the phone's clock is earlier than the note's newest entry. */
+export function useClockSetBackNotice(): ReactElement | null {
   const { clock } = useServices();
   const newestEntryTime = useNote(getNewestEntryTime);
   const { formatRecentTime } = useNoteTimeFormat();
