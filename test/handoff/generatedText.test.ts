@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { EXAM_REGIONS, EXAM_STATES } from '../../src/domain/exam';
 import * as noteModel from '../../src/domain/note';
