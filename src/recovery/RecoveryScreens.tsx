@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 
 import { strings } from '../i18n/en';
 import { returnToNoteList } from '../notes/navigation';
+import { useStores } from '../stores/StoresContext';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
@@ -94,12 +95,20 @@ export function NoteRenderFailureScreen({ retry }: ErrorBoundaryProps): ReactEle
 
 /** The root error boundary. It replaces the navigator, so it cannot offer Back. */
 export function RootRenderFailureScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const { noteListStore } = useStores();
+
+  function retryWithoutCachedRows(): void {
+    // A cached row that caused the error would cause it again before the list could reload.
+    noteListStore.setState({ result: null });
+    void retry();
+  }
+
   return (
     <RecoveryScreen
       icon={TriangleAlert}
       title={recovery.renderFailedTitle}
       body={recovery.renderFailedBody}
-      onRetry={retry}
+      onRetry={retryWithoutCachedRows}
     />
   );
 }

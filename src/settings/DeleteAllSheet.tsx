@@ -35,7 +35,13 @@ export function DeleteAllSheet(): ReactElement {
       footer={
         <>
           <FailureNotice {...deleting} />
-          <Button label={labels.deleteAll} variant="danger" icon={Trash} onPress={deleting.run} />
+          <Button
+            label={labels.deleteAll}
+            variant="danger"
+            icon={Trash}
+            isBusy={deleting.isBusy}
+            onPress={deleting.run}
+          />
         </>
       }
     >

@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useNavigation } from 'expo-router';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { NoteContext } from '../notes/NoteContext';
@@ -6,6 +7,16 @@ import { NoteNotFoundScreen, NoteReadFailureScreen } from '../recovery/RecoveryS
 import { createOpenNoteStore } from '../stores/openNoteStore';
 import { useStores } from '../stores/StoresContext';
 import { ScreenStack } from './ScreenStack';
+
+/** While a sheet is open, the back swipe of iOS must not close the whole note from under it. */
+function NoteStack(): ReactElement {
+  const rootNavigation = useNavigation('/');
+  const handleCoverChange = useCallback(
+    (isCovered: boolean) => rootNavigation.setOptions({ gestureEnabled: !isCovered }),
+    [rootNavigation],
+  );
+  return <ScreenStack onCoverChange={handleCoverChange} />;
+}
 
 /** Loads one note and provides it to its screens. Mount it with `key={noteId}`. */
 export function NoteLayout({ noteId }: { noteId: string }): ReactElement | null {
@@ -29,7 +40,7 @@ export function NoteLayout({ noteId }: { noteId: string }): ReactElement | null 
     case 'ready':
       return (
         <NoteContext value={noteStore}>
-          <ScreenStack />
+          <NoteStack />
         </NoteContext>
       );
   }

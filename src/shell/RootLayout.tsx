@@ -17,6 +17,7 @@ export function RootLayout(): ReactElement {
           <Stack.Screen name="index" />
           <Stack.Screen name="note/[id]" />
           <Stack.Screen name="settings" />
+          <Stack.Screen name="+not-found" />
         </Stack.Protected>
         <Stack.Protected guard={!isAccepted}>
           <Stack.Screen name="disclaimer" />

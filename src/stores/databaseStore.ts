@@ -33,12 +33,12 @@ export function createDatabaseStore(noteStorage: NoteStorage): StoreApi<Database
     latestWrite: null,
 
     async openDatabase() {
-      const files = await noteStorage.getFiles();
-      try {
-        set({ repository: await noteStorage.openRepository(), failureReason: null, files });
-      } catch (error) {
-        set({ repository: null, failureReason: getFailureReason(error), files });
-      }
+      const outcome = await noteStorage.openRepository().then(
+        (repository) => ({ repository, failureReason: null }),
+        (error: unknown) => ({ repository: null, failureReason: getFailureReason(error) }),
+      );
+      // openRepository reads the list of files again, so getFiles must follow it.
+      set({ ...outcome, files: await noteStorage.getFiles() });
     },
 
     async switchFile(fileNumber) {
