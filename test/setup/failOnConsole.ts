@@ -9,8 +9,14 @@ for (const method of CONSOLE_METHODS) {
   console[method] = (...parameters) => messages.push(`console.${method}: ${format(...parameters)}`);
 }
 
-afterEach(() => {
-  const unexpectedMessages = messages;
+/** Removes and returns the output so far, for a test that asserts on output that it expects. */
+export function takeConsoleMessages(): string[] {
+  const takenMessages = messages;
   messages = [];
+  return takenMessages;
+}
+
+afterEach(() => {
+  const unexpectedMessages = takeConsoleMessages();
   if (unexpectedMessages.length > 0) throw new Error(unexpectedMessages.join('\n\n'));
 });

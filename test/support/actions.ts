@@ -46,7 +46,8 @@ export function selectRadio(name: Name, groupLabel?: string): Promise<void> {
 
 /** Presses one key of the app's keypad for each character of `digits`. */
 export async function enterDigits(digits: string): Promise<void> {
-  for (const digit of digits) await press(digit);
+  // A query by role and name would also match a cell that displays the digit.
+  for (const digit of digits) await pressElement(screen.getByLabelText(digit));
 }
 
 /** Focuses the input and replaces its text. It sends no blur event, and no time passes. */

@@ -1,0 +1,171 @@
+import { screen } from '@testing-library/react-native';
+
+import { createLabeledNotes } from '../builders/labeledNotes';
+import { createFakeServices } from '../fakes/fakeServices';
+import { enterText, getRadio, press, selectRadio } from '../support/actions';
+import { listAnnouncements } from '../support/device';
+import { listNoteTitles } from '../support/flows';
+import { renderApp } from '../support/renderApp';
+
+const CORRUPTION_ERROR = new Error('database disk image is malformed');
+
+/** Stores the note "Ridge", calls `causeFailure` with the SQL driver, and starts the app. */
+function renderWithFailure(causeFailure) {
+  return renderApp({
+    async seed(repository, { driver }) {
+      await createLabeledNotes(repository, ['Ridge']);
+      causeFailure(driver);
+    },
+  });
+}
+
+function setNewerVersion(driver) {
+  driver.getDatabase().pragma('user_version = 999');
+}
+
+async function selectFile(fileName) {
+  await press('Settings');
+  await press(/^Your data/);
+  await selectRadio(fileName);
+}
+
+describe('a database that cannot be opened', () => {
+  it.each([
+    ['is unreadable', (driver) => driver.injectFailure('open'), /could not read the notes file/],
+    ['is corrupt', (driver) => driver.injectFailure('open', CORRUPTION_ERROR), /is damaged/],
+    ['is from a newer version', setNewerVersion, /newer version of Talus/],
+  ])('says that it %s', async (_, causeFailure, expectedReason) => {
+    await renderWithFailure(causeFailure);
+
+    expect(screen.getByText(expectedReason)).toBeVisible();
+    expect(listAnnouncements()).toContain('Could not open your notes');
+  });
+
+  it('says that storage is full if the first migration cannot be written', async () => {
+    const services = createFakeServices();
+    services.driver.getDatabase().pragma('max_page_count = 1');
+
+    await renderApp({ services });
+
+    expect(screen.getByText(/storage is full/)).toBeVisible();
+  });
+
+  it('opens on Try again once the fault is gone', async () => {
+    const app = await renderWithFailure((driver) => driver.injectFailure('open'));
+    app.services.driver.clearFailures();
+
+    await press('Try again');
+
+    expect(listNoteTitles()).toEqual(['Ridge']);
+  });
+
+  it('reports a failure to switch to a new file', async () => {
+    const app = await renderWithFailure(setNewerVersion);
+    app.services.keyValueStorage.injectFailure('write');
+
+    await press('Continue in a new file');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Could not save, try again');
+  });
+});
+
+describe('continuing in a new file', () => {
+  async function recordInNewFile() {
+    const app = await renderWithFailure(setNewerVersion);
+    const originalBytes = app.services.driver.getDatabase().serialize();
+    await press('Continue in a new file');
+    await press('New note');
+    await press('Back');
+    return { app, originalBytes };
+  }
+
+  it('leaves the bytes of the old file unchanged', async () => {
+    const { app, originalBytes } = await recordInNewFile();
+
+    expect(app.services.driver.getDatabase().serialize().equals(originalBytes)).toBe(true);
+  });
+
+  it('opens the new file at the next launch', async () => {
+    const { app } = await recordInNewFile();
+
+    await app.relaunch();
+
+    expect(listNoteTitles()).toEqual(['Patient 1']);
+  });
+
+  it('switches back from Settings once the old file opens', async () => {
+    const { app } = await recordInNewFile();
+    const { driver } = app.services;
+    const supportedVersion = driver
+      .getDatabase('talus-2.db')
+      .pragma('user_version', { simple: true });
+    driver.getDatabase().pragma(`user_version = ${supportedVersion}`);
+
+    await selectFile('File 1');
+    await press('Close');
+    await press('Back');
+
+    expect(listNoteTitles()).toEqual(['Ridge']);
+  });
+
+  it('offers the new file again if the old one still fails', async () => {
+    await recordInNewFile();
+
+    await selectFile('File 1');
+    await press('Continue in file 2');
+
+    expect(listNoteTitles()).toEqual(['Patient 1']);
+  });
+
+  it('shows the file that is in use after the list of files could not be read once', async () => {
+    const { app } = await recordInNewFile();
+    app.services.keyValueStorage.injectFailure('read', 'talus.databaseFiles');
+    await app.relaunch();
+    app.services.keyValueStorage.clearFailures();
+
+    await press('Try again');
+    await press('Settings');
+    await press(/^Your data/);
+
+    expect(getRadio('File 2')).toBeChecked();
+  });
+
+  it('deletes the old file on Delete all notes', async () => {
+    const { app } = await recordInNewFile();
+
+    await press('Settings');
+    await press('Delete all notes');
+    await enterText('Type DELETE to confirm', 'DELETE');
+    await press('Delete all notes');
+
+    expect(app.services.driver.getDatabase().serialize().includes('Ridge')).toBe(false);
+  });
+});
+
+describe('a notes list that cannot be read', () => {
+  it('shows an error instead of "No notes yet"', async () => {
+    await renderWithFailure((driver) => driver.injectFailure('read'));
+
+    expect(screen.getByText('Could not load your notes')).toBeVisible();
+    expect(screen.queryByText('No notes yet')).toBeNull();
+  });
+
+  it('loads on Try again', async () => {
+    const app = await renderWithFailure((driver) => driver.injectFailure('read'));
+    app.services.driver.clearFailures();
+
+    await press('Try again');
+
+    expect(listNoteTitles()).toEqual(['Ridge']);
+  });
+});
+
+it('offers a new file when corruption prevents a new note', async () => {
+  const app = await renderWithFailure((driver) => driver.injectFailure('write', CORRUPTION_ERROR));
+  await press('New note');
+  app.services.driver.clearFailures();
+
+  await press('Continue in a new file');
+
+  expect(screen.getByText('No notes yet')).toBeVisible();
+});

@@ -1,0 +1,196 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/ui/DoubleTapGuard';
+import { enterDigits, enterText, getButton, press, queryButton } from '../support/actions';
+import {
+  isKeyboardVisible,
+  listAnnouncements,
+  pressAndroidBack,
+  showKeyboard,
+} from '../support/device';
+import { addHeartRate, listReachableSheets, openSection } from '../support/flows';
+import { renderApp, renderNote } from '../support/renderApp';
+import { advanceTimers, runAndFlush } from '../support/time';
+
+/** Android's Back button, or VoiceOver's escape gesture on the topmost sheet. */
+function dismissSheetBySystem() {
+  if (Platform.OS === 'android') return pressAndroidBack();
+  const sheet = screen.getByLabelText(listReachableSheets()[0]);
+  return runAndFlush(() => fireEvent(sheet, 'accessibilityEscape'));
+}
+
+/** The native screens that can be popped, outermost first. The first of each stack cannot. */
+function listPushedScreens() {
+  return screen
+    .UNSAFE_getAllByType('RNSScreenStack')
+    .flatMap((stack) => stack.findAllByType('RNSScreen', { deep: false }).slice(1));
+}
+
+/** Android's Back button, or the event that ends the edge swipe of iOS. */
+function leaveScreenBySystem() {
+  if (Platform.OS === 'android') return pressAndroidBack();
+  const topScreen = listPushedScreens().at(-1);
+  return runAndFlush(() => fireEvent(topScreen, 'dismissed', { nativeEvent: { dismissCount: 1 } }));
+}
+
+async function openTwoSheets() {
+  const app = await renderNote();
+  await openSection('Vitals');
+  await press('Add set');
+  await enterDigits('96');
+  await press('Time, 14:00');
+  return app;
+}
+
+describe('going back by the system', () => {
+  it('closes the topmost sheet first, and keeps the input of the one under it', async () => {
+    await openTwoSheets();
+
+    await dismissSheetBySystem();
+
+    expect(listReachableSheets()).toEqual(['Add vitals']);
+    expect(getButton('HR, 96')).toBeVisible();
+  });
+
+  it('closes every sheet without leaving the screen', async () => {
+    const app = await openTwoSheets();
+
+    await dismissSheetBySystem();
+    await dismissSheetBySystem();
+
+    expect(listReachableSheets()).toEqual([]);
+    expect(app.getPathname()).toBe(`${app.notePath}/vitals`);
+  });
+
+  it('returns to the overview from a section that was opened with Next', async () => {
+    const app = await renderNote();
+    await openSection('Subjective');
+    await press('Next: Vitals');
+    await press('Next: Physical exam');
+
+    await leaveScreenBySystem();
+
+    expect(app.getPathname()).toBe(app.notePath);
+  });
+
+  it('saves the text being typed', async () => {
+    const app = await renderNote();
+    await openSection('Subjective');
+    await enterText('Allergies', 'penicillin');
+
+    await leaveScreenBySystem();
+
+    expect((await app.readNote()).subjective.allergies).toBe('penicillin');
+  });
+
+  it('returns to the notes list from another patient of the same incident', async () => {
+    const app = await renderApp();
+    await press('New note');
+    await press('Another patient, same incident');
+
+    await leaveScreenBySystem();
+
+    expect(app.getPathname()).toBe('/');
+  });
+});
+
+it('disables the back swipe out of a note while a sheet is open', async () => {
+  await renderApp();
+  await press('New note');
+  // Android has no back swipe, so the navigator never enables it there.
+  const hasBackSwipe = Platform.OS === 'ios';
+
+  await press('Add vitals');
+  expect(listPushedScreens()[0]).toHaveProp('gestureEnabled', false);
+
+  await press('Close');
+  expect(listPushedScreens()[0]).toHaveProp('gestureEnabled', hasBackSwipe);
+});
+
+describe('a screen reader', () => {
+  it('reaches nothing under the topmost sheet', async () => {
+    await openTwoSheets();
+
+    expect(listReachableSheets()).toEqual(['Time']);
+    expect(queryButton('Save set')).toBeNull();
+    expect(queryButton('Add set')).toBeNull();
+  });
+
+  it('announces the title of each sheet that opens', async () => {
+    await openTwoSheets();
+
+    expect(listAnnouncements()).toEqual(['Add vitals', 'Time']);
+  });
+
+  it('announces a refused value', async () => {
+    await renderNote();
+
+    await addHeartRate('310');
+
+    expect(listAnnouncements().at(-1)).toBe('Heart rate must be 0 to 300.');
+  });
+});
+
+describe('the keyboard', () => {
+  it('has no Hide keyboard button while it is hidden', async () => {
+    await renderNote({ page: 'subjective' });
+
+    expect(queryButton('Hide keyboard')).toBeNull();
+  });
+
+  it.each(['subjective', 'details', 'evacuation'])(
+    'is hidden by a 56 pt button on the %s screen',
+    async (page) => {
+      await renderNote({ page });
+      await showKeyboard();
+      expect(getButton('Hide keyboard')).toHaveStyle({ width: 56, height: 56 });
+
+      await press('Hide keyboard');
+
+      expect(isKeyboardVisible()).toBe(false);
+    },
+  );
+
+  it('can be hidden on a screen that has no pinned action', async () => {
+    await renderApp({ initialUrl: '/settings' });
+
+    await showKeyboard();
+
+    expect(getButton('Hide keyboard')).toBeVisible();
+  });
+
+  it.each(['Next: Vitals', 'Back', 'Onset, Not set'])('is hidden by pressing %s', async (name) => {
+    await renderNote({ page: 'subjective' });
+    await showKeyboard();
+
+    await press(name);
+
+    expect(isKeyboardVisible()).toBe(false);
+  });
+});
+
+it.each([
+  [false, 'simple_push'],
+  [true, 'none'],
+])(
+  'with reduce-motion %s, opens a screen with the animation %s',
+  async (isMotionReduced, expectedAnimation) => {
+    await renderApp({ isMotionReduced });
+
+    await press('Settings');
+
+    expect(listPushedScreens().at(-1)).toHaveProp('stackAnimation', expectedAnimation);
+  },
+);
+
+it('absorbs touches after a change of screen for the double-tap interval only', async () => {
+  await renderApp();
+  await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
+
+  await press('Settings');
+  expect(screen.getByTestId('double-tap-guard')).toHaveStyle({ position: 'absolute' });
+
+  await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
+  expect(screen.queryByTestId('double-tap-guard')).toBeNull();
+});
