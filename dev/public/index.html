@@ -27,6 +27,14 @@
       #root :is(input, textarea) {
         outline: none;
       }
+      /* Tailwind's browser reset would override the input's placeholderTextColor. */
+      #root ::placeholder {
+        color: var(--placeholderTextColor);
+      }
+      /* On a phone, text in a row can shrink below its longest word. */
+      :where(#root [dir='auto']) {
+        min-width: 0;
+      }
       #root * {
         scrollbar-width: none;
       }

@@ -57,7 +57,7 @@ export const COMPLETION_TOUR: Tour = {
       await app.tapEach('Back', 'Add vitals', '9', 'Close', 'Mark complete');
     }),
     defineState('handoff-complete', 'Share as text', (app) =>
-      app.tapEach('Back to the note', 'Resume', 'Discard', 'Mark complete'),
+      app.tapEach('Close', 'Resume', 'Discard', 'Mark complete'),
     ),
     defineState('overview-complete', 'Completed 14:52', (app) => app.tap('Back')),
     defineState('overview-edited', 'Missing from this complete note', async (app) => {
