@@ -10,6 +10,7 @@ import {
 } from '../domain/vitalSet';
 import { strings } from '../i18n/en';
 import { getObservationLabel } from '../i18n/formatVitals';
+import { BelowFold } from '../ui/BelowFold';
 import { ChoiceGroup } from '../ui/ChoiceGroup';
 import { Field } from '../ui/Field';
 import { ScrollContent } from '../ui/ScrollContent';
@@ -99,7 +100,9 @@ export function ObservationsPage({
       <Text color="textSecondary">{strings.vitals.observationsHint}</Text>
       {OBSERVATION_NAMES.filter(isSkinObservation).map(renderField)}
       <SetTextField name="skin" value={record.skin} onChange={onChange} />
-      {OBSERVATION_NAMES.filter((name) => !isSkinObservation(name)).map(renderField)}
+      <BelowFold>
+        {OBSERVATION_NAMES.filter((name) => !isSkinObservation(name)).map(renderField)}
+      </BelowFold>
     </ScrollContent>
   );
 }

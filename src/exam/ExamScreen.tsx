@@ -14,6 +14,7 @@ import { useNote, useNoteGetter } from '../notes/NoteContext';
 import { NextSectionButton, NoteScreen } from '../notes/NoteScreen';
 import { useNoteCommands } from '../notes/useNoteCommands';
 import { useServices } from '../services/ServicesContext';
+import { BelowFold } from '../ui/BelowFold';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FailureNotice, Notice } from '../ui/Notice';
@@ -23,6 +24,9 @@ import { useAction } from '../ui/useAction';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { RegionCard } from './RegionCard';
+
+/** The most region cards that a phone shows without scrolling. */
+const VISIBLE_REGION_COUNT = 4;
 
 function useHasUnexaminedRegions(): boolean {
   return useNote((note) => countExaminedRegions(note.exam) < EXAM_REGIONS.length);
@@ -108,15 +112,20 @@ function TrailingNextButton(): ReactElement | null {
   return useHasUnexaminedRegions() ? <NextSectionButton section="exam" variant="outline" /> : null;
 }
 
+function renderRegionCard(region: ExamRegion): ReactElement {
+  return <RegionCard key={region} region={region} />;
+}
+
 export function ExamScreen(): ReactElement {
   return (
     <NoteScreen title={strings.sections.exam} footer={<ExamFooter />}>
       <ScrollContent gap={8}>
         <ExamSummary />
-        {EXAM_REGIONS.map((region) => (
-          <RegionCard key={region} region={region} />
-        ))}
-        <TrailingNextButton />
+        {EXAM_REGIONS.slice(0, VISIBLE_REGION_COUNT).map(renderRegionCard)}
+        <BelowFold>
+          {EXAM_REGIONS.slice(VISIBLE_REGION_COUNT).map(renderRegionCard)}
+          <TrailingNextButton />
+        </BelowFold>
       </ScrollContent>
     </NoteScreen>
   );

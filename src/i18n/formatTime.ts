@@ -1,6 +1,7 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import { getDayIndex, getElapsedMinutes } from '../domain/time';
 import { strings } from './en';
@@ -33,7 +34,7 @@ export function createTimeFormat(utcOffsetMinutes: number, now: number): TimeFor
     getDayIndex(now, utcOffsetMinutes) - getDayIndex(instant, utcOffsetMinutes);
 
   function formatTime(instant: number): string {
-    return format(shiftToOffset(instant), 'HH:mm');
+    return lightFormat(shiftToOffset(instant), 'HH:mm');
   }
 
   function formatShortDate(instant: number): string {

@@ -9,6 +9,7 @@ import { AutosavedTextField, NoteTextField } from '../notes/AutosavedTextField';
 import { NextSectionButton, NoteScreen } from '../notes/NoteScreen';
 import { OptionalTimeField } from '../notes/TimeField';
 import { useNoteField } from '../notes/useNoteField';
+import { BelowFold } from '../ui/BelowFold';
 import { Button } from '../ui/Button';
 import { RuledHeading } from '../ui/Field';
 import { ButtonPair } from '../ui/Grid';
@@ -74,12 +75,14 @@ export function SubjectiveScreen(): ReactElement {
         <PainField />
         <RuledHeading>{strings.subjective.sampleHistory}</RuledHeading>
         <NoteTextField group="subjective" name="symptoms" />
-        <HistoryField name="allergies" />
-        <HistoryField name="medications" />
-        <HistoryField name="history" />
-        <NoteTextField group="subjective" name="lastIntake" />
-        <NoteTextField group="subjective" name="events" />
-        <NoteTextField group="subjective" name="notes" />
+        <BelowFold>
+          <HistoryField name="allergies" />
+          <HistoryField name="medications" />
+          <HistoryField name="history" />
+          <NoteTextField group="subjective" name="lastIntake" />
+          <NoteTextField group="subjective" name="events" />
+          <NoteTextField group="subjective" name="notes" />
+        </BelowFold>
       </ScrollContent>
     </NoteScreen>
   );

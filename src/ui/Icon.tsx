@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useColors, type ColorName } from './theme';
 
@@ -12,9 +11,5 @@ interface IconProps {
 
 /** Decorative: the control or text beside it carries the accessible name. */
 export function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps): ReactElement {
-  return (
-    <View aria-hidden>
-      <Glyph color={useColors()[color]} size={size} strokeWidth={2.25} />
-    </View>
-  );
+  return <Glyph color={useColors()[color]} size={size} strokeWidth={2.25} />;
 }

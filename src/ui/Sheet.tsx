@@ -38,13 +38,16 @@ export function Sheet({
   isFullHeight,
   isClosedFromFooter,
   children,
-  ...headerProps
+  title,
+  label,
+  caption,
+  trailing,
 }: SheetProps): ReactElement {
   const { closeSheet } = useSheets();
   const colors = useColors();
   const paddingTop = Math.max(useSafeAreaInsets().top, MIN_TOP_MARGIN);
   const offsetY = useSharedValue(ENTER_DISTANCE);
-  useAnnouncement(headerProps.title);
+  useAnnouncement(title);
 
   useEffect(() => offsetY.set(withTiming(0, TIMING)), [offsetY]);
 
@@ -65,7 +68,7 @@ export function Sheet({
     <View
       role="dialog"
       aria-modal
-      aria-label={headerProps.title}
+      aria-label={title}
       className="flex-1 justify-end"
       style={{ paddingTop }}
       onAccessibilityEscape={closeSheet}
@@ -82,7 +85,10 @@ export function Sheet({
             <View collapsable={false}>
               <View className="mt-2 h-1 w-10 self-center rounded-full bg-outline" />
               <Header
-                {...headerProps}
+                title={title}
+                label={label}
+                caption={caption}
+                trailing={trailing}
                 leading={
                   !isClosedFromFooter && (
                     <IconButton label={strings.common.close} icon={X} onPress={closeSheet} />

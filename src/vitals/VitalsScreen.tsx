@@ -30,7 +30,7 @@ function TrendList({
   return (
     <ListContent
       data={METRICS}
-      initialNumToRender={3}
+      initialNumToRender={2}
       keyExtractor={(metric) => metric}
       renderItem={({ item }) => <TrendCard metric={item} vitalSets={vitalSets} />}
       ListHeaderComponent={header}

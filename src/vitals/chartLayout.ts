@@ -2,8 +2,8 @@ import { getElapsedMinutes } from '../domain/time';
 import type { Reading } from '../domain/trend';
 import { AVPU_LEVELS, type Metric } from '../domain/vitalSet';
 
-/** More points than this are closer together than the line is wide. */
-const MAX_POINT_COUNT = 100;
+/** About one point per 4 pt of a phone's plot. gifted-charts mounts several views for each. */
+const MAX_POINT_COUNT = 60;
 
 /** The step of each axis. An axis spans at least two steps, so a small change looks small. */
 const AXIS_STEPS: Record<Exclude<Metric, 'avpu'>, number> = {
