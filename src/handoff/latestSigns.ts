@@ -10,17 +10,22 @@ function hasTemperatureInNote({ note }: VitalSet): boolean {
   return TEMPERATURE_IN_TEXT.test(note);
 }
 
+/** Skin, pulse and breathing are each one sign: a later description replaces the whole of it. */
+function getSignName(fieldName: string): string {
+  return /^(skin|pulse|breathing)/.exec(fieldName)?.[0] ?? fieldName;
+}
+
 function listRecordedSigns(vitalSet: VitalSet): string[] {
   return [
     ...[...METRICS, ...OBSERVATION_NAMES].filter((name) => vitalSet[name] !== null),
     ...(['skin', 'note'] as const).filter((name) => hasContent(vitalSet[name])),
     ...(hasTemperatureInNote(vitalSet) ? ['temperatureInNote'] : []),
-  ];
+  ].map(getSignName);
 }
 
 /** A blood pressure stays whole. Observations stay whole beside a metric, which they qualify. */
 function removeSupersededSigns(vitalSet: VitalSet, latestSigns: string[]): VitalSet {
-  const isLatest = (name: string): boolean => latestSigns.includes(name);
+  const isLatest = (name: string): boolean => latestSigns.includes(getSignName(name));
   const supersededMetrics = METRICS.filter((metric) =>
     PRESSURE_METRICS.includes(metric) ? !PRESSURE_METRICS.some(isLatest) : !isLatest(metric),
   );

@@ -151,6 +151,15 @@ describe('the signs', () => {
     ).toEqual(['Signs at 13:30: HR 96. A+Ox2. Skin Gray.', 'Signs at 13:00: Pupils unequal.']);
   });
 
+  it('do not complete a later skin description from an older one', () => {
+    expect(
+      listSignLines({
+        '13:00': { hr: 80, skinColor: 'Pale', skinMoisture: 'Moist' },
+        '13:30': { hr: 96, skinColor: 'Pink' },
+      }),
+    ).toEqual(['Signs at 13:30: HR 96. Skin pink.']);
+  });
+
   it('never pair pressures from two sets', () => {
     expect(listSignLines({ '13:00': { dbp: 70 }, '13:30': { sbp: 90 } })).toEqual([
       'Signs at 13:30: Systolic 90.',
