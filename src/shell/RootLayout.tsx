@@ -15,7 +15,7 @@ export function RootLayout(): ReactElement {
       <ScreenStack>
         <Stack.Protected guard={isAccepted}>
           <Stack.Screen name="index" />
-          <Stack.Screen name="note/[id]" />
+          <Stack.Screen name="note" />
           <Stack.Screen name="settings" />
           <Stack.Screen name="+not-found" />
         </Stack.Protected>
