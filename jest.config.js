@@ -13,6 +13,13 @@ function createPlatformProject(platform) {
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
+    // As in Metro, the React Compiler runs on the project's files and not on node_modules.
+    transform: {
+      '^(?!.*node_modules).+\\.tsx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     // The chart libraries are published as ES modules.
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(gifted-charts-core|'),

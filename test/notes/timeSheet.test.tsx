@@ -25,7 +25,7 @@ async function readOnset(app) {
 it('opens on the stored time', async () => {
   await openOnsetSheet();
 
-  expect(screen.getByLabelText('Time, 09:30')).toBeVisible();
+  expect(screen.getByLabelText('Time, Today, 09:30')).toBeVisible();
 });
 
 it.each([
