@@ -81,6 +81,17 @@ module.exports = defineConfig([
     rules: {
       ...restrictImports(RAW_PRIMITIVES, ...DEVICE_MODULES),
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: [
+            ['builtin', 'external'],
+            ['parent', 'sibling'],
+          ],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',

@@ -1,4 +1,5 @@
 const colors = require('./src/ui/colors.json');
+const typography = require('./src/ui/typography.json');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
@@ -27,16 +28,9 @@ module.exports = {
     },
     // One family per weight: Android falls back to the system font when fontWeight is set.
     fontFamily: { regular: 'Manrope-Medium', strong: 'Manrope-Bold', heavy: 'Manrope-ExtraBold' },
-    fontSize: {
-      display: ['36px', { lineHeight: '42px', letterSpacing: '-0.8px' }],
-      title: ['28px', { lineHeight: '36px', letterSpacing: '-0.5px' }],
-      value: ['26px', { lineHeight: '32px', letterSpacing: '-0.5px' }],
-      heading: ['22px', { lineHeight: '28px', letterSpacing: '-0.2px' }],
-      handoff: ['22px', '30px'],
-      input: '20px',
-      body: ['18px', '24px'],
-      countdown: ['112px', '128px'],
-    },
+    // Text takes its size from src/ui/typography.json. Inputs have no line height, which would shift
+    // their text on iOS.
+    fontSize: { input: `${typography.input.fontSize}px`, body: `${typography.body.fontSize}px` },
     extend: {
       borderRadius: { control: '16px', card: '20px', sheet: '28px' },
       spacing: { target: '56px', button: '60px' },

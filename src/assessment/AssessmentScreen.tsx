@@ -3,8 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DifferentialSheet } from './DifferentialSheet';
+import { useDifferentialIds, useDifferentialText } from './useDifferentials';
+import { listFilledDifferentials } from '../domain/completion';
 import { strings } from '../i18n/en';
 import { NoteTextField } from '../notes/AutosavedTextField';
+import { useNote } from '../notes/NoteContext';
 import { NextSectionButton, NoteScreen } from '../notes/NoteScreen';
 import { useServices } from '../services/ServicesContext';
 import { Button } from '../ui/Button';
@@ -16,12 +20,15 @@ import { FailureNotice } from '../ui/Notice';
 import { ScrollContent } from '../ui/ScrollContent';
 import { useSheets } from '../ui/SheetHost';
 import { Text } from '../ui/Text';
-import { DifferentialSheet } from './DifferentialSheet';
-import { useDifferentialIds, useDifferentialText } from './useDifferentials';
 
-function DifferentialRow({ id, position }: { id: string; position: number }): ReactElement {
+function DifferentialRow({ id }: { id: string }): ReactElement {
   const { openSheet } = useSheets();
   const text = useDifferentialText(id);
+  // A blank or unsaved problem is not in the handoff, so it takes no number here either.
+  const index = useNote((note) =>
+    listFilledDifferentials(note).findIndex((differential) => differential.id === id),
+  );
+  const position = index === -1 ? strings.common.blankValue : index + 1;
   const displayedText = text.value.trim() || strings.assessment.blank;
   return (
     <>
@@ -54,8 +61,8 @@ function DifferentialList(): ReactElement {
     <View className="gap-2">
       <GroupHeading>{strings.assessment.problems}</GroupHeading>
       {ids.length === 0 && <EmptyListHint>{strings.assessment.empty}</EmptyListHint>}
-      {ids.map((id, index) => (
-        <DifferentialRow key={id} id={id} position={index + 1} />
+      {ids.map((id) => (
+        <DifferentialRow key={id} id={id} />
       ))}
       <Button
         label={strings.assessment.add}

@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
+import { createDifferentialKey, useDifferentialText } from './useDifferentials';
 import { TEXT_LIMITS } from '../domain/limits';
 import { hasContent } from '../domain/text';
 import { strings } from '../i18n/en';
@@ -20,7 +21,6 @@ import { ScrollContent } from '../ui/ScrollContent';
 import { Sheet } from '../ui/Sheet';
 import { useSheets } from '../ui/SheetHost';
 import { useAction } from '../ui/useAction';
-import { createDifferentialKey, useDifferentialText } from './useDifferentials';
 
 const { assessment } = strings;
 

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { Differential } from '../domain/note';
 import { useNote, useNoteId } from '../notes/NoteContext';
 import { createChangeKey, useAutosave, type AutosavedValue } from '../notes/useAutosave';
 import { useStores } from '../stores/StoresContext';
-import { useShallow } from 'zustand/react/shallow';
 
 const INPUT_PREFIX = 'differential.';
 

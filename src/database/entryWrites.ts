@@ -1,13 +1,13 @@
 import { and, eq, max } from 'drizzle-orm';
 
-import type { Differential, Intervention } from '../domain/note';
-import type { PendingEntry } from '../domain/pendingEntry';
-import { validateIntervention, validateText, validateVitalSet } from '../domain/validation';
-import type { VitalSet } from '../domain/vitalSet';
 import { INTERVENTION_COLUMNS, VITAL_SET_COLUMNS } from './noteQueries';
 import { updateChangedRows } from './noteWrites';
 import { differentials, interventions, pendingEntries, vitalSets } from './schema';
 import type { Database } from './session';
+import type { Differential, Intervention } from '../domain/note';
+import type { PendingEntry } from '../domain/pendingEntry';
+import { validateIntervention, validateText, validateVitalSet } from '../domain/validation';
+import type { VitalSet } from '../domain/vitalSet';
 
 // Writes to the lists of a note. A boolean result states whether the record changed.
 

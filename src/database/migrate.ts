@@ -1,5 +1,5 @@
-import { StorageError } from '../domain/repository';
 import { runInTransaction, type SqlConnection } from './connection';
+import { StorageError } from '../domain/repository';
 
 /**
  * Applies the scripts from index `user_version` onward, in one transaction, and enables foreign keys.

@@ -11,11 +11,6 @@ import {
   type SQL,
 } from 'drizzle-orm';
 
-import type { Exam } from '../domain/exam';
-import type { Note, NoteSummary } from '../domain/note';
-import type { PendingEntry } from '../domain/pendingEntry';
-import type { NoteQuery } from '../domain/repository';
-import { normalizeSearchText } from '../domain/text';
 import {
   assessments,
   differentials,
@@ -29,6 +24,11 @@ import {
   vitalSets,
 } from './schema';
 import type { Database } from './session';
+import type { Exam } from '../domain/exam';
+import type { Note, NoteSummary } from '../domain/note';
+import type { PendingEntry } from '../domain/pendingEntry';
+import type { NoteQuery } from '../domain/repository';
+import { normalizeSearchText } from '../domain/text';
 
 function omitKeyColumns<Columns extends { noteId: Column; entryOrder?: Column }>({
   noteId,

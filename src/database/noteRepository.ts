@@ -1,15 +1,5 @@
 import { eq } from 'drizzle-orm';
 
-import { listMissingRequirements } from '../domain/completion';
-import type { Note } from '../domain/note';
-import { StorageError, type NoteRepository } from '../domain/repository';
-import type { Clock } from '../domain/time';
-import {
-  validateExamFinding,
-  validateFields,
-  validateText,
-  ValidationError,
-} from '../domain/validation';
 import {
   deleteEntry,
   moveDifferential,
@@ -34,6 +24,16 @@ import {
 } from './noteWrites';
 import { differentials, interventions, notes, pendingEntries, vitalSets } from './schema';
 import type { Database, DatabaseSession } from './session';
+import { listMissingRequirements } from '../domain/completion';
+import type { Note } from '../domain/note';
+import { StorageError, type NoteRepository } from '../domain/repository';
+import type { Clock } from '../domain/time';
+import {
+  validateExamFinding,
+  validateFields,
+  validateText,
+  ValidationError,
+} from '../domain/validation';
 
 /** Returns whether it changed the record. */
 type Edit = (database: Database, now: number) => Promise<boolean>;

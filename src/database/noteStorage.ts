@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 
-import { readStoredJson, type KeyValueStorage } from '../domain/keyValueStorage';
-import type { DatabaseFiles, NoteStorage } from '../domain/repository';
-import type { Clock } from '../domain/time';
 import { convertToStorageError, type SqlDriver } from './connection';
 import { migrateDatabase } from './migrate';
 import { createNoteRepository } from './noteRepository';
 import { createDatabaseSession, type DatabaseSession } from './session';
+import { readStoredJson, type KeyValueStorage } from '../domain/keyValueStorage';
+import type { DatabaseFiles, NoteStorage } from '../domain/repository';
+import type { Clock } from '../domain/time';
 
 // Separate from the settings key, so that corrupt settings cannot change which file is opened.
 const FILES_KEY = 'talus.databaseFiles';

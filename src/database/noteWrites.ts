@@ -1,13 +1,13 @@
 import { and, eq, getTableColumns, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { assessments, evacuations, examFindings, notes, planExtras, subjectives } from './schema';
+import type { Database } from './session';
 import { EXAM_REGIONS, type ExamFinding, type ExamRegion } from '../domain/exam';
 import type { FieldGroupName, FieldGroups, Note } from '../domain/note';
 import type { ExamStateChange } from '../domain/repository';
 import { normalizeSearchText } from '../domain/text';
 import { formatPatientLabel } from '../i18n/formatPatient';
-import { assessments, evacuations, examFindings, notes, planExtras, subjectives } from './schema';
-import type { Database } from './session';
 
 const CHILD_GROUP_TABLES = {
   subjective: subjectives,

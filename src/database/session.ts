@@ -1,7 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import { ValidationError } from '../domain/validation';
 import { convertToStorageError, runInTransaction, type SqlConnection } from './connection';
+import { ValidationError } from '../domain/validation';
 
 export type Database = SqliteRemoteDatabase;
 

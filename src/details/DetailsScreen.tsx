@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { QuantityField } from './QuantityField';
 import { AGE_UNITS, SEXES, WEIGHT_UNITS } from '../domain/note';
 import { strings } from '../i18n/en';
 import { AutosavedChoiceField } from '../notes/AutosavedChoiceField';
@@ -16,7 +17,6 @@ import { Grid } from '../ui/Grid';
 import { FailureNotice } from '../ui/Notice';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Text } from '../ui/Text';
-import { QuantityField } from './QuantityField';
 
 const SEX_CHOICES = createChoices(SEXES, strings.patient.sexes);
 

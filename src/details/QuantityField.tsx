@@ -55,7 +55,7 @@ function QuantitySheet<Unit extends AgeUnit | WeightUnit>({
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const scrollRef = useRef<ScrollView>(null);
 
-  /** On a small phone, an error leaves room for the number or the units. Shows the one at fault. */
+  /** On a small phone, an error leaves room for the number or the units. Shows the refused one. */
   function scrollToRefusedInput(): void {
     if (errorMessage === strings.validation.unitMissing)
       scrollRef.current?.scrollToEnd({ animated: false });

@@ -18,7 +18,7 @@ export function getDayIndex(instant: number, utcOffsetMinutes: number): number {
 }
 
 export function isInLaterMinute(instant: number, reference: number): boolean {
-  return isAfter(getMinuteIndex(instant), getMinuteIndex(reference));
+  return isAfter(getMinuteIndex(instant) * millisecondsInMinute, reference);
 }
 
 /** The difference between the displayed minutes, clamped to zero. */

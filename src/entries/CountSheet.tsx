@@ -6,6 +6,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { useCountdown } from './useCountdown';
 import { METRIC_RANGES } from '../domain/limits';
 import { findNumberIssue } from '../domain/number';
 import { strings } from '../i18n/en';
@@ -25,7 +26,6 @@ import { useColors } from '../ui/theme';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import { useLayout } from '../ui/useLayout';
 import { useWakeLock } from '../ui/useWakeLock';
-import { useCountdown } from './useCountdown';
 
 const DURATIONS_SECONDS = [15, 30, 60];
 const RING = { size: 264, radius: 124, strokeWidth: 14 };

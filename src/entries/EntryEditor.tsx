@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { PendingEntry } from '../domain/pendingEntry';
 import { InterventionEditor } from './InterventionEditor';
 import { VitalSetEditor } from './VitalSetEditor';
+import type { PendingEntry } from '../domain/pendingEntry';
 
 export function EntryEditor({ entry }: { entry: PendingEntry }): ReactElement {
   return entry.kind === 'vitalSet' ? (

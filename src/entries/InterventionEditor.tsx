@@ -2,15 +2,17 @@ import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 
+import { useEntryPersistence } from './useEntryPersistence';
+import { useEntryRemoval } from './useEntryRemoval';
 import { TEXT_LIMITS } from '../domain/limits';
 import type { Intervention } from '../domain/note';
 import type { PendingIntervention } from '../domain/pendingEntry';
 import type { ValidationError } from '../domain/validation';
 import { strings } from '../i18n/en';
 import { describeEntryIssue } from '../i18n/formatIssue';
-import { useClockSetBackNotice } from '../notes/useClockSetBackNotice';
 import { useNoteTimeFormat, usePatientHeader } from '../notes/NoteContext';
 import { TimeField } from '../notes/TimeField';
+import { useClockSetBackNotice } from '../notes/useClockSetBackNotice';
 import { useSetting } from '../stores/StoresContext';
 import { Button } from '../ui/Button';
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
@@ -19,8 +21,6 @@ import { ScrollContent } from '../ui/ScrollContent';
 import { Sheet } from '../ui/Sheet';
 import { useSheets } from '../ui/SheetHost';
 import { TextField } from '../ui/TextField';
-import { useEntryPersistence } from './useEntryPersistence';
-import { useEntryRemoval } from './useEntryRemoval';
 
 export function InterventionEditor({
   initialEntry,

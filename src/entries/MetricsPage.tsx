@@ -1,16 +1,12 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Timer from 'lucide-react-native/icons/timer';
-import {
-  memo,
-  useCallback,
-  useMemo,
-  type Dispatch,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { memo, type Dispatch, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CountSheet } from './CountSheet';
+import { useActiveCellInView } from './useActiveCellInView';
+import type { VitalSetEditorAction, VitalSetEditorState } from './vitalSetEditorState';
 import type { TempUnit } from '../domain/temperature';
 import { listReadings } from '../domain/trend';
 import {
@@ -30,10 +26,8 @@ import { Caret, KeypadLayout } from '../ui/KeypadLayout';
 import { useSheets } from '../ui/SheetHost';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { useLayout } from '../ui/useLayout';
-import { CountSheet } from './CountSheet';
-import { useActiveCellInView } from './useActiveCellInView';
-import type { VitalSetEditorAction, VitalSetEditorState } from './vitalSetEditorState';
 
 type EditorDispatch = Dispatch<VitalSetEditorAction>;
 
@@ -124,10 +118,7 @@ const MetricHint = memo(function MetricHint({
   ).at(-1);
   return (
     <View className="grow justify-center">
-      <Text
-        aria-live="polite"
-        color="textSecondary"
-      >{`${strings.metrics.names[metric]}, ${getMetricUnit(metric, tempUnit)}`}</Text>
+      <Text color="textSecondary">{`${strings.metrics.names[metric]}, ${getMetricUnit(metric, tempUnit)}`}</Text>
       {lastReading && (
         <Text color="textSecondary">
           {strings.vitals.lastValue(
@@ -149,34 +140,26 @@ function EditorKeypad({
 }): ReactElement {
   const { openSheet } = useSheets();
   const countedMetric = activeMetric === 'hr' || activeMetric === 'rr' ? activeMetric : null;
-  const handleKey = useCallback(
-    (key: KeypadKey) => dispatch({ type: 'pressKey', key }),
-    [dispatch],
-  );
+  const handleKey = (key: KeypadKey): void => dispatch({ type: 'pressKey', key });
 
-  const commandKeys = useMemo(() => {
-    const replaceText = (text: string): void => dispatch({ type: 'replaceCellText', text });
-    return {
-      primary: {
-        label: strings.keypad.next,
-        icon: ArrowRight,
-        onPress: () => dispatch({ type: 'selectNextMetric' }),
-      },
-      secondary: countedMetric
-        ? {
-            label: strings.keypad.count,
-            icon: Timer,
-            onPress: () =>
-              openSheet(
-                <CountSheet
-                  metric={countedMetric}
-                  onAccept={(rate) => replaceText(String(rate))}
-                />,
-              ),
-          }
-        : { label: strings.common.clear, icon: Eraser, onPress: () => replaceText('') },
-    };
-  }, [countedMetric, dispatch, openSheet]);
+  const replaceText = (text: string): void => dispatch({ type: 'replaceCellText', text });
+  const commandKeys = {
+    primary: {
+      label: strings.keypad.next,
+      icon: ArrowRight,
+      onPress: () => dispatch({ type: 'selectNextMetric' }),
+    },
+    secondary: countedMetric
+      ? {
+          label: strings.keypad.count,
+          icon: Timer,
+          onPress: () =>
+            openSheet(
+              <CountSheet metric={countedMetric} onAccept={(rate) => replaceText(String(rate))} />,
+            ),
+        }
+      : { label: strings.common.clear, icon: Eraser, onPress: () => replaceText('') },
+  };
 
   return <Keypad hasDecimalPoint onKey={handleKey} commandKeys={commandKeys} />;
 }
@@ -195,7 +178,8 @@ export function MetricsPage({
   message,
   children,
 }: MetricsPageProps): ReactElement {
-  const { entry, activeMetric, issue } = state;
+  const { entry, activeMetric, announcedMetric, issue } = state;
+  useAnnouncement(announcedMetric && strings.metrics.names[announcedMetric]);
   const columnCount = useLayout().getColumnCount(CELL_GRID);
   const { scrollRef, handleViewportLayout, handleGridLayout } = useActiveCellInView({
     rowIndex: Math.floor(NUMERIC_METRICS.indexOf(activeMetric) / columnCount),

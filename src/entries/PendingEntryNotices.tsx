@@ -1,13 +1,13 @@
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 
+import { ResumeSheet } from './ResumeSheet';
 import { getEntryTime, type PendingEntry } from '../domain/pendingEntry';
 import { strings } from '../i18n/en';
 import { useNoteTimeFormat } from '../notes/NoteContext';
 import { useUnsavedWork } from '../notes/useUnsavedWork';
 import { Notice } from '../ui/Notice';
 import { useSheets } from '../ui/SheetHost';
-import { ResumeSheet } from './ResumeSheet';
 
 /** Offers to resume each pending entry of the open note, or those of one `kind`. */
 export function PendingEntryNotices({ kind }: { kind?: PendingEntry['kind'] }): ReactElement[] {

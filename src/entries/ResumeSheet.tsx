@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { findStoredRecord } from './entryContent';
+import { EntryEditor } from './EntryEditor';
+import { useEntryRemoval } from './useEntryRemoval';
 import { getEntryTime, setEntryTime, type PendingEntry } from '../domain/pendingEntry';
 import { NUMERIC_METRICS } from '../domain/vitalSet';
 import { getCellText } from '../domain/vitalSetEntry';
@@ -16,9 +19,6 @@ import { Sheet } from '../ui/Sheet';
 import { useSheets } from '../ui/SheetHost';
 import { Text } from '../ui/Text';
 import { useAction } from '../ui/useAction';
-import { findStoredRecord } from './entryContent';
-import { EntryEditor } from './EntryEditor';
-import { useEntryRemoval } from './useEntryRemoval';
 
 interface ResumeSheetProps {
   entry: PendingEntry;

@@ -1,24 +1,24 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import { useCallback, useReducer, type ReactElement } from 'react';
+import { useReducer, type ReactElement } from 'react';
 
+import { MetricsPage } from './MetricsPage';
+import { ObservationsPage } from './ObservationsPage';
+import { useEntryPersistence } from './useEntryPersistence';
+import { createEditorState, reduceEditorState } from './vitalSetEditorState';
 import type { PendingVitalSet } from '../domain/pendingEntry';
 import type { VitalSet } from '../domain/vitalSet';
 import { strings } from '../i18n/en';
 import { describeEntryIssue } from '../i18n/formatIssue';
 import { useNoteTimeFormat, usePatientHeader } from '../notes/NoteContext';
 import { TimeSheet } from '../notes/TimeSheet';
-import { Button, InlineButton } from '../ui/Button';
 import { useClockSetBackNotice } from '../notes/useClockSetBackNotice';
+import { Button, InlineButton } from '../ui/Button';
 import { ButtonPair } from '../ui/Grid';
 import { FailureNotice, Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { useSheets } from '../ui/SheetHost';
 import { useLayout } from '../ui/useLayout';
-import { MetricsPage } from './MetricsPage';
-import { ObservationsPage } from './ObservationsPage';
-import { useEntryPersistence } from './useEntryPersistence';
-import { createEditorState, reduceEditorState } from './vitalSetEditorState';
 
 function TimeButton({
   instant,
@@ -49,10 +49,8 @@ export function VitalSetEditor({ initialEntry }: { initialEntry: PendingVitalSet
     dispatch({ type: 'refuse', issue: error }),
   );
   const { isNarrow, isLargeText } = useLayout();
-  const updateRecord = useCallback(
-    (patch: Partial<VitalSet>) => dispatch({ type: 'updateRecord', patch }),
-    [],
-  );
+  const updateRecord = (patch: Partial<VitalSet>): void =>
+    dispatch({ type: 'updateRecord', patch });
 
   const timeButton = (
     <TimeButton instant={entry.record.takenAt} onSet={(takenAt) => updateRecord({ takenAt })} />

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { findStoredRecord, hasUnsavedContent } from './entryContent';
 import type { Note } from '../domain/note';
 import type { PendingEntry } from '../domain/pendingEntry';
 import type { NoteRepository } from '../domain/repository';
@@ -13,7 +14,6 @@ import { useServices } from '../services/ServicesContext';
 import { useStores } from '../stores/StoresContext';
 import { useSheets } from '../ui/SheetHost';
 import { useAction } from '../ui/useAction';
-import { findStoredRecord, hasUnsavedContent } from './entryContent';
 
 export interface EntryPersistence {
   /** The entry edits a row that the note already has. */

@@ -1,3 +1,6 @@
+import { findStoredRecord } from './entryContent';
+import { EntryEditor } from './EntryEditor';
+import { ResumeSheet } from './ResumeSheet';
 import type { Intervention } from '../domain/note';
 import type { PendingEntry } from '../domain/pendingEntry';
 import { createBlankVitalSet, type VitalSet } from '../domain/vitalSet';
@@ -6,9 +9,6 @@ import { useUnsavedWorkGetter } from '../notes/useUnsavedWork';
 import { useServices } from '../services/ServicesContext';
 import { useSetting } from '../stores/StoresContext';
 import { useSheets } from '../ui/SheetHost';
-import { findStoredRecord } from './entryContent';
-import { EntryEditor } from './EntryEditor';
-import { ResumeSheet } from './ResumeSheet';
 
 export interface EntrySheets {
   addVitalSet(): void;

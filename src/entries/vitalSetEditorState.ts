@@ -8,6 +8,8 @@ export interface VitalSetEditorState {
   entry: PendingVitalSet;
   page: 'keypad' | 'observations';
   activeMetric: NumericMetric;
+  /** The metric that Next moved to. Screen reader focus stays on the key, so it is announced. */
+  announcedMetric: NumericMetric | null;
   /** Why the last save was refused. Any edit clears it. */
   issue: ValidationError | null;
 }
@@ -22,7 +24,13 @@ export type VitalSetEditorAction =
   | { type: 'refuse'; issue: ValidationError };
 
 export function createEditorState(entry: PendingVitalSet): VitalSetEditorState {
-  return { entry, page: 'keypad', activeMetric: NUMERIC_METRICS[0], issue: null };
+  return {
+    entry,
+    page: 'keypad',
+    activeMetric: NUMERIC_METRICS[0],
+    announcedMetric: null,
+    issue: null,
+  };
 }
 
 export function reduceEditorState(
@@ -38,13 +46,12 @@ export function reduceEditorState(
     case 'replaceCellText':
       return { ...state, entry: setCellText(entry, activeMetric, action.text), issue: null };
     case 'selectMetric':
-      return { ...state, activeMetric: action.metric };
-    case 'selectNextMetric':
-      return {
-        ...state,
-        activeMetric:
-          NUMERIC_METRICS[NUMERIC_METRICS.indexOf(activeMetric) + 1] ?? NUMERIC_METRICS[0],
-      };
+      return { ...state, activeMetric: action.metric, announcedMetric: null };
+    case 'selectNextMetric': {
+      const nextMetric =
+        NUMERIC_METRICS[NUMERIC_METRICS.indexOf(activeMetric) + 1] ?? NUMERIC_METRICS[0];
+      return { ...state, activeMetric: nextMetric, announcedMetric: nextMetric };
+    }
     case 'updateRecord':
       return {
         ...state,

@@ -2,6 +2,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { RegionCard } from './RegionCard';
 import {
   countExaminedRegions,
   EXAM_REGIONS,
@@ -17,13 +18,12 @@ import { useServices } from '../services/ServicesContext';
 import { BelowFold } from '../ui/BelowFold';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { FailureNotice, Notice } from '../ui/Notice';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Text } from '../ui/Text';
 import { useAction } from '../ui/useAction';
 import { useAnnouncement } from '../ui/useAnnouncement';
-import { DoubleTapGuard } from '../ui/DoubleTapGuard';
-import { RegionCard } from './RegionCard';
 
 /** The most region cards that a phone shows without scrolling. */
 const VISIBLE_REGION_COUNT = 4;
@@ -107,7 +107,7 @@ function ExamFooter(): ReactElement {
   );
 }
 
-/** While the footer offers "Mark rest no findings", the way on is at the end of the list. */
+/** While the footer offers "Mark rest no findings", the link to the next section is at the end of the list. */
 function TrailingNextButton(): ReactElement | null {
   return useHasUnexaminedRegions() ? <NextSectionButton section="exam" variant="outline" /> : null;
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../ui/Text';
 import type { HandoffField } from './handoffModel';
+import { Text } from '../ui/Text';
 
 export function FieldView({ label, value, detail, isGap }: HandoffField): ReactElement {
   return (

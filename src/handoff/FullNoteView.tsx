@@ -1,6 +1,11 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { FieldList } from './FieldView';
+import { buildFullNote } from './fullNote';
+import type { HandoffBlock } from './handoffModel';
+import { useHandoffInput } from './useHandoffInput';
+import { useSetsPerTable, VitalsTable } from './VitalsTable';
 import { strings } from '../i18n/en';
 import { getScreenNotation } from '../i18n/formatVitals';
 import { BodyFigure } from '../notes/BodyFigure';
@@ -8,11 +13,6 @@ import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { ListContent } from '../ui/ScrollContent';
 import { Text } from '../ui/Text';
-import { FieldList } from './FieldView';
-import { buildFullNote } from './fullNote';
-import type { HandoffBlock } from './handoffModel';
-import { useHandoffInput } from './useHandoffInput';
-import { useSetsPerTable, VitalsTable } from './VitalsTable';
 
 function splitVitalsTables(blocks: HandoffBlock[], setsPerTable: number): HandoffBlock[] {
   return blocks.flatMap((block): HandoffBlock[] => {
@@ -77,10 +77,7 @@ const BlockView = memo(function BlockView({ block }: { block: HandoffBlock }): R
 export function FullNoteView({ header }: { header: ReactElement }): ReactElement {
   const input = useHandoffInput(getScreenNotation);
   const setsPerTable = useSetsPerTable();
-  const blocks = useMemo(
-    () => splitVitalsTables(buildFullNote(input), setsPerTable),
-    [input, setsPerTable],
-  );
+  const blocks = splitVitalsTables(buildFullNote(input), setsPerTable);
   return (
     <ListContent
       gap={12}

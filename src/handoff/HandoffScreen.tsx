@@ -3,6 +3,13 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { buildFullNote } from './fullNote';
+import { FullNoteView } from './FullNoteView';
+import { formatHandoffText } from './handoffText';
+import { RadioView } from './RadioView';
+import { ShortMessagesSheet } from './ShortMessagesSheet';
+import { TimelineView } from './TimelineView';
+import { useShare } from './useShare';
 import { strings } from '../i18n/en';
 import { getAsciiNotation } from '../i18n/formatVitals';
 import { FailedSaveNotice } from '../notes/FailedSaveNotice';
@@ -18,13 +25,6 @@ import { FailureNotice } from '../ui/Notice';
 import { useSheets } from '../ui/SheetHost';
 import { useAction } from '../ui/useAction';
 import { useWakeLock } from '../ui/useWakeLock';
-import { buildFullNote } from './fullNote';
-import { FullNoteView } from './FullNoteView';
-import { formatHandoffText } from './handoffText';
-import { RadioView } from './RadioView';
-import { ShortMessagesSheet } from './ShortMessagesSheet';
-import { TimelineView } from './TimelineView';
-import { useShare } from './useShare';
 
 const { handoff } = strings;
 

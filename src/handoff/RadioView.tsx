@@ -1,15 +1,15 @@
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getScreenNotation } from '../i18n/formatVitals';
-import { ListContent } from '../ui/ScrollContent';
 import { FieldView } from './FieldView';
 import { buildRadioScript } from './radioScript';
 import { useHandoffInput } from './useHandoffInput';
+import { getScreenNotation } from '../i18n/formatVitals';
+import { ListContent } from '../ui/ScrollContent';
 
 export function RadioView({ header }: { header: ReactElement }): ReactElement {
   const input = useHandoffInput(getScreenNotation);
-  const script = useMemo(() => buildRadioScript(input), [input]);
+  const script = buildRadioScript(input);
   return (
     <ListContent
       gap={12}

@@ -1,6 +1,10 @@
 import Share from 'lucide-react-native/icons/share';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { buildRadioScript, formatRadioText } from './radioScript';
+import { GSM_MESSAGE_LIMIT, splitIntoMessages } from './shortMessages';
+import { useHandoffInput } from './useHandoffInput';
+import { useShare } from './useShare';
 import { strings } from '../i18n/en';
 import { getAsciiNotation } from '../i18n/formatVitals';
 import { usePatientHeader } from '../notes/NoteContext';
@@ -10,10 +14,6 @@ import { FailureNotice } from '../ui/Notice';
 import { ListContent } from '../ui/ScrollContent';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { buildRadioScript, formatRadioText } from './radioScript';
-import { GSM_MESSAGE_LIMIT, splitIntoMessages } from './shortMessages';
-import { useHandoffInput } from './useHandoffInput';
-import { useShare } from './useShare';
 
 const { radio } = strings;
 
@@ -55,9 +55,9 @@ export function ShortMessagesSheet(): ReactElement {
   // The messages are fixed while the sheet is open, so that parts sent minutes apart still match.
   const [input] = useState(useHandoffInput(getAsciiNotation));
   const [openedIndexes, setOpenedIndexes] = useState<number[]>([]);
-  const { messages, lengthLimit } = useMemo(
-    () => splitIntoMessages(formatRadioText(buildRadioScript(input)), input.note.patientNumber),
-    [input],
+  const { messages, lengthLimit } = splitIntoMessages(
+    formatRadioText(buildRadioScript(input)),
+    input.note.patientNumber,
   );
   const summary = [radio.messagesSummary(messages.length, lengthLimit)];
   if (lengthLimit < GSM_MESSAGE_LIMIT) summary.push(radio.shorterLimit);

@@ -1,6 +1,8 @@
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { buildTimeline, type TimelineEvent } from './timeline';
+import { useHandoffInput } from './useHandoffInput';
 import { hasContent } from '../domain/text';
 import { strings } from '../i18n/en';
 import { formatUtcOffset } from '../i18n/formatTime';
@@ -12,8 +14,6 @@ import { Notice } from '../ui/Notice';
 import { ListContent } from '../ui/ScrollContent';
 import { Text } from '../ui/Text';
 import { useLayout } from '../ui/useLayout';
-import { buildTimeline, type TimelineEvent } from './timeline';
-import { useHandoffInput } from './useHandoffInput';
 
 const TIME_COLUMN_WIDTH = 56;
 
@@ -57,7 +57,7 @@ function EventRow({ event, previousEvent, isLast }: EventRowProps): ReactElement
 
 export function TimelineView({ header }: { header: ReactElement }): ReactElement {
   const input = useHandoffInput(getScreenNotation);
-  const events = useMemo(() => buildTimeline(input), [input]);
+  const events = buildTimeline(input);
   return (
     <ListContent
       gap={0}

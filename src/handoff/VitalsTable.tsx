@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { FieldList } from './FieldView';
+import type { VitalsRow } from './handoffModel';
 import { strings } from '../i18n/en';
 import { Text } from '../ui/Text';
 import { useLayout } from '../ui/useLayout';
-import { FieldList } from './FieldView';
-import type { VitalsRow } from './handoffModel';
 
 const HEADING_COLUMN_WIDTH = 78;
 const SET_COLUMN_WIDTH = 90;

@@ -1,18 +1,3 @@
-import { listFilledDifferentials } from '../domain/completion';
-import { listRegionsInState, type Exam, type ExamState } from '../domain/exam';
-import { SAMPLE_HISTORY_FIELDS, type Note } from '../domain/note';
-import { hasContent } from '../domain/text';
-import { strings } from '../i18n/en';
-import { formatPatientLabel, formatQuantity } from '../i18n/formatPatient';
-import { formatNameList } from '../i18n/formatText';
-import { createTimeFormat, formatUtcOffset } from '../i18n/formatTime';
-import { describeUnsavedWork } from '../i18n/formatUnsavedWork';
-import {
-  describeObservations,
-  listTableCells,
-  listTableHeadings,
-  type VitalsNotation,
-} from '../i18n/formatVitals';
 import {
   createEntryTimeFormat,
   createOptionalField,
@@ -24,6 +9,21 @@ import {
   type HandoffInput,
 } from './handoffModel';
 import { createInterventionField, listFindingFields } from './noteFields';
+import { listFilledDifferentials } from '../domain/completion';
+import { type Exam, type ExamState } from '../domain/exam';
+import { SAMPLE_HISTORY_FIELDS, type Note } from '../domain/note';
+import { hasContent } from '../domain/text';
+import { strings } from '../i18n/en';
+import { formatRegionsInState } from '../i18n/formatExam';
+import { formatPatientLabel, formatQuantity } from '../i18n/formatPatient';
+import { createTimeFormat, formatUtcOffset } from '../i18n/formatTime';
+import { describeUnsavedWork } from '../i18n/formatUnsavedWork';
+import {
+  describeObservations,
+  listTableCells,
+  listTableHeadings,
+  type VitalsNotation,
+} from '../i18n/formatVitals';
 
 const { fields, handoff, sections } = strings;
 
@@ -40,15 +40,10 @@ function createHeading(name: keyof typeof handoff.sectionLetters): HandoffBlock 
   };
 }
 
-function createDateTimeField(
-  note: Note,
-  label: string,
-  instant: number | null,
-  suffix = '',
-): HandoffField[] {
+function createDateTimeField(note: Note, label: string, instant: number | null): HandoffField[] {
   if (instant === null) return [];
   const { formatFullDate, formatTime } = createTimeFormat(note.utcOffsetMinutes, instant);
-  return [{ label, value: `${formatFullDate(instant)}, ${formatTime(instant)}${suffix}` }];
+  return [{ label, value: `${formatFullDate(instant)}, ${formatTime(instant)}` }];
 }
 
 function buildPatient(note: Note): HandoffBlock[] {
@@ -59,12 +54,8 @@ function buildPatient(note: Note): HandoffBlock[] {
     createOptionalField(fields.age, age && formatQuantity(age)),
     createOptionalField(fields.sex, sex && strings.patient.sexes[sex]),
     createOptionalField(fields.weight, weight && formatQuantity(weight)),
-    createDateTimeField(
-      note,
-      getIncidentTimeLabel(note),
-      incidentAt,
-      ` (${formatUtcOffset(note.utcOffsetMinutes)})`,
-    ),
+    createDateTimeField(note, getIncidentTimeLabel(note), incidentAt),
+    [{ label: handoff.utcOffset, value: formatUtcOffset(note.utcOffsetMinutes) }],
     createOptionalField(fields.locationText, locationText),
     createOptionalField(fields.emergencyContact, emergencyContact),
   );
@@ -109,10 +100,7 @@ function buildVitals(
 
 function buildExam(exam: Exam): HandoffBlock[] {
   const listRegions = (state: ExamState): HandoffField[] =>
-    createOptionalField(
-      strings.exam.states[state],
-      formatNameList(listRegionsInState(exam, state).map((region) => strings.exam.regions[region])),
-    );
+    createOptionalField(strings.exam.states[state], formatRegionsInState(exam, state));
   return [
     { kind: 'bodyFigure', exam },
     ...createFieldsBlock(

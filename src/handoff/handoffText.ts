@@ -1,5 +1,5 @@
-import { strings } from '../i18n/en';
 import type { HandoffBlock, HandoffField, VitalsRow } from './handoffModel';
+import { strings } from '../i18n/en';
 
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
 const DETAIL_INDENT = '  ';

@@ -2,12 +2,16 @@ import { hasContent } from '../domain/text';
 import { METRICS, OBSERVATION_NAMES, type Metric, type VitalSet } from '../domain/vitalSet';
 
 /** A temperature outside the accepted range is written in the set's note, as in "16.9 °C". */
-const TEMPERATURE_IN_TEXT = /\d\s*(?:[°º]|deg|[CF]\b)|\btemp[^\d.]{0,20}\d/i;
+const TEMPERATURE_PATTERNS = [
+  /\d\s*(?:[°º]|deg\w*)?\s*[CF](?![\w/])/i,
+  /\d\.\d\s*(?:[°º]|deg)/i,
+  /(?<!\b(?:air|water|outside|ambient) )\btemp[^\d.]{0,20}\d/i,
+];
 
 const PRESSURE_METRICS: Metric[] = ['sbp', 'dbp'];
 
 function hasTemperatureInNote({ note }: VitalSet): boolean {
-  return TEMPERATURE_IN_TEXT.test(note);
+  return TEMPERATURE_PATTERNS.some((pattern) => pattern.test(note));
 }
 
 /** Skin, pulse and breathing are each one sign: a later description replaces the whole of it. */

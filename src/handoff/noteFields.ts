@@ -1,9 +1,9 @@
+import type { HandoffField } from './handoffModel';
 import { listRegionsInState, type Exam } from '../domain/exam';
 import type { Intervention } from '../domain/note';
 import { hasContent } from '../domain/text';
 import { strings } from '../i18n/en';
 import { formatLabeledText } from '../i18n/formatText';
-import type { HandoffField } from './handoffModel';
 
 // Fields that read the same in the full note, the radio script and the timeline.
 

@@ -1,19 +1,4 @@
 import {
-  countExaminedRegions,
-  listRegionsInState,
-  type Exam,
-  type ExamState,
-} from '../domain/exam';
-import type { Note } from '../domain/note';
-import { hasContent } from '../domain/text';
-import type { VitalSet } from '../domain/vitalSet';
-import { strings } from '../i18n/en';
-import { formatQuantity } from '../i18n/formatPatient';
-import { formatLabeledText, joinSentences } from '../i18n/formatText';
-import { formatUtcOffset } from '../i18n/formatTime';
-import { describeUnsavedWork } from '../i18n/formatUnsavedWork';
-import { describePain, describeVitalSet, type VitalsNotation } from '../i18n/formatVitals';
-import {
   createEntryTimeFormat,
   createOptionalField,
   createRequiredField,
@@ -24,6 +9,22 @@ import {
 } from './handoffModel';
 import { listMissingMetrics, selectLatestSigns } from './latestSigns';
 import { createInterventionField, listFindingFields } from './noteFields';
+import {
+  countExaminedRegions,
+  listRegionsInState,
+  type Exam,
+  type ExamState,
+} from '../domain/exam';
+import type { Note } from '../domain/note';
+import { hasContent } from '../domain/text';
+import type { VitalSet } from '../domain/vitalSet';
+import { strings } from '../i18n/en';
+import { formatRegionsInState } from '../i18n/formatExam';
+import { formatQuantity } from '../i18n/formatPatient';
+import { formatLabeledText, joinSentences } from '../i18n/formatText';
+import { formatUtcOffset } from '../i18n/formatTime';
+import { describeUnsavedWork } from '../i18n/formatUnsavedWork';
+import { describePain, describeVitalSet, type VitalsNotation } from '../i18n/formatVitals';
 
 const { fields, radio, handoff } = strings;
 const { notRecorded } = strings.common;
@@ -55,18 +56,18 @@ function describeComplaint({ subjective: { chiefComplaint, painScore } }: Note):
 }
 
 function nameRegions(exam: Exam, state: ExamState): string {
-  const names = listRegionsInState(exam, state).map((region) => strings.exam.regions[region]);
-  return `${strings.exam.states[state]}: ${names.join(', ').toLowerCase()}`;
+  return `${strings.exam.states[state]}: ${formatRegionsInState(exam, state).toLowerCase()}`;
 }
 
 /** Where both groups exist, the smaller is named, so that the state of every region follows. */
 function describeRemainingRegions(exam: Exam): string[] {
-  const clearCount = listRegionsInState(exam, 'NoFindings').length;
+  const noFindingsCount = listRegionsInState(exam, 'NoFindings').length;
   const unexaminedCount = listRegionsInState(exam, 'NotExamined').length;
-  if (clearCount === 0) return unexaminedCount === 0 ? [] : [radio.notExamined(unexaminedCount)];
-  if (unexaminedCount === 0) return [radio.noFindings(clearCount)];
-  return unexaminedCount <= clearCount
-    ? [radio.noFindings(clearCount), nameRegions(exam, 'NotExamined')]
+  if (noFindingsCount === 0)
+    return unexaminedCount === 0 ? [] : [radio.notExamined(unexaminedCount)];
+  if (unexaminedCount === 0) return [radio.noFindings(noFindingsCount)];
+  return unexaminedCount <= noFindingsCount
+    ? [radio.noFindings(noFindingsCount), nameRegions(exam, 'NotExamined')]
     : [nameRegions(exam, 'NoFindings'), radio.notExamined(unexaminedCount)];
 }
 
@@ -120,7 +121,10 @@ function describeEvacuation({
   if (urgency === null && mode === 'Undecided' && !hasContent(destination + reasons)) return null;
   const { urgencies, modes } = strings.evacuation;
   return joinSentences([
-    `${fields.urgency} ${(urgency ? urgencies[urgency] : notRecorded).toLowerCase()}`,
+    // "None" and a gap need their subject. The other urgencies read alone.
+    urgency && urgency !== 'None'
+      ? urgencies[urgency]
+      : `${fields.urgency} ${(urgency ? urgencies[urgency] : notRecorded).toLowerCase()}`,
     `${fields.mode} ${modes[mode].toLowerCase()}`,
     formatLabeledText(fields.destination, destination),
     formatLabeledText(radio.reasons, reasons),

@@ -2,7 +2,7 @@ import { collapseWhitespace, straightenQuotes } from '../domain/text';
 import { strings } from '../i18n/en';
 
 export const GSM_MESSAGE_LIMIT = 160;
-export const UNICODE_MESSAGE_LIMIT = 70;
+const UNICODE_MESSAGE_LIMIT = 70;
 
 /** The GSM 03.38 basic character set, without the extension table, whose characters count twice. */
 const GSM_BASIC_TEXT =
@@ -28,22 +28,22 @@ function findBreakIndex(text: string, capacity: number): number {
   const descendingIndexes = Array.from({ length: capacity }, (_, offset) => capacity - offset);
   const isAfter = (pattern: RegExp, index: number): boolean => pattern.test(text.slice(0, index));
 
-  const spaces = descendingIndexes.filter((index) => text[index] === ' ');
-  const safeSpaces = spaces.filter((index) => !isAfter(ENDS_IN_NUMBER, index));
+  const spaceIndexes = descendingIndexes.filter((index) => text[index] === ' ');
+  const allowedBreaks = spaceIndexes.filter((index) => !isAfter(ENDS_IN_NUMBER, index));
   // A number also stays with its name, and away from the digits of the next prefix.
-  const clearSpaces = safeSpaces.filter(
+  const preferredBreaks = allowedBreaks.filter(
     (index) => !isAfter(ENDS_IN_QUALIFIER, index) && !/\d/.test(text.charAt(index + 1)),
   );
-  const lateSpaces = clearSpaces.filter((index) => index >= capacity * MIN_FILL_RATIO);
+  const filledBreaks = preferredBreaks.filter((index) => index >= capacity * MIN_FILL_RATIO);
   // These apply only to a word that exceeds the capacity.
   const wordCuts = descendingIndexes.filter((index) => !isAfter(ENDS_IN_HIGH_SURROGATE, index));
 
   return (
-    lateSpaces.find((index) => isAfter(/[.!?]$/, index)) ??
-    lateSpaces.find((index) => isAfter(/[,;]$/, index)) ??
-    clearSpaces[0] ??
-    safeSpaces[0] ??
-    spaces[0] ??
+    filledBreaks.find((index) => isAfter(/[.!?]$/, index)) ??
+    filledBreaks.find((index) => isAfter(/[,;]$/, index)) ??
+    preferredBreaks[0] ??
+    allowedBreaks[0] ??
+    spaceIndexes[0] ??
     wordCuts.find((index) => !isAfter(ENDS_IN_NUMBER, index)) ??
     wordCuts[0] ??
     capacity

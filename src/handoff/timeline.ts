@@ -1,9 +1,9 @@
+import { getIncidentTimeLabel, type HandoffInput } from './handoffModel';
+import { createInterventionField } from './noteFields';
 import { hasContent } from '../domain/text';
 import { getMinuteIndex } from '../domain/time';
 import { strings } from '../i18n/en';
 import { describeVitalSet } from '../i18n/formatVitals';
-import { getIncidentTimeLabel, type HandoffInput } from './handoffModel';
-import { createInterventionField } from './noteFields';
 
 export interface TimelineEvent {
   /** Null for a handover whose time was not recorded. It is listed last. */

@@ -19,6 +19,7 @@ export const strings = {
     required: 'required',
     limitReached: 'Limit reached',
     saveFailed: 'Could not save, try again',
+    notSet: 'Not set',
     notRecorded: 'Not recorded',
     blankValue: '—',
     cannotUndo: 'This cannot be undone.',
@@ -89,7 +90,6 @@ export const strings = {
     today: 'Today',
     yesterday: 'Yesterday',
     now: 'Now',
-    notSet: 'Not set',
     set: 'Set time',
     clear: 'Clear time',
     previousDay: 'Previous day',
@@ -157,8 +157,8 @@ export const strings = {
   },
 
   overview: {
-    noLocation: 'Add location, age and label',
-    useTheme: { Dark: 'Switch to dark theme', Light: 'Switch to light theme' },
+    noLocation: 'Add location and details',
+    switchThemeLabels: { Dark: 'Switch to dark theme', Light: 'Switch to light theme' },
     latestVitals: (time: string) => `Latest vitals, ${time}`,
     examTile: 'Exam',
     sectionDone: 'done',
@@ -166,7 +166,6 @@ export const strings = {
     recorded: 'Recorded',
     started: 'Started',
     notStarted: 'Not started',
-    notSet: 'Not set',
     setCount: (count: number) => formatCount(count, 'set'),
     problemCount: (count: number) => formatCount(count, 'problem'),
     interventionCount: (count: number) => `${count} logged`,
@@ -208,7 +207,7 @@ export const strings = {
   details: {
     title: 'Details',
     incidentGroup: 'Incident',
-    defaultIncidentTime: 'This is when the note was started, until you change it.',
+    defaultIncidentTime: 'Until you set it, this is when recording started.',
     unit: 'Unit',
     quantityNames: {
       years: 'Age in years',
@@ -425,6 +424,7 @@ export const strings = {
     incident: 'Incident',
     noteStarted: 'Note started',
     firstNoteStarted: 'First note of this incident started',
+    utcOffset: 'All times',
     record: 'Record',
     noteStatus: 'Note status',
     status: 'Status',
@@ -493,7 +493,7 @@ export const strings = {
     sharingBody: 'Talus uses no network. To keep a note elsewhere, share it from its handoff.',
     files: 'Notes file in use',
     filesBody:
-      'Talus kept a file that it could not open. You can try it again; switching changes nothing in either file.',
+      'Talus kept a file that had a problem. You can try it again; switching changes nothing in either file.',
     fileName: (fileNumber: number) => `File ${fileNumber}`,
     deleteAll: 'Delete all notes',
     deleteAllTitle: 'Delete all notes?',

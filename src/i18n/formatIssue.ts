@@ -1,10 +1,10 @@
+import { strings } from './en';
 import type { NumberRange } from '../domain/limits';
 import type { NumberIssueCode } from '../domain/number';
 import type { TempUnit } from '../domain/temperature';
 import type { ValidationError } from '../domain/validation';
 import { NUMERIC_METRICS } from '../domain/vitalSet';
 import { getEntryRange } from '../domain/vitalSetEntry';
-import { strings } from './en';
 
 const { validation } = strings;
 

@@ -1,5 +1,5 @@
-import type { AgeUnit, Details, Quantity, WeightUnit } from '../domain/note';
 import { strings } from './en';
+import type { AgeUnit, Details, Quantity, WeightUnit } from '../domain/note';
 
 export function formatPatientLabel(patientLabel: string, patientNumber: number): string {
   return patientLabel.trim() || strings.patient.numbered(patientNumber);

@@ -3,8 +3,8 @@ import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/cons
 import { format } from 'date-fns/format';
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { getDayIndex, getElapsedMinutes } from '../domain/time';
 import { strings } from './en';
+import { getDayIndex, getElapsedMinutes } from '../domain/time';
 
 /** Formats instants at one fixed UTC offset, on the 24-hour clock. */
 export interface TimeFormat {

@@ -1,5 +1,5 @@
-import type { UnsavedWork } from '../domain/pendingEntry';
 import { strings } from './en';
+import type { UnsavedWork } from '../domain/pendingEntry';
 
 /** States that unsaved work exists, without any of its values. Empty if there is none. */
 export function describeUnsavedWork({ pendingEntries, hasFailedSave }: UnsavedWork): string[] {

@@ -1,3 +1,5 @@
+import { strings } from './en';
+import { formatLabeledText, joinSentences } from './formatText';
 import { formatTemperature, type TempUnit } from '../domain/temperature';
 import { hasContent } from '../domain/text';
 import type { MetricSummary } from '../domain/trend';
@@ -8,8 +10,6 @@ import {
   type ObservationValue,
   type VitalSet,
 } from '../domain/vitalSet';
-import { strings } from './en';
-import { formatLabeledText, joinSentences } from './formatText';
 
 const { metrics, observations } = strings;
 
@@ -112,7 +112,7 @@ export function formatBloodPressure({ sbp, dbp }: VitalSet): string | null {
 }
 
 /** "Alert. HR 104, RR 20, BP 118/78, SpO₂ 96%." Empty for a set with no metric. */
-export function describeMetrics(vitalSet: VitalSet, notation: VitalsNotation): string {
+function describeMetrics(vitalSet: VitalSet, notation: VitalsNotation): string {
   const { hr, rr, sbp, dbp, spo2, tempC, avpu } = vitalSet;
   const names = metrics.shortNames;
   const values = [

@@ -6,6 +6,7 @@ import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { NoteRow } from './NoteRow';
 import { NOTE_STATUSES, type NoteStatus, type NoteSummary } from '../domain/note';
 import { getFailureReason } from '../domain/repository';
 import { hasContent } from '../domain/text';
@@ -25,7 +26,6 @@ import { Screen } from '../ui/Screen';
 import { ListContent, ScrollContent } from '../ui/ScrollContent';
 import { SearchField } from '../ui/SearchField';
 import { useAction } from '../ui/useAction';
-import { NoteRow } from './NoteRow';
 
 const { noteList } = strings;
 
@@ -115,11 +115,12 @@ function NewNoteButton(): ReactElement {
     try {
       openNote(await createNote());
       // The new note is in the list on return, whatever was being searched for.
-      noteListStore.setState({ filter: NO_FILTER });
+      if (isFiltering(noteListStore.getState().filter))
+        noteListStore.getState().setFilter(NO_FILTER);
     } catch (error) {
       // A retry cannot succeed on a damaged file, so the screen offers another file instead.
       if (getFailureReason(error) !== 'corrupt') throw error;
-      noteListStore.setState({ failureReason: 'corrupt' });
+      noteListStore.getState().reportFailure('corrupt');
     }
   });
   return (

@@ -1,11 +1,11 @@
+import isDeepEqual from 'fast-deep-equal';
+import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import isDeepEqual from 'fast-deep-equal';
 
 import type { NoteStatus, NoteSummary } from '../domain/note';
 import { strings } from '../i18n/en';
@@ -17,8 +17,8 @@ import {
   formatUtcOffset,
 } from '../i18n/formatTime';
 import { DeleteNoteSheet } from '../notes/DeleteNoteSheet';
-import { useHasFailedSave } from '../notes/FailedSaveNotice';
 import { openNote } from '../notes/navigation';
+import { useHasFailedSave } from '../notes/useHasFailedSave';
 import { useDeviceUtcOffset, useNow } from '../stores/StoresContext';
 import { CardButton } from '../ui/Card';
 import { Icon } from '../ui/Icon';

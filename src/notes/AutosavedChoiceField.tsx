@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import type { AutosavedValue } from './useAutosave';
 import { ChoiceGroup, type ChoiceGroupProps } from '../ui/ChoiceGroup';
 import { Field } from '../ui/Field';
 import { FailureNotice } from '../ui/Notice';
-import type { AutosavedValue } from './useAutosave';
 
 interface AutosavedChoiceFieldProps<Value> extends Omit<
   ChoiceGroupProps<Value>,

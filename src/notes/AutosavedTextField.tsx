@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { TEXT_DEBOUNCE_DELAY_MS, type AutosavedValue } from './useAutosave';
+import { useNoteField } from './useNoteField';
 import { TEXT_LIMITS } from '../domain/limits';
+import type { FieldGroupName, FieldGroups } from '../domain/note';
 import { strings } from '../i18n/en';
 import { FailureNotice } from '../ui/Notice';
 import { TextField, type TextFieldProps } from '../ui/TextField';
-import { TEXT_DEBOUNCE_DELAY_MS, type AutosavedValue } from './useAutosave';
-import { useNoteField } from './useNoteField';
-import type { FieldGroupName, FieldGroups } from '../domain/note';
 
 type PresentationProps = Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur'>;
 

@@ -3,24 +3,19 @@ import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import {
-  EXAM_STATES,
-  listRegionsInState,
-  type Exam,
-  type ExamRegion,
-  type ExamState,
-} from '../domain/exam';
-import { strings } from '../i18n/en';
-import { formatNameList } from '../i18n/formatText';
-import { Text } from '../ui/Text';
-import { useColors } from '../ui/theme';
-import { useLayout } from '../ui/useLayout';
-import {
   BACK_SHAPES,
   FIGURE_SIZE,
   FRONT_SHAPES,
   SWATCH_SHAPE,
   type RegionShape,
 } from './bodyShapes';
+import { EXAM_STATES, type Exam, type ExamRegion, type ExamState } from '../domain/exam';
+import { strings } from '../i18n/en';
+import { formatRegionsInState } from '../i18n/formatExam';
+import { formatLabeledText } from '../i18n/formatText';
+import { Text } from '../ui/Text';
+import { useColors } from '../ui/theme';
+import { useLayout } from '../ui/useLayout';
 
 // The side and view labels are sized to the drawing, which does not follow the text scale.
 const MAX_LABEL_SCALE = 1.3;
@@ -69,7 +64,7 @@ function FigureView({ exam, title, shapes, sides }: FigureViewProps): ReactEleme
           <ShapeInState key={region} shape={shape} state={exam[region].state} />
         ))}
       </Svg>
-      <View className="absolute inset-x-1 top-0 flex-row justify-between">
+      <View className="absolute inset-x-2.5 top-0 flex-row justify-between">
         {sides.map((side) => (
           <Text
             key={side}
@@ -103,8 +98,7 @@ function Swatch({ state, label }: { state: ExamState; label: string }): ReactEle
 
 function describeExam(exam: Exam): string {
   const stateDescriptions = EXAM_STATES.flatMap((state) => {
-    const names = listRegionsInState(exam, state).map((region) => strings.exam.regions[region]);
-    return names.length === 0 ? [] : `${strings.exam.states[state]}: ${formatNameList(names)}`;
+    return formatLabeledText(strings.exam.states[state], formatRegionsInState(exam, state)) ?? [];
   });
   return [strings.exam.figure, ...stateDescriptions].join('. ');
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useNoteTimeFormat } from './NoteContext';
 import { useNow } from '../stores/StoresContext';
 import { RuledHeading } from '../ui/Field';
-import { useNoteTimeFormat } from './NoteContext';
 
 interface DayHeadingProps {
   instant: number;

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useMemo } from 'react';
+import { createContext, useCallback } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
 import type { Note } from '../domain/note';
@@ -37,7 +37,7 @@ export function useNoteId(): string {
 export function useNoteTimeFormat(): TimeFormat {
   const utcOffsetMinutes = useNote((note) => note.utcOffsetMinutes);
   const now = useNow();
-  return useMemo(() => createTimeFormat(utcOffsetMinutes, now), [utcOffsetMinutes, now]);
+  return createTimeFormat(utcOffsetMinutes, now);
 }
 
 /** The header lines that name the patient, and the note's UTC offset if the phone's differs. */

@@ -1,22 +1,18 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 
-import { SECTIONS, type Section } from '../domain/completion';
-import { strings } from '../i18n/en';
-import { Button, IconButton } from '../ui/Button';
-import { Header } from '../ui/Header';
-import { Screen } from '../ui/Screen';
 import { replaceWithNotePage, returnToOverview } from './navigation';
 import { useNoteId, usePatientHeader } from './NoteContext';
+import { SECTIONS, type Section } from '../domain/completion';
+import { strings } from '../i18n/en';
+import { BackButton } from '../ui/BackButton';
+import { Button } from '../ui/Button';
+import { Header } from '../ui/Header';
+import { Screen } from '../ui/Screen';
 
 interface NoteScreenProps {
   title: string;
   footer: ReactNode;
   children: ReactNode;
-}
-
-export function BackButton({ onPress }: { onPress(): void }): ReactElement {
-  return <IconButton label={strings.common.back} icon={ChevronLeft} onPress={onPress} />;
 }
 
 /** A screen inside a note: it names the patient, and Back returns to the overview. */

@@ -1,12 +1,12 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement, ReactNode } from 'react';
 
-import { Field, ValueButton } from '../ui/Field';
-import { FailureNotice } from '../ui/Notice';
-import { useSheets } from '../ui/SheetHost';
 import { useNoteTimeFormat } from './NoteContext';
 import { TimeSheet, type TimeSheetProps } from './TimeSheet';
 import type { AutosavedValue } from './useAutosave';
+import { Field, ValueButton } from '../ui/Field';
+import { FailureNotice } from '../ui/Notice';
+import { useSheets } from '../ui/SheetHost';
 
 export function TimeField({
   children,

@@ -5,6 +5,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 
+import { useNote, useNoteTimeFormat, usePatientHeader } from './NoteContext';
+import { useClockSetBackNotice } from './useClockSetBackNotice';
 import { isInLaterMinute, parseTimeDigits, setMinuteOfDay } from '../domain/time';
 import { strings } from '../i18n/en';
 import { createTimeFormat } from '../i18n/formatTime';
@@ -17,8 +19,6 @@ import { KeypadLayout, KeypadReadout } from '../ui/KeypadLayout';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { useSheets } from '../ui/SheetHost';
-import { useClockSetBackNotice } from './useClockSetBackNotice';
-import { useNote, useNoteTimeFormat, usePatientHeader } from './NoteContext';
 
 const EARLIER_STEPS_MINUTES = [5, 15];
 
@@ -69,8 +69,9 @@ export function TimeSheet({ label, instant, onSet, onClear }: TimeSheetProps): R
 
   function submitTime(): void {
     if (selectedInstant === null) return setErrorMessage(strings.time.invalid);
-    if (selectedInstant !== instant && isInLaterMinute(selectedInstant, clock.getNow())) {
-      return setErrorMessage(strings.time.inFuture);
+    if (isInLaterMinute(selectedInstant, clock.getNow())) {
+      // A stored time is in the future after the clock is set back. Left unchanged, it stands.
+      return selectedInstant === instant ? closeSheet() : setErrorMessage(strings.time.inFuture);
     }
     onSet(selectedInstant);
     closeSheet();

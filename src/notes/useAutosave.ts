@@ -1,10 +1,10 @@
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { useNoteId } from './NoteContext';
 import type { Note } from '../domain/note';
 import type { NoteRepository } from '../domain/repository';
 import { useStores } from '../stores/StoresContext';
-import { useNoteId } from './NoteContext';
 
 export const TEXT_DEBOUNCE_DELAY_MS = 500;
 

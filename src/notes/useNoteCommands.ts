@@ -1,7 +1,7 @@
+import { useNoteId } from './NoteContext';
 import type { Note } from '../domain/note';
 import type { NoteRepository } from '../domain/repository';
 import { useStores } from '../stores/StoresContext';
-import { useNoteId } from './NoteContext';
 
 export interface NoteCommands {
   /** Writes every unsaved change of the open note. Never rejects. */

@@ -1,6 +1,6 @@
-import type { FieldGroupName, FieldGroups } from '../domain/note';
 import { useNote } from './NoteContext';
 import { useAutosave, type AutosavedValue } from './useAutosave';
+import type { FieldGroupName, FieldGroups } from '../domain/note';
 
 export function useNoteField<
   Group extends FieldGroupName,

@@ -1,13 +1,12 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { useNote, useNoteGetter, useNoteId } from './NoteContext';
+import { createChangeKey } from './useAutosave';
 import type { Note } from '../domain/note';
 import type { PendingEntry, UnsavedWork } from '../domain/pendingEntry';
 import type { AutosaveState, UnsavedChange } from '../stores/autosaveStore';
 import { useStores } from '../stores/StoresContext';
-import { useNote, useNoteGetter, useNoteId } from './NoteContext';
-import { createChangeKey } from './useAutosave';
 
 export function createPendingEntryKey(noteId: string, entryId: string): string {
   return createChangeKey(noteId, `pendingEntry.${entryId}`);
@@ -48,10 +47,7 @@ export function useUnsavedWork(): UnsavedWork {
     useStores().autosaveStore,
     useShallow((state) => selectRelevantChanges(state, noteId)),
   );
-  return useMemo(
-    () => collectUnsavedWork(noteId, storedEntries, changes),
-    [noteId, storedEntries, changes],
-  );
+  return collectUnsavedWork(noteId, storedEntries, changes);
 }
 
 /** Returns a function that reads the same without subscribing, for event handlers. */

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
+import { MissingRequirementList } from './MissingRequirementList';
 import { listMissingRequirements } from '../domain/completion';
 import { strings } from '../i18n/en';
 import { describeUnsavedWork } from '../i18n/formatUnsavedWork';
@@ -23,7 +24,6 @@ import { Sheet } from '../ui/Sheet';
 import { useSheets } from '../ui/SheetHost';
 import { Text } from '../ui/Text';
 import { useAction } from '../ui/useAction';
-import { MissingRequirementList } from './MissingRequirementList';
 
 const { completion, overview } = strings;
 

@@ -9,6 +9,9 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CompletionStatus, MarkCompleteButton } from './Completion';
+import { LatestVitalsCard } from './LatestVitalsCard';
+import { SectionTile } from './SectionTile';
 import { SECTIONS } from '../domain/completion';
 import { PendingEntryNotices } from '../entries/PendingEntryNotices';
 import { useEntrySheets } from '../entries/useEntrySheets';
@@ -18,11 +21,11 @@ import { DeleteNoteSheet } from '../notes/DeleteNoteSheet';
 import { FailedSaveNotice } from '../notes/FailedSaveNotice';
 import { openNotePage, replaceWithNote, returnToNoteList } from '../notes/navigation';
 import { useNote, useNoteId, useNoteTimeFormat, usePatientHeader } from '../notes/NoteContext';
-import { BackButton } from '../notes/NoteScreen';
 import { SettingsFailureNotice } from '../notes/SettingsFailureNotice';
 import { useCreateNote } from '../notes/useCreateNote';
 import { useNoteCommands } from '../notes/useNoteCommands';
 import { useNow, useSetting, useStores } from '../stores/StoresContext';
+import { BackButton } from '../ui/BackButton';
 import { Button, IconButton } from '../ui/Button';
 import { CardButton } from '../ui/Card';
 import { ButtonPair, Grid } from '../ui/Grid';
@@ -34,9 +37,6 @@ import { ScrollContent } from '../ui/ScrollContent';
 import { useSheets } from '../ui/SheetHost';
 import { Text } from '../ui/Text';
 import { useAction } from '../ui/useAction';
-import { CompletionStatus, MarkCompleteButton } from './Completion';
-import { LatestVitalsCard } from './LatestVitalsCard';
-import { SectionTile } from './SectionTile';
 
 const { overview } = strings;
 
@@ -57,7 +57,7 @@ function OverviewHeader(): ReactElement {
       leading={<BackButton onPress={returnToNoteList} />}
       trailing={
         <IconButton
-          label={overview.useTheme[otherTheme]}
+          label={overview.switchThemeLabels[otherTheme]}
           icon={otherTheme === 'Light' ? Sun : Moon}
           onPress={() => settingsStore.getState().updateSettings({ theme: otherTheme })}
         />

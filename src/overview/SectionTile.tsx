@@ -41,7 +41,7 @@ function summarizeSection(note: Note, section: Section): string {
     case 'evacuation':
       return note.evacuation.urgency
         ? strings.evacuation.urgencies[note.evacuation.urgency]
-        : overview.notSet;
+        : strings.common.notSet;
   }
 }
 

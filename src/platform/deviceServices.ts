@@ -4,12 +4,12 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, Share } from 'react-native';
 
-import { MIGRATIONS } from '../database/migrations';
-import { createNoteStorage } from '../database/noteStorage';
-import type { Services } from '../services/services';
 import { deviceClock } from './deviceClock';
 import { playHaptic } from './haptics';
 import { sqliteDriver } from './sqliteDriver';
+import { MIGRATIONS } from '../database/migrations';
+import { createNoteStorage } from '../database/noteStorage';
+import type { Services } from '../services/services';
 
 export function createDeviceServices(): Services {
   const baseServices = { keyValueStorage: AsyncStorage, clock: deviceClock, createId: randomUUID };

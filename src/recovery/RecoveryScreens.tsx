@@ -99,7 +99,7 @@ export function RootRenderFailureScreen({ retry }: ErrorBoundaryProps): ReactEle
 
   function retryWithoutCachedRows(): void {
     // A cached row that caused the error would cause it again before the list could reload.
-    noteListStore.setState({ result: null });
+    noteListStore.getState().resetList();
     void retry();
   }
 

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 
 import { strings } from '../i18n/en';
 import { returnToNoteList } from '../notes/navigation';
-import { NO_FILTER } from '../stores/noteListStore';
 import { useStores } from '../stores/StoresContext';
 import { Button } from '../ui/Button';
 import { FailureNotice, Notice } from '../ui/Notice';
@@ -24,7 +23,7 @@ export function DeleteAllSheet(): ReactElement {
     if (typedText.trim().toUpperCase() !== labels.confirmationWord) return setIsMismatch(true);
     await databaseStore.getState().deleteAllNotes();
     autosaveStore.getState().discardChanges();
-    noteListStore.setState({ filter: NO_FILTER, result: null });
+    noteListStore.getState().resetList();
     returnToNoteList();
   });
 

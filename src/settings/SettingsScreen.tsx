@@ -7,15 +7,17 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { DataSheet } from './DataSheet';
+import { DeleteAllSheet } from './DeleteAllSheet';
 import { TEXT_LIMITS } from '../domain/limits';
 import { THEMES } from '../domain/settings';
 import { TEMP_UNITS } from '../domain/temperature';
 import { strings } from '../i18n/en';
 import { DisclaimerStatements } from '../notes/DisclaimerStatements';
 import { returnToNoteList } from '../notes/navigation';
-import { BackButton } from '../notes/NoteScreen';
 import { SettingsFailureNotice } from '../notes/SettingsFailureNotice';
 import { useStores } from '../stores/StoresContext';
+import { BackButton } from '../ui/BackButton';
 import { Card, DividedList, LinkRow } from '../ui/Card';
 import { ChoiceGroup, createChoices } from '../ui/ChoiceGroup';
 import { Field, GroupHeading } from '../ui/Field';
@@ -25,8 +27,6 @@ import { ScrollContent } from '../ui/ScrollContent';
 import { Sheet } from '../ui/Sheet';
 import { useSheets } from '../ui/SheetHost';
 import { TextField } from '../ui/TextField';
-import { DataSheet } from './DataSheet';
-import { DeleteAllSheet } from './DeleteAllSheet';
 
 const labels = strings.settings;
 

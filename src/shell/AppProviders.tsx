@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useAppLifecycle } from './useAppLifecycle';
 import { strings } from '../i18n/en';
 import { DatabaseFailure } from '../notes/DatabaseFailure';
 import type { Services } from '../services/services';
@@ -13,7 +14,6 @@ import { ServicesContext } from '../services/ServicesContext';
 import { createStores, StoresContext, useSetting, useStores } from '../stores/StoresContext';
 import { FONT_FILES } from '../ui/fonts';
 import { ThemeRoot } from '../ui/theme';
-import { useAppLifecycle } from './useAppLifecycle';
 
 /** Keeps the splash screen up until the fonts, the settings and the database are settled. */
 function StartupGate({ children }: { children: ReactNode }): ReactElement | null {

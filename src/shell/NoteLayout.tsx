@@ -2,11 +2,11 @@ import { useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { ScreenStack } from './ScreenStack';
 import { NoteContext } from '../notes/NoteContext';
 import { NoteNotFoundScreen, NoteReadFailureScreen } from '../recovery/RecoveryScreens';
 import { createOpenNoteStore } from '../stores/openNoteStore';
 import { useStores } from '../stores/StoresContext';
-import { ScreenStack } from './ScreenStack';
 
 /** While a sheet is open, the back swipe of iOS must not close the whole note from under it. */
 function NoteStack(): ReactElement {

@@ -1,9 +1,9 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ScreenStack } from './ScreenStack';
 import { useSetting } from '../stores/StoresContext';
 import { useColors } from '../ui/theme';
-import { ScreenStack } from './ScreenStack';
 
 /** No route is reachable, by link either, until the disclaimer is accepted. */
 export function RootLayout(): ReactElement {

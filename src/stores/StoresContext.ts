@@ -1,14 +1,14 @@
 import { createContext } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
-import type { Settings } from '../domain/settings';
-import type { Services } from '../services/services';
-import { useRequiredContext } from '../services/useRequiredContext';
 import { createAutosaveStore, type AutosaveState } from './autosaveStore';
 import { createClockStore, type ClockState } from './clockStore';
 import { createDatabaseStore, type DatabaseState } from './databaseStore';
 import { createNoteListStore, type NoteListState } from './noteListStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
+import type { Settings } from '../domain/settings';
+import type { Services } from '../services/services';
+import { useRequiredContext } from '../services/useRequiredContext';
 
 export interface Stores {
   settingsStore: StoreApi<SettingsState>;

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { DatabaseState } from './databaseStore';
 import type { NoteSummary } from '../domain/note';
 import { getFailureReason, type NoteQuery, type StorageErrorReason } from '../domain/repository';
-import type { DatabaseState } from './databaseStore';
 
 export const PAGE_SIZE = 30;
 
@@ -19,6 +19,9 @@ export interface NoteListState {
   /** Reads the loaded pages again, so that the scroll position stays valid. */
   reloadNotes(): Promise<void>;
   loadNextPage(): Promise<void>;
+  /** Drops the filter and the cached rows. The list reloads when it is next focused. */
+  resetList(): void;
+  reportFailure(reason: StorageErrorReason): void;
 }
 
 export function createNoteListStore(
@@ -62,6 +65,9 @@ export function createNoteListStore(
       },
 
       reloadNotes: () => loadNotes([], Math.max(PAGE_SIZE, get().result?.notes.length ?? 0)),
+
+      resetList: () => set({ filter: NO_FILTER, result: null }),
+      reportFailure: (failureReason) => set({ failureReason }),
 
       async loadNextPage() {
         const { result } = get();

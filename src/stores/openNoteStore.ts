@@ -1,8 +1,8 @@
 import isDeepEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Note } from '../domain/note';
 import type { DatabaseState } from './databaseStore';
+import type { Note } from '../domain/note';
 
 export interface OpenNoteState {
   status: 'loading' | 'ready' | 'missing' | 'failed';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import mark from '../../assets/images/mark.json';
 import { useColors } from './theme';
+import mark from '../../assets/images/mark.json';
 
 export function BrandMark({ size }: { size: number }): ReactElement {
   const colors = useColors();

@@ -1,7 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
-import { strings } from '../i18n/en';
 import { Button } from './Button';
 import { FailureNotice } from './Notice';
 import { ScrollContent } from './ScrollContent';
@@ -9,6 +8,7 @@ import { Sheet } from './Sheet';
 import { useSheets } from './SheetHost';
 import { Text } from './Text';
 import { useAction } from './useAction';
+import { strings } from '../i18n/en';
 
 interface ConfirmationSheetProps {
   title: string;
@@ -45,7 +45,11 @@ export function ConfirmationSheet({
             isBusy={confirmation.isBusy}
             onPress={confirmation.run}
           />
-          <Button label={strings.common.cancel} onPress={closeSheet} />
+          <Button
+            label={strings.common.cancel}
+            disabled={confirmation.isBusy}
+            onPress={closeSheet}
+          />
         </>
       }
     >

@@ -1,12 +1,12 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { strings } from '../i18n/en';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { strings } from '../i18n/en';
 
 interface FieldProps {
   label: string;
@@ -44,7 +44,7 @@ interface ValueButtonProps {
 
 /** An input that displays its value and opens a sheet to edit it. */
 export function ValueButton({ label, value, icon, onPress }: ValueButtonProps): ReactElement {
-  const displayedValue = value ?? strings.time.notSet;
+  const displayedValue = value ?? strings.common.notSet;
   return (
     <Touchable
       aria-label={`${label}, ${displayedValue}`}

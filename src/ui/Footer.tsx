@@ -4,8 +4,8 @@ import { Keyboard, View } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { strings } from '../i18n/en';
 import { IconButton } from './Button';
+import { strings } from '../i18n/en';
 
 const MIN_BOTTOM_PADDING = 12;
 
@@ -15,7 +15,7 @@ interface FooterProps {
   children?: ReactNode;
 }
 
-/** The pinned actions. It rides above the keyboard, and then adds a button that hides it. */
+/** The pinned actions. It stays above an open keyboard, with a button that hides it. */
 export function Footer({ isOnSheet, children }: FooterProps): ReactElement {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);

@@ -1,13 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Delete from 'lucide-react-native/icons/delete';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { strings } from '../i18n/en';
 import { Icon } from './Icon';
+import { KeypadButton } from './KeypadButton';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 import { useLayout } from './useLayout';
+import { strings } from '../i18n/en';
 
 const DIGIT_ROWS = [
   ['1', '2', '3'],
@@ -15,8 +15,6 @@ const DIGIT_ROWS = [
   ['7', '8', '9'],
 ];
 const KEY_GAP = 8;
-const KEY_CLASS = 'flex-1 items-center justify-center rounded-control border';
-const STANDARD_KEY_CLASS = `${KEY_CLASS} border-outline bg-surfaceRaised`;
 
 export type KeypadKey = string;
 
@@ -56,52 +54,33 @@ function CommandButton({
 }: CommandKey & { isPrimary?: boolean }): ReactElement {
   const color = isPrimary ? 'onPrimary' : 'text';
   return (
-    <Touchable
-      aria-label={label}
-      haptic="key"
-      className={isPrimary ? `${KEY_CLASS} border-primary bg-primary` : STANDARD_KEY_CLASS}
-      onPress={onPress}
-    >
+    <KeypadButton label={label} isPrimary={isPrimary} onPress={onPress}>
       <Icon icon={icon} color={color} />
       <Text variant="label" color={color} maxFontSizeMultiplier={1.15}>
         {label}
       </Text>
-    </Touchable>
+    </KeypadButton>
   );
 }
 
-export const Keypad = memo(function Keypad({
-  onKey,
-  hasDecimalPoint,
-  commandKeys,
-}: KeypadProps): ReactElement {
+export function Keypad({ onKey, hasDecimalPoint, commandKeys }: KeypadProps): ReactElement {
   const keyHeight = useLayout().isShort ? 56 : 70;
 
   function renderCharacterKey(character: string, span?: number): ReactElement {
     return (
       <KeySlot key={character} span={span}>
-        <Touchable
-          aria-label={character}
-          haptic="key"
-          className={STANDARD_KEY_CLASS}
-          onPress={() => onKey(character)}
-        >
+        <KeypadButton label={character} onPress={() => onKey(character)}>
           <Text variant="title">{character}</Text>
-        </Touchable>
+        </KeypadButton>
       </KeySlot>
     );
   }
 
   const deleteKey = (
     <KeySlot>
-      <Touchable
-        aria-label={strings.keypad.deleteDigit}
-        haptic="key"
-        className={STANDARD_KEY_CLASS}
-        onPress={() => onKey(DELETE_KEY)}
-      >
+      <KeypadButton label={strings.keypad.deleteDigit} onPress={() => onKey(DELETE_KEY)}>
         <Icon icon={Delete} size={28} />
-      </Touchable>
+      </KeypadButton>
     </KeySlot>
   );
   const decimalKey = hasDecimalPoint ? renderCharacterKey('.') : <KeySlot />;
@@ -142,4 +121,4 @@ export const Keypad = memo(function Keypad({
       )}
     </View>
   );
-});
+}

@@ -4,13 +4,13 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { strings } from '../i18n/en';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { Action } from './useAction';
 import { useAnnouncement } from './useAnnouncement';
 import { useLayout } from './useLayout';
+import { strings } from '../i18n/en';
 
 interface NoticeProps {
   message: string;

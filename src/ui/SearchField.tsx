@@ -3,10 +3,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { strings } from '../i18n/en';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { VerbatimInput } from './VerbatimInput';
+import { strings } from '../i18n/en';
 
 interface SearchFieldProps {
   label: string;
@@ -25,8 +25,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         value={value}
         autoCapitalize="none"
         returnKeyType="search"
-        // The size is set without a line height, which shifts single-line text on iOS.
-        className="min-h-button min-w-0 flex-1 text-[18px]"
+        className="min-h-button min-w-0 flex-1 text-body"
         onChangeText={onChangeText}
       />
       {value !== '' && (

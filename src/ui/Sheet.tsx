@@ -10,13 +10,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { strings } from '../i18n/en';
 import { IconButton } from './Button';
 import { Footer } from './Footer';
 import { Header, type HeaderProps } from './Header';
 import { useSheets } from './SheetHost';
 import { useColors } from './theme';
 import { useAnnouncement } from './useAnnouncement';
+import { strings } from '../i18n/en';
 
 // withTiming jumps to its end value when the system's reduce-motion setting is on.
 const TIMING = { duration: 200, easing: Easing.out(Easing.cubic) };
@@ -68,6 +68,8 @@ export function Sheet({
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
+      collapsable={false}
       aria-label={title}
       className="flex-1 justify-end"
       style={{ paddingTop }}

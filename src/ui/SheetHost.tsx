@@ -10,8 +10,8 @@ import {
 } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 
-import { useRequiredContext } from '../services/useRequiredContext';
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { useRequiredContext } from '../services/useRequiredContext';
 
 interface OpenSheet {
   id: number;

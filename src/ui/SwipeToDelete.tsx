@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { strings } from '../i18n/en';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { strings } from '../i18n/en';
 
 const ACTION_WIDTH = 112;
 const TIMING = { duration: 160 };

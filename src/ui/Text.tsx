@@ -1,19 +1,26 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+
+import TYPOGRAPHY from './typography.json';
 
 /** Body text follows the system scale to 200%. Larger styles stop at about the size that gives. */
 export const MAX_TEXT_SCALE = 2;
 
 const VARIANTS = {
-  countdown: { className: 'font-heavy text-countdown', maxScale: 1 },
-  display: { className: 'font-heavy text-display', maxScale: 1.15 },
-  title: { className: 'font-heavy text-title', maxScale: 1.3 },
-  value: { className: 'font-heavy text-value', maxScale: 1.6 },
-  heading: { className: 'font-heavy text-heading', maxScale: 1.7 },
-  handoff: { className: 'font-strong text-handoff', maxScale: 1.8 },
-  input: { className: 'font-regular text-input', maxScale: MAX_TEXT_SCALE },
-  label: { className: 'font-strong text-body', maxScale: MAX_TEXT_SCALE },
-  body: { className: 'font-regular text-body', maxScale: MAX_TEXT_SCALE },
+  countdown: { fontClass: 'font-heavy', maxScale: 1 },
+  display: { fontClass: 'font-heavy', maxScale: 1.15 },
+  title: { fontClass: 'font-heavy', maxScale: 1.3 },
+  value: { fontClass: 'font-heavy', maxScale: 1.6 },
+  heading: { fontClass: 'font-heavy', maxScale: 1.7 },
+  handoff: { fontClass: 'font-strong', maxScale: 1.8 },
+  input: { fontClass: 'font-regular', maxScale: MAX_TEXT_SCALE },
+  label: { fontClass: 'font-strong', maxScale: MAX_TEXT_SCALE },
+  body: { fontClass: 'font-regular', maxScale: MAX_TEXT_SCALE },
 };
 
 const COLOR_CLASSES = {
@@ -33,16 +40,26 @@ interface TextProps extends NativeTextProps {
   color?: TextColor;
 }
 
+/** Android caps the font size at maxFontSizeMultiplier, but scales the line height without limit. */
+function getLineHeightRatio(maxScale: number): number {
+  return Platform.OS === 'android' ? Math.min(1, maxScale / PixelRatio.getFontScale()) : 1;
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
   className = '',
+  style,
+  maxFontSizeMultiplier,
   ...props
 }: TextProps): ReactElement {
+  const maxScale = maxFontSizeMultiplier ?? VARIANTS[variant].maxScale;
+  const lineHeight = TYPOGRAPHY[variant].lineHeight * getLineHeightRatio(maxScale);
   return (
     <NativeText
-      maxFontSizeMultiplier={VARIANTS[variant].maxScale}
-      className={`${VARIANTS[variant].className} ${COLOR_CLASSES[color]} ${className}`}
+      maxFontSizeMultiplier={maxScale}
+      className={`${VARIANTS[variant].fontClass} ${COLOR_CLASSES[color]} ${className}`}
+      style={[{ ...TYPOGRAPHY[variant], lineHeight }, style]}
       {...props}
     />
   );

@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { strings } from '../i18n/en';
 import { Field } from './Field';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 import { useLayout } from './useLayout';
 import { VerbatimInput } from './VerbatimInput';
+import { strings } from '../i18n/en';
 
 // While it is focused, long text scrolls inside the input so that the counter above stays in view.
 const FOCUSED_HEIGHT_RATIO = 0.19;

@@ -3,8 +3,8 @@ import { vars } from 'nativewind';
 import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useServices } from '../services/ServicesContext';
 import COLORS from './colors.json';
+import { useServices } from '../services/ServicesContext';
 
 export type ThemeName = keyof typeof COLORS;
 export type Colors = (typeof COLORS)[ThemeName];

@@ -27,15 +27,10 @@ export function useAction<Parameters extends unknown[] = []>(
     // Removing the error first makes a repeated failure visible, and announced again.
     setFailedParameters(null);
     const busyTimer = setTimeout(() => setIsBusy(true), BUSY_DELAY_MS);
-    try {
-      await perform(...parameters);
-    } catch {
-      setFailedParameters(parameters);
-    } finally {
-      clearTimeout(busyTimer);
-      setIsBusy(false);
-      isRunning.current = false;
-    }
+    await perform(...parameters).catch(() => setFailedParameters(parameters));
+    clearTimeout(busyTimer);
+    setIsBusy(false);
+    isRunning.current = false;
   }
 
   return {

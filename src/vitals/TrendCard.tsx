@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TrendChart } from './TrendChart';
 import { listReadings, summarizeReadings } from '../domain/trend';
 import type { Metric, VitalSet } from '../domain/vitalSet';
 import { strings } from '../i18n/en';
@@ -15,7 +16,6 @@ import { useNoteTimeFormat } from '../notes/NoteContext';
 import { useSetting } from '../stores/StoresContext';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { TrendChart } from './TrendChart';
 
 export const TrendCard = memo(function TrendCard({
   metric,

@@ -2,6 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
+import {
+  calculateValueAxis,
+  positionReadings,
+  selectLabeledPoints,
+  thinPoints,
+} from './chartLayout';
 import { convertFromCelsius } from '../domain/temperature';
 import type { Reading } from '../domain/trend';
 import { getAvpuLevel, type Metric } from '../domain/vitalSet';
@@ -12,12 +18,6 @@ import { useNow, useSetting } from '../stores/StoresContext';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/theme';
 import { useLayout } from '../ui/useLayout';
-import {
-  calculateValueAxis,
-  positionReadings,
-  selectLabeledPoints,
-  thinPoints,
-} from './chartLayout';
 
 /** The padding and border of the card around the chart, both sides together. */
 const CARD_INSET = 34;

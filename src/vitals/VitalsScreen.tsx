@@ -1,8 +1,10 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TrendCard } from './TrendCard';
+import { VitalSetRow } from './VitalSetRow';
 import { METRICS, type VitalSet } from '../domain/vitalSet';
 import { PendingEntryNotices } from '../entries/PendingEntryNotices';
 import { useEntrySheets } from '../entries/useEntrySheets';
@@ -13,8 +15,6 @@ import { Button } from '../ui/Button';
 import { ChoiceGroup } from '../ui/ChoiceGroup';
 import { EmptyState } from '../ui/EmptyState';
 import { ListContent, ScrollContent } from '../ui/ScrollContent';
-import { TrendCard } from './TrendCard';
-import { VitalSetRow } from './VitalSetRow';
 
 type VitalsTab = 'trends' | 'sets';
 
@@ -46,7 +46,7 @@ function SetList({
   vitalSets: VitalSet[];
   header: ReactElement;
 }): ReactElement {
-  const newestFirst = useMemo(() => [...vitalSets].reverse(), [vitalSets]);
+  const newestFirst = [...vitalSets].reverse();
   return (
     <ListContent
       data={newestFirst}

@@ -51,7 +51,7 @@ export function positionReadings(readings: Reading[], plotWidth: number): ChartP
   }));
 }
 
-/** Thins a dense series. Both ends and the extremes of every stretch are kept, so no peak is lost. */
+/** Thins a dense series. Both ends and the extremes of every bucket are kept, so no peak is lost. */
 export function thinPoints(points: ChartPoint[]): ChartPoint[] {
   if (points.length <= MAX_POINT_COUNT) return points;
   const bucketSize = Math.ceil((2 * points.length) / MAX_POINT_COUNT);

@@ -77,6 +77,16 @@ describe('numbers', () => {
   });
 });
 
+it('creates one note for a double tap whose first write has already finished', async () => {
+  const app = await renderApp();
+  const button = screen.getByRole('button', { name: 'New note' });
+
+  await pressElement(button);
+  await pressElement(button);
+
+  expect(app.services.driver.countRows('notes')).toBe(1);
+});
+
 describe('a double tap during a slow write', () => {
   async function pressTwiceSlowly(app, name) {
     app.services.driver.setWriteDelay(WRITE_DELAY_MS);

@@ -23,6 +23,14 @@ const buildExpectedSet = (values) => ({
 });
 
 describe('the keypad', () => {
+  it('announces the metric that Next moves to', async () => {
+    await openNewSet();
+
+    await press('Next');
+
+    expect(listAnnouncements().at(-1)).toBe('Respiratory rate');
+  });
+
   it('stores each value in its own metric, at the time that the sheet opened', async () => {
     const { readNote, services } = await openNewSet();
     await enterValues({ HR: '96', RR: '0', SpO: '97', Sys: '118', Dia: '78', Temp: '36.4' });

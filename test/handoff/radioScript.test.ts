@@ -54,7 +54,7 @@ it('reads location, ATMIST, allergies and evacuation, in that order and without 
       'Signs at 14:00: Alert. HR 96, RR 18, BP 118/78, SpO2 97%, Temp 37.0 C.',
       'Treatment at 14:00: Splint. Response: Pain eased.',
       'Allergies: Penicillin.',
-      'Evacuation: Urgency urgent. Mode air. Destination: Clinic. Reasons: Cannot walk.',
+      'Evacuation: Urgent. Mode air. Destination: Clinic. Reasons: Cannot walk.',
     ].join(' '),
   );
 });
@@ -186,6 +186,8 @@ describe('the signs', () => {
   it.each([
     [{ hr: 80 }, 'RR, SpO2, BP, Temp, AVPU: Not recorded'],
     [{ hr: 0, rr: 0, spo2: 0, sbp: 0, avpu: 'U' }, 'Diastolic, Temp: Not recorded'],
+    [{ hr: 80, note: 'Knee at 45°, pain 6 c/o cold' }, 'RR, SpO2, BP, Temp, AVPU: Not recorded'],
+    [{ hr: 80, note: 'Air temp -5' }, 'RR, SpO2, BP, Temp, AVPU: Not recorded'],
     [{ hr: 6, avpu: 'U', note: 'Core temp 16.9' }, 'RR, SpO2, BP: Not recorded'],
   ])('of %j have the gaps "%s"', (values, expectedLine) => {
     expect(listLines({ vitalSets: [buildVitalSet(values)] })).toContain(expectedLine);

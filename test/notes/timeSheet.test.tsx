@@ -96,3 +96,12 @@ it('says that the clock of the phone is earlier than the newest entry', async ()
     screen.getByText(/clock is earlier than the newest entry in this note, 14:00/),
   ).toBeVisible();
 });
+
+it('reports no failed save for an unchanged time that the clock was set back past', async () => {
+  await openOnsetSheet((clock) => clock.setNow(STORED_ONSET - 3_600_000));
+
+  await press('Set time');
+
+  expect(getButton('Onset, Today 09:30')).toBeVisible();
+  expect(screen.queryByText('Could not save, try again')).toBeNull();
+});

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { seedVitalSets } from '../builders/storedEntries';
 import { openNewSet } from '../entries/vitalSetEditorActions';
@@ -81,4 +81,12 @@ it.each([
   await renderAllListRows();
 
   expect(screen.getAllByLabelText(/^HR,/)).toHaveLength(expectedCount);
+});
+
+it('caps the line height of a title with its font size, which Android does not do', async () => {
+  await renderNote({ page: 'plan', fontScale: 2 });
+
+  // The title is 36 high and stops at 130%. Android multiplies the value by the full 200%.
+  const lineHeight = Platform.select({ ios: 36, android: (36 * 1.3) / 2 });
+  expect(screen.getByRole('heading', { name: 'Plan' })).toHaveStyle({ lineHeight });
 });
