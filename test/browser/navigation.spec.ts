@@ -20,7 +20,10 @@ test('Another patient opens the new note after a section was visited', async ({ 
 });
 
 test('Back from a second patient returns to the list', async ({ app }) => {
-  await app.tapEach(/^Subjective/, 'Back', ANOTHER_PATIENT, /^Subjective/, 'Back', 'Back');
+  await app.tapEach(/^Subjective/, 'Back', ANOTHER_PATIENT);
+  await app.expectText('Patient 2');
+
+  await app.tapEach(/^Subjective/, 'Back', 'Back');
 
   await expect(app.getControl(/^Patient \d/)).toHaveText([/^Patient 2/, /^Patient 1/]);
 });
