@@ -52,7 +52,7 @@ export function createRequiredField(label: string, value: string | null): Handof
     : [{ label, value: strings.common.notRecorded, isGap: true }];
 }
 
-/** An incident time that was never entered is named as what it is: the start of a note. */
+/** A default incident time is labeled as the start of a note. */
 export function getIncidentTimeLabel(note: Note): string {
   const { handoff } = strings;
   if (note.isIncidentTimeEntered) return handoff.incident;

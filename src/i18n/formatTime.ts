@@ -1,7 +1,5 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { format } from 'date-fns/format';
-import { lightFormat } from 'date-fns/lightFormat';
 
 import { strings } from './en';
 import { getDayIndex, getElapsedMinutes } from '../domain/time';
@@ -28,34 +26,42 @@ function padTwoDigits(value: number): string {
 }
 
 export function createTimeFormat(utcOffsetMinutes: number, now: number): TimeFormat {
-  const shiftToOffset = (instant: number): Date =>
-    new UTCDateMini(instant + utcOffsetMinutes * millisecondsInMinute);
+  /** A Date whose UTC fields are the wall time at the offset. */
+  const getWallTime = (instant: number): Date =>
+    new Date(instant + utcOffsetMinutes * millisecondsInMinute);
   const countDaysAgo = (instant: number): number =>
     getDayIndex(now, utcOffsetMinutes) - getDayIndex(instant, utcOffsetMinutes);
 
   function formatTime(instant: number): string {
-    return lightFormat(shiftToOffset(instant), 'HH:mm');
+    const wallTime = getWallTime(instant);
+    return `${padTwoDigits(wallTime.getUTCHours())}:${padTwoDigits(wallTime.getUTCMinutes())}`;
+  }
+
+  /** date-fns formats local fields, so the day is rebuilt as a local date. */
+  function formatDate(instant: number, pattern: string): string {
+    const wallTime = getWallTime(instant);
+    return format(
+      new Date(wallTime.getUTCFullYear(), wallTime.getUTCMonth(), wallTime.getUTCDate(), 12),
+      pattern,
+    );
   }
 
   function formatShortDate(instant: number): string {
-    const date = shiftToOffset(instant);
-    return format(
-      date,
-      date.getFullYear() === shiftToOffset(now).getFullYear() ? 'd MMM' : 'd MMM yyyy',
-    );
+    const isThisYear = getWallTime(instant).getUTCFullYear() === getWallTime(now).getUTCFullYear();
+    return formatDate(instant, isThisYear ? 'd MMM' : 'd MMM yyyy');
   }
 
   function formatDay(instant: number): string {
     if (countDaysAgo(instant) === 0) return strings.time.today;
     if (countDaysAgo(instant) === 1) return strings.time.yesterday;
-    return `${format(shiftToOffset(instant), 'EEE')} ${formatShortDate(instant)}`;
+    return `${formatDate(instant, 'EEE')} ${formatShortDate(instant)}`;
   }
 
   return {
     formatTime,
     formatShortDate,
     formatDay,
-    formatFullDate: (instant) => format(shiftToOffset(instant), 'EEE d MMM yyyy'),
+    formatFullDate: (instant) => formatDate(instant, 'EEE d MMM yyyy'),
     formatDayAndTime: (instant) => `${formatDay(instant)} ${formatTime(instant)}`,
     formatRecentTime: (instant) =>
       countDaysAgo(instant) === 0

@@ -26,6 +26,7 @@ import { useCreateNote } from '../notes/useCreateNote';
 import { useNoteCommands } from '../notes/useNoteCommands';
 import { useNow, useSetting, useStores } from '../stores/StoresContext';
 import { BackButton } from '../ui/BackButton';
+import { BelowFold } from '../ui/BelowFold';
 import { Button, IconButton } from '../ui/Button';
 import { CardButton } from '../ui/Card';
 import { ButtonPair, Grid } from '../ui/Grid';
@@ -158,8 +159,10 @@ export function OverviewScreen(): ReactElement {
           onPress={() => openNotePage(noteId, 'handoff')}
         />
         {isDraft && <MarkCompleteButton />}
-        <AnotherPatientButton />
-        <DeleteNoteButton />
+        <BelowFold>
+          <AnotherPatientButton />
+          <DeleteNoteButton />
+        </BelowFold>
       </ScrollContent>
     </Screen>
   );

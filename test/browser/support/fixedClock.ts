@@ -11,10 +11,7 @@ function overrideDate(instant: number) {
   Date.now = () => instant;
 }
 
-/**
- * Fixes the current time in the page, also across reloads. Timers keep running. `page.clock` is
- * unsuitable: its Date cannot be subclassed, which turns the app's UTCDate into a local date.
- */
+/** Fixes the current time in the page, also across reloads. Timers and frames stay native. */
 export async function setFixedTime(page: Page, instant: number) {
   await page.addInitScript(overrideDate, instant);
   await page.evaluate(overrideDate, instant);
