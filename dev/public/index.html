@@ -35,6 +35,10 @@
       :where(#root [dir='auto']) {
         min-width: 0;
       }
+      /* On a phone, a flex item does not shrink by default. */
+      #root svg {
+        flex-shrink: 0;
+      }
       #root * {
         scrollbar-width: none;
       }

@@ -140,11 +140,7 @@ function RunningCount({
           }
         >
           <View className="grow justify-center rounded-card bg-accent px-3 py-1">
-            <Text
-              variant={isShort ? 'heading' : 'display'}
-              color="onAccent"
-              className="text-center"
-            >
+            <Text variant={isShort ? 'heading' : 'title'} color="onAccent" className="text-center">
               {statusLine}
             </Text>
           </View>

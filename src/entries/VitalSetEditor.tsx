@@ -48,7 +48,7 @@ export function VitalSetEditor({ initialEntry }: { initialEntry: PendingVitalSet
   const persistence = useEntryPersistence(entry, (error) =>
     dispatch({ type: 'refuse', issue: error }),
   );
-  const { isNarrow, isLargeText } = useLayout();
+  const { isNarrow, isShort, isLargeText } = useLayout();
   const updateRecord = (patch: Partial<VitalSet>): void =>
     dispatch({ type: 'updateRecord', patch });
 
@@ -66,6 +66,8 @@ export function VitalSetEditor({ initialEntry }: { initialEntry: PendingVitalSet
     <Notice isError message={describeEntryIssue(issue, entry.tempUnit)} />
   );
   const clockNotice = useClockSetBackNotice();
+  // On a short phone the notice covers the labels of the cells, so it ends at the first edit.
+  const hasClockNotice = !isShort || entry === initialEntry;
   // Where pinned controls would leave no room for the cells, these two scroll with the cells.
   const isPageButtonPinned = !isLargeText || page === 'observations';
 
@@ -94,7 +96,7 @@ export function VitalSetEditor({ initialEntry }: { initialEntry: PendingVitalSet
         <MetricsPage
           state={state}
           dispatch={dispatch}
-          message={issueNotice || failureNotice || clockNotice}
+          message={issueNotice || failureNotice || (hasClockNotice && clockNotice)}
         >
           {isNarrow && timeButton}
           {!isPageButtonPinned && pageButton}

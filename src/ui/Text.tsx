@@ -4,6 +4,7 @@ import {
   Platform,
   Text as NativeText,
   type TextProps as NativeTextProps,
+  type TextStyle,
 } from 'react-native';
 
 import TYPOGRAPHY from './typography.json';
@@ -38,6 +39,7 @@ export type TextColor = keyof typeof COLOR_CLASSES;
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   color?: TextColor;
+  style?: TextStyle;
 }
 
 /** Android caps the font size at maxFontSizeMultiplier, but scales the line height without limit. */
@@ -59,7 +61,8 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={maxScale}
       className={`${VARIANTS[variant].fontClass} ${COLOR_CLASSES[color]} ${className}`}
-      style={[{ ...TYPOGRAPHY[variant], lineHeight }, style]}
+      // Not an array: NativeWind appends to one, and a memoized array would keep old classes.
+      style={{ ...TYPOGRAPHY[variant], lineHeight, ...style }}
       {...props}
     />
   );
