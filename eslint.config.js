@@ -1,41 +1,63 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-const FEATURES = [
+const NOTE_SECTIONS = [
   'assessment',
   'details',
-  'disclaimer',
   'evacuation',
   'exam',
-  'handoff',
-  'note-list',
-  'overview',
   'plan',
-  'recovery',
-  'settings',
   'subjective',
   'vitals',
 ];
+const FEATURE_IMPORTS = [
+  'domain',
+  'formatting',
+  'i18n',
+  'services',
+  'shell/navigation.ts',
+  'stores',
+  'ui',
+];
 
-/** The directories of src/ that each directory may import, besides itself. */
+/** The paths of src/ that each directory may import, besides itself. */
 const ALLOWED_IMPORTS = {
   domain: [],
-  i18n: ['domain'],
-  services: ['domain'],
-  database: ['domain', 'i18n'],
-  platform: ['domain', 'database', 'services'],
+  i18n: [],
+  database: ['domain'],
+  formatting: ['domain', 'i18n'],
+  reports: ['domain', 'formatting', 'i18n'],
+  services: ['database', 'domain'],
   stores: ['domain', 'services'],
   ui: ['i18n', 'services'],
-  shell: ['domain', 'i18n', 'services', 'stores', 'ui', 'notes', 'recovery'],
-  notes: ['domain', 'i18n', 'services', 'stores', 'ui'],
-  entries: ['domain', 'i18n', 'services', 'stores', 'ui', 'notes'],
-  ...Object.fromEntries(
-    FEATURES.map((feature) => [
-      feature,
-      ['domain', 'i18n', 'services', 'stores', 'ui', 'notes', 'entries'],
-    ]),
-  ),
+  disclaimer: FEATURE_IMPORTS,
+  recovery: FEATURE_IMPORTS,
+  note: [...FEATURE_IMPORTS, 'reports'],
+  'note-list': [...FEATURE_IMPORTS, 'note/DeleteNoteSheet.tsx', 'recovery'],
+  settings: [...FEATURE_IMPORTS, 'disclaimer', 'recovery', 'reports'],
+  shell: [...FEATURE_IMPORTS, 'recovery'],
 };
+
+/** Inside src/note/, a directory may import only the directories of earlier layers. */
+const NOTE_LAYERS = [['fields'], ['entries'], NOTE_SECTIONS, ['handoff', 'overview']];
+
+const IMPORT_ZONES = [
+  { target: ['./index.tsx', './app', './src'], from: ['./dev', './test', './bench'] },
+  ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowedPaths]) => ({
+    target: `./src/${directory}`,
+    from: './src',
+    except: [directory, ...allowedPaths].map((path) => `./${path}`),
+  })),
+  ...NOTE_LAYERS.flatMap((layer, layerIndex) =>
+    layer.map((directory) => ({
+      target: `./src/note/${directory}`,
+      from: NOTE_LAYERS.slice(layerIndex)
+        .flat()
+        .filter((name) => name !== directory)
+        .map((name) => `./src/note/${name}`),
+    })),
+  ),
+];
 
 const RAW_PRIMITIVES = {
   name: 'react-native',
@@ -46,7 +68,10 @@ const DEVICE_MODULES = [
   { name: 'react-native', importNames: ['Share'] },
   { name: 'expo-sqlite' },
   { name: '@react-native-async-storage/async-storage' },
-].map((path) => ({ ...path, message: 'Only src/platform accesses the device. Use Services.' }));
+].map((path) => ({
+  ...path,
+  message: 'Only src/services/device accesses the device. Use Services.',
+}));
 const BARRELS = ['lucide-react-native', 'date-fns'].map((name) => ({
   name,
   allowTypeImports: true,
@@ -93,19 +118,7 @@ module.exports = defineConfig([
         },
       ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': [
-        'error',
-        {
-          zones: [
-            { target: ['./index.tsx', './app', './src'], from: ['./dev', './test', './bench'] },
-            ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowed]) => ({
-              target: `./src/${directory}`,
-              from: './src',
-              except: [directory, ...allowed].map((name) => `./${name}`),
-            })),
-          ],
-        },
-      ],
+      'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'no-console': 'error',
       'no-restricted-globals': [
         'error',
@@ -127,5 +140,5 @@ module.exports = defineConfig([
     },
   },
   { files: ['src/ui/**/*.{ts,tsx}'], rules: restrictImports(...DEVICE_MODULES) },
-  { files: ['src/platform/**'], rules: restrictImports(RAW_PRIMITIVES) },
+  { files: ['src/services/device/**'], rules: restrictImports(RAW_PRIMITIVES) },
 ]);

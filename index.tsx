@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 
-import { App } from './src/App';
-import { createDeviceServices } from './src/platform/deviceServices';
+import { createDeviceServices } from './src/services/device/deviceServices';
+import { App } from './src/shell/App';
 
 const services = createDeviceServices();
 

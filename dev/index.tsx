@@ -3,11 +3,11 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
-import { App } from '../src/App';
+import { App } from '../src/shell/App';
 import { MIGRATIONS } from '../src/database/migrations';
 import { createNoteStorage } from '../src/database/noteStorage';
-import { createDeviceServices } from '../src/platform/deviceServices';
-import { sqliteDriver } from '../src/platform/sqliteDriver';
+import { createDeviceServices } from '../src/services/device/deviceServices';
+import { sqliteDriver } from '../src/services/device/sqliteDriver';
 import { BROWSER_STAND_INS } from './browserStandIns';
 import { exposeConnections, previewControls } from './previewControls';
 import { createSampleStorage } from './sampleNotes';

@@ -7,7 +7,7 @@ import { EXAM_REGIONS, type ExamFinding, type ExamRegion } from '../domain/exam'
 import type { FieldGroupName, FieldGroups, Note } from '../domain/note';
 import type { ExamStateChange } from '../domain/repository';
 import { normalizeSearchText } from '../domain/text';
-import { formatPatientLabel } from '../i18n/formatPatient';
+import { formatPatientLabel } from '../formatting/formatPatient';
 
 const CHILD_GROUP_TABLES = {
   subjective: subjectives,

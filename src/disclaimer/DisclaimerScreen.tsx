@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { DisclaimerStatements } from './DisclaimerStatements';
 import { strings } from '../i18n/en';
-import { DisclaimerStatements } from '../notes/DisclaimerStatements';
 import { useServices } from '../services/ServicesContext';
 import { useStores } from '../stores/StoresContext';
 import { BrandMark } from '../ui/BrandMark';

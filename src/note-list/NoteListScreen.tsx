@@ -11,10 +11,10 @@ import { NOTE_STATUSES, type NoteStatus, type NoteSummary } from '../domain/note
 import { getFailureReason } from '../domain/repository';
 import { hasContent } from '../domain/text';
 import { strings } from '../i18n/en';
-import { DatabaseFailure } from '../notes/DatabaseFailure';
-import { openNote, openSettings } from '../notes/navigation';
-import { SettingsFailureNotice } from '../notes/SettingsFailureNotice';
-import { useCreateNote } from '../notes/useCreateNote';
+import { useCreateNote } from '../note/useCreateNote';
+import { DatabaseFailure } from '../recovery/DatabaseFailure';
+import { SettingsFailureNotice } from '../settings/SettingsFailureNotice';
+import { openNote, openSettings } from '../shell/navigation';
 import { NO_FILTER, type NoteFilter } from '../stores/noteListStore';
 import { useStores } from '../stores/StoresContext';
 import { Button, IconButton } from '../ui/Button';

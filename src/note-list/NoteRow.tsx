@@ -8,17 +8,17 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { NoteStatus, NoteSummary } from '../domain/note';
-import { strings } from '../i18n/en';
-import { formatPatientTitle } from '../i18n/formatPatient';
+import { formatPatientTitle } from '../formatting/formatPatient';
 import {
   createTimeFormat,
   formatElapsed,
   formatTimeAgo,
   formatUtcOffset,
-} from '../i18n/formatTime';
-import { DeleteNoteSheet } from '../notes/DeleteNoteSheet';
-import { openNote } from '../notes/navigation';
-import { useHasFailedSave } from '../notes/useHasFailedSave';
+} from '../formatting/formatTime';
+import { strings } from '../i18n/en';
+import { DeleteNoteSheet } from '../note/DeleteNoteSheet';
+import { useHasFailedSave } from '../note/useHasFailedSave';
+import { openNote } from '../shell/navigation';
 import { useDeviceUtcOffset, useNow } from '../stores/StoresContext';
 import { CardButton } from '../ui/Card';
 import { Icon } from '../ui/Icon';

@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { strings } from '../i18n/en';
-import { returnToNoteList } from '../notes/navigation';
+import { returnToNoteList } from '../shell/navigation';
 import { useStores } from '../stores/StoresContext';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 
 import { strings } from '../i18n/en';
-import { returnToNoteList } from '../notes/navigation';
+import { returnToNoteList } from '../shell/navigation';
 import { useStores } from '../stores/StoresContext';
 import { Button } from '../ui/Button';
 import { FailureNotice, Notice } from '../ui/Notice';

@@ -9,13 +9,13 @@ import { useStore } from 'zustand';
 
 import { DataSheet } from './DataSheet';
 import { DeleteAllSheet } from './DeleteAllSheet';
+import { SettingsFailureNotice } from './SettingsFailureNotice';
+import { DisclaimerStatements } from '../disclaimer/DisclaimerStatements';
 import { TEXT_LIMITS } from '../domain/limits';
 import { THEMES } from '../domain/settings';
 import { TEMP_UNITS } from '../domain/temperature';
 import { strings } from '../i18n/en';
-import { DisclaimerStatements } from '../notes/DisclaimerStatements';
-import { returnToNoteList } from '../notes/navigation';
-import { SettingsFailureNotice } from '../notes/SettingsFailureNotice';
+import { returnToNoteList } from '../shell/navigation';
 import { useStores } from '../stores/StoresContext';
 import { BackButton } from '../ui/BackButton';
 import { Card, DividedList, LinkRow } from '../ui/Card';

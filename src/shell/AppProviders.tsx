@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 
 import { useAppLifecycle } from './useAppLifecycle';
 import { strings } from '../i18n/en';
-import { DatabaseFailure } from '../notes/DatabaseFailure';
+import { DatabaseFailure } from '../recovery/DatabaseFailure';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/ServicesContext';
 import { createStores, StoresContext, useSetting, useStores } from '../stores/StoresContext';

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { ScreenStack } from './ScreenStack';
-import { NoteContext } from '../notes/NoteContext';
+import { NoteContext } from '../note/NoteContext';
 import { NoteNotFoundScreen, NoteReadFailureScreen } from '../recovery/RecoveryScreens';
 import { createOpenNoteStore } from '../stores/openNoteStore';
 import { useStores } from '../stores/StoresContext';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { TEXT_DEBOUNCE_DELAY_MS } from '../../src/notes/useAutosave';
+import { TEXT_DEBOUNCE_DELAY_MS } from '../../src/note/fields/useAutosave';
 import { fillAndCompleteNote } from '../builders/completedNote';
 import { seedVitalSets } from '../builders/storedEntries';
 import { createLabeledNotes } from '../builders/labeledNotes';

@@ -1,5 +1,5 @@
-import type { HandoffInput } from '../../src/handoff/handoffModel';
-import { getAsciiNotation } from '../../src/i18n/formatVitals';
+import type { HandoffInput } from '../../src/reports/handoffModel';
+import { getAsciiNotation } from '../../src/formatting/formatVitals';
 import { DEFAULT_NOW } from '../fakes/fakeClock';
 import { buildNote, type NoteOverrides } from './note';
 

@@ -18,7 +18,7 @@ const TIMEOUT_PER_KILL_MS = 60_000;
 
 /** Kills a writer at a random time after its first write. Returns its last acknowledged index. */
 async function runWriterUntilKilled(directory, firstIndex) {
-  const writerPath = join(__dirname, 'killWriter.ts');
+  const writerPath = join(__dirname, 'writerProcess.ts');
   // The tsx executable would run the writer in a grandchild, which the signal would not reach.
   const writer = spawn(process.execPath, ['--import=tsx', writerPath, directory, `${firstIndex}`], {
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -1,4 +1,4 @@
-import { deviceClock } from '../../src/platform/deviceClock';
+import { deviceClock } from '../../src/services/device/deviceClock';
 
 const { DateTimeFormat } = Intl;
 

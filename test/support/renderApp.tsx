@@ -4,7 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import type { Note } from '../../src/domain/note';
 import type { NoteRepository } from '../../src/domain/repository';
 import { DEFAULT_SETTINGS, type Settings } from '../../src/domain/settings';
-import type { NotePage } from '../../src/notes/navigation';
+import type { NotePage } from '../../src/shell/navigation';
 import { AppProviders } from '../../src/shell/AppProviders';
 import { SETTINGS_KEY } from '../../src/stores/settingsStore';
 import { DEFAULT_NOW } from '../fakes/fakeClock';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { seedVitalSets } from '../builders/storedEntries';
-import { openNewSet } from '../entries/vitalSetEditorActions';
+import { openNewSet } from '../note/vitals/vitalSetEditorActions';
 import { getButton, getRadio, press, renderAllListRows } from '../support/actions';
 import { renderNote } from '../support/renderApp';
 

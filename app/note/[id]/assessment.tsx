@@ -1,1 +1,1 @@
-export { AssessmentScreen as default } from '../../../src/assessment/AssessmentScreen';
+export { AssessmentScreen as default } from '../../../src/note/assessment/AssessmentScreen';

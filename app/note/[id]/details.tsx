@@ -1,1 +1,1 @@
-export { DetailsScreen as default } from '../../../src/details/DetailsScreen';
+export { DetailsScreen as default } from '../../../src/note/details/DetailsScreen';

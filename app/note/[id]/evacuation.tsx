@@ -1,1 +1,1 @@
-export { EvacuationScreen as default } from '../../../src/evacuation/EvacuationScreen';
+export { EvacuationScreen as default } from '../../../src/note/evacuation/EvacuationScreen';

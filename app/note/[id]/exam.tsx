@@ -1,1 +1,1 @@
-export { ExamScreen as default } from '../../../src/exam/ExamScreen';
+export { ExamScreen as default } from '../../../src/note/exam/ExamScreen';

@@ -1,1 +1,1 @@
-export { HandoffScreen as default } from '../../../src/handoff/HandoffScreen';
+export { HandoffScreen as default } from '../../../src/note/handoff/HandoffScreen';

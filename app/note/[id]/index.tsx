@@ -1,1 +1,1 @@
-export { OverviewScreen as default } from '../../../src/overview/OverviewScreen';
+export { OverviewScreen as default } from '../../../src/note/overview/OverviewScreen';

@@ -1,1 +1,1 @@
-export { PlanScreen as default } from '../../../src/plan/PlanScreen';
+export { PlanScreen as default } from '../../../src/note/plan/PlanScreen';

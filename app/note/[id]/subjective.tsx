@@ -1,1 +1,1 @@
-export { SubjectiveScreen as default } from '../../../src/subjective/SubjectiveScreen';
+export { SubjectiveScreen as default } from '../../../src/note/subjective/SubjectiveScreen';

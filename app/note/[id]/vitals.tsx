@@ -1,1 +1,1 @@
-export { VitalsScreen as default } from '../../../src/vitals/VitalsScreen';
+export { VitalsScreen as default } from '../../../src/note/vitals/VitalsScreen';

@@ -1,0 +1,99 @@
+import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
+import { format } from 'date-fns/format';
+
+import { getDayIndex, getElapsedMinutes } from '../domain/time';
+import { strings } from '../i18n/en';
+
+/** Formats instants at one fixed UTC offset, on the 24-hour clock. */
+export interface TimeFormat {
+  /** "14:05" */
+  formatTime(instant: number): string;
+  /** "3 Jan", with the year if it is not the current one. */
+  formatShortDate(instant: number): string;
+  /** "Sun 10 Jan 2027" */
+  formatFullDate(instant: number): string;
+  /** "Today", "Yesterday" or "Sun 3 Jan" */
+  formatDay(instant: number): string;
+  /** "Today 14:05" */
+  formatDayAndTime(instant: number): string;
+  /** The time alone for today, and the short date and the time for any other day. */
+  formatRecentTime(instant: number): string;
+  isSameDay(first: number, second: number): boolean;
+}
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function createTimeFormat(utcOffsetMinutes: number, now: number): TimeFormat {
+  /** A Date whose UTC fields are the wall time at the offset. */
+  const getWallTime = (instant: number): Date =>
+    new Date(instant + utcOffsetMinutes * millisecondsInMinute);
+  const countDaysAgo = (instant: number): number =>
+    getDayIndex(now, utcOffsetMinutes) - getDayIndex(instant, utcOffsetMinutes);
+
+  function formatTime(instant: number): string {
+    const wallTime = getWallTime(instant);
+    return `${padTwoDigits(wallTime.getUTCHours())}:${padTwoDigits(wallTime.getUTCMinutes())}`;
+  }
+
+  /** date-fns formats local fields, so the day is rebuilt as a local date. */
+  function formatDate(instant: number, pattern: string): string {
+    const wallTime = getWallTime(instant);
+    return format(
+      new Date(wallTime.getUTCFullYear(), wallTime.getUTCMonth(), wallTime.getUTCDate(), 12),
+      pattern,
+    );
+  }
+
+  function formatShortDate(instant: number): string {
+    const isThisYear = getWallTime(instant).getUTCFullYear() === getWallTime(now).getUTCFullYear();
+    return formatDate(instant, isThisYear ? 'd MMM' : 'd MMM yyyy');
+  }
+
+  function formatDay(instant: number): string {
+    if (countDaysAgo(instant) === 0) return strings.time.today;
+    if (countDaysAgo(instant) === 1) return strings.time.yesterday;
+    return `${formatDate(instant, 'EEE')} ${formatShortDate(instant)}`;
+  }
+
+  return {
+    formatTime,
+    formatShortDate,
+    formatDay,
+    formatFullDate: (instant) => formatDate(instant, 'EEE d MMM yyyy'),
+    formatDayAndTime: (instant) => `${formatDay(instant)} ${formatTime(instant)}`,
+    formatRecentTime: (instant) =>
+      countDaysAgo(instant) === 0
+        ? formatTime(instant)
+        : `${formatShortDate(instant)} ${formatTime(instant)}`,
+    isSameDay: (first, second) => countDaysAgo(first) === countDaysAgo(second),
+  };
+}
+
+export function formatUtcOffset(utcOffsetMinutes: number): string {
+  const minutes = Math.abs(utcOffsetMinutes);
+  const sign = utcOffsetMinutes < 0 ? '-' : '+';
+  return `UTC${sign}${padTwoDigits(Math.floor(minutes / minutesInHour))}:${padTwoDigits(minutes % minutesInHour)}`;
+}
+
+export function formatElapsed(start: number, end: number): string {
+  const minutes = getElapsedMinutes(start, end);
+  if (minutes < minutesInHour) return strings.time.minutes(minutes);
+  if (minutes < 2 * minutesInDay) {
+    return strings.time.hours(
+      Math.floor(minutes / minutesInHour),
+      padTwoDigits(minutes % minutesInHour),
+    );
+  }
+  return strings.time.days(
+    Math.floor(minutes / minutesInDay),
+    Math.floor((minutes % minutesInDay) / minutesInHour),
+  );
+}
+
+export function formatTimeAgo(instant: number, now: number): string {
+  return getElapsedMinutes(instant, now) === 0
+    ? strings.time.justNow
+    : strings.time.ago(formatElapsed(instant, now));
+}

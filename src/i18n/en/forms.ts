@@ -1,0 +1,45 @@
+export const FORMS_STRINGS = {
+  details: {
+    title: 'Details',
+    incidentGroup: 'Incident',
+    defaultIncidentTime: 'Until you set it, this is when recording started.',
+    unit: 'Unit',
+    quantityNames: {
+      years: 'Age in years',
+      months: 'Age in months',
+      kg: 'Weight in kg',
+      lb: 'Weight in lb',
+    },
+  },
+
+  subjective: {
+    sampleHistory: 'SAMPLE history',
+    quickAnswers: ['None known', 'Unable to obtain'],
+  },
+
+  assessment: {
+    problems: 'Problems and working differentials',
+    empty: 'No problems listed yet.',
+    add: 'Add problem',
+    edit: 'Edit problem',
+    field: 'Problem',
+    blank: 'Blank',
+    position: (position: number, total: number) => `Number ${position} of ${total}`,
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    remove: 'Remove problem',
+    removeTitle: 'Remove this problem?',
+  },
+
+  evacuation: {
+    urgencies: { None: 'None', NonUrgent: 'Non-urgent', Urgent: 'Urgent', Emergent: 'Emergent' },
+    modes: {
+      WalkOut: 'Walk out',
+      CarryOut: 'Carry-out',
+      Vehicle: 'Vehicle',
+      Air: 'Air',
+      Undecided: 'Undecided',
+    },
+    handover: 'Handover',
+  },
+} as const;

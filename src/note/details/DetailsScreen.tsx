@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+
+import { QuantityField } from './QuantityField';
+import { AGE_UNITS, SEXES, WEIGHT_UNITS } from '../../domain/note';
+import { strings } from '../../i18n/en';
+import { returnToOverview } from '../../shell/navigation';
+import { Button } from '../../ui/Button';
+import { createChoices } from '../../ui/ChoiceGroup';
+import { RuledHeading } from '../../ui/Field';
+import { Grid } from '../../ui/Grid';
+import { FailureNotice } from '../../ui/Notice';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { Text } from '../../ui/Text';
+import { AutosavedChoiceField } from '../fields/AutosavedChoiceField';
+import { NoteTextField } from '../fields/AutosavedTextField';
+import { TimeField } from '../fields/TimeField';
+import { useNoteField } from '../fields/useNoteField';
+import { useNote, useNoteId } from '../NoteContext';
+import { NoteScreen } from '../NoteScreen';
+
+const SEX_CHOICES = createChoices(SEXES, strings.patient.sexes);
+
+function AgeAndWeightFields(): ReactElement {
+  return (
+    <Grid maxColumnCount={2} minColumnWidth={160}>
+      <QuantityField
+        label={strings.fields.age}
+        units={AGE_UNITS}
+        defaultUnit="years"
+        field={useNoteField('details', 'age')}
+      />
+      {/* Weight has no default unit: a number read in the wrong one is off by a factor of 2.2. */}
+      <QuantityField
+        label={strings.fields.weight}
+        units={WEIGHT_UNITS}
+        defaultUnit={null}
+        field={useNoteField('details', 'weight')}
+      />
+    </Grid>
+  );
+}
+
+function SexField(): ReactElement {
+  const field = useNoteField('details', 'sex');
+  return (
+    <AutosavedChoiceField
+      label={strings.fields.sex}
+      choices={SEX_CHOICES}
+      field={field}
+      onClear={() => field.setValue(null)}
+    />
+  );
+}
+
+function IncidentTimeField(): ReactElement {
+  const field = useNoteField('details', 'incidentAt');
+  const isEntered = useNote((note) => note.isIncidentTimeEntered);
+  return (
+    <TimeField label={strings.fields.incidentAt} instant={field.value} onSet={field.setValue}>
+      {!isEntered && <Text color="textSecondary">{strings.details.defaultIncidentTime}</Text>}
+      <FailureNotice hasFailed={field.hasFailed} retry={field.flush} />
+    </TimeField>
+  );
+}
+
+export function DetailsScreen(): ReactElement {
+  const noteId = useNoteId();
+  return (
+    <NoteScreen
+      title={strings.details.title}
+      footer={
+        <Button
+          label={strings.common.done}
+          variant="primary"
+          onPress={() => returnToOverview(noteId)}
+        />
+      }
+    >
+      <ScrollContent>
+        <NoteTextField group="details" name="patientLabel" isSingleLine />
+        <AgeAndWeightFields />
+        <SexField />
+        <NoteTextField group="details" name="emergencyContact" isSingleLine />
+        <RuledHeading>{strings.details.incidentGroup}</RuledHeading>
+        <NoteTextField group="details" name="locationText" isSingleLine />
+        <IncidentTimeField />
+        <NoteTextField group="details" name="providerName" isSingleLine />
+      </ScrollContent>
+    </NoteScreen>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+
+import { EVACUATION_MODES, URGENCIES } from '../../domain/note';
+import { strings } from '../../i18n/en';
+import { createChoices } from '../../ui/ChoiceGroup';
+import { RuledHeading } from '../../ui/Field';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { AutosavedChoiceField } from '../fields/AutosavedChoiceField';
+import { NoteTextField } from '../fields/AutosavedTextField';
+import { OptionalTimeField } from '../fields/TimeField';
+import { useNoteField } from '../fields/useNoteField';
+import { NextSectionButton, NoteScreen } from '../NoteScreen';
+
+const URGENCY_CHOICES = createChoices(URGENCIES, strings.evacuation.urgencies);
+const MODE_CHOICES = createChoices(EVACUATION_MODES, strings.evacuation.modes).map((choice) => ({
+  ...choice,
+  isMuted: choice.value === 'Undecided',
+}));
+
+function UrgencyField(): ReactElement {
+  const field = useNoteField('evacuation', 'urgency');
+  return (
+    <AutosavedChoiceField
+      isRequired
+      label={strings.fields.urgency}
+      choices={URGENCY_CHOICES}
+      field={field}
+      maxColumnCount={2}
+      minColumnWidth={120}
+      onClear={() => field.setValue(null)}
+    />
+  );
+}
+
+function ModeField(): ReactElement {
+  return (
+    <AutosavedChoiceField
+      label={strings.fields.mode}
+      choices={MODE_CHOICES}
+      field={useNoteField('evacuation', 'mode')}
+      maxColumnCount={3}
+      minColumnWidth={108}
+    />
+  );
+}
+
+function HandoverTimeField(): ReactElement {
+  return (
+    <OptionalTimeField
+      label={strings.fields.handoverAt}
+      field={useNoteField('evacuation', 'handoverAt')}
+    />
+  );
+}
+
+export function EvacuationScreen(): ReactElement {
+  return (
+    <NoteScreen
+      title={strings.sections.evacuation}
+      footer={<NextSectionButton section="evacuation" />}
+    >
+      <ScrollContent>
+        <UrgencyField />
+        <ModeField />
+        <NoteTextField group="evacuation" name="reasons" />
+        <NoteTextField group="evacuation" name="conditions" />
+        <NoteTextField group="evacuation" name="destination" isSingleLine />
+        <RuledHeading>{strings.evacuation.handover}</RuledHeading>
+        <NoteTextField group="evacuation" name="handoverTo" isSingleLine />
+        <HandoverTimeField />
+      </ScrollContent>
+    </NoteScreen>
+  );
+}

@@ -1,0 +1,108 @@
+import Check from 'lucide-react-native/icons/check';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+
+import { TEXT_LIMITS } from '../../domain/limits';
+import type { Intervention } from '../../domain/note';
+import type { PendingIntervention } from '../../domain/pendingEntry';
+import type { ValidationError } from '../../domain/validation';
+import { describeEntryIssue } from '../../formatting/formatIssue';
+import { strings } from '../../i18n/en';
+import { useSetting } from '../../stores/StoresContext';
+import { Button } from '../../ui/Button';
+import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
+import { FailureNotice, Notice } from '../../ui/Notice';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { Sheet } from '../../ui/Sheet';
+import { useSheets } from '../../ui/SheetHost';
+import { TextField } from '../../ui/TextField';
+import { useEntryPersistence } from '../entries/useEntryPersistence';
+import { useEntryRemoval } from '../entries/useEntryRemoval';
+import { TimeField } from '../fields/TimeField';
+import { useClockSetBackNotice } from '../fields/useClockSetBackNotice';
+import { useNoteTimeFormat, usePatientHeader } from '../NoteContext';
+
+export function InterventionEditor({
+  initialEntry,
+}: {
+  initialEntry: PendingIntervention;
+}): ReactElement {
+  const { plan, fields } = strings;
+  const [entry, setEntry] = useState(initialEntry);
+  const [issue, setIssue] = useState<ValidationError | null>(null);
+  const persistence = useEntryPersistence(entry, setIssue);
+  const deleteIntervention = useEntryRemoval('deleteIntervention');
+  const { openSheet, closeSheet } = useSheets();
+  const { formatRecentTime } = useNoteTimeFormat();
+  const tempUnit = useSetting('tempUnit');
+  const clockNotice = useClockSetBackNotice();
+  const { record } = entry;
+
+  function updateRecord(patch: Partial<Intervention>): void {
+    setEntry((current) => ({ ...current, record: { ...current.record, ...patch } }));
+    setIssue(null);
+  }
+
+  function confirmDeletion(): void {
+    openSheet(
+      <ConfirmationSheet
+        title={plan.deleteTitle(formatRecentTime(initialEntry.record.at))}
+        body={strings.common.cannotUndo}
+        confirmLabel={plan.delete}
+        onConfirm={() => deleteIntervention(record.id).then(closeSheet)}
+      />,
+    );
+  }
+
+  return (
+    <Sheet
+      {...usePatientHeader()}
+      isFullHeight
+      title={persistence.isStored ? plan.edit : plan.add}
+      footer={
+        <>
+          {issue && <Notice isError message={describeEntryIssue(issue, tempUnit)} />}
+          <FailureNotice {...persistence} />
+          <Button
+            label={strings.common.save}
+            variant="accent"
+            icon={Check}
+            onPress={persistence.save}
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        {clockNotice}
+        <TextField
+          isRequired
+          autoFocus={initialEntry.record.description === ''}
+          label={fields.description}
+          value={record.description}
+          maxLength={TEXT_LIMITS.description}
+          isInvalid={issue?.field === 'description'}
+          onChangeText={(description) => updateRecord({ description })}
+        />
+        <TimeField
+          label={strings.time.title}
+          instant={record.at}
+          onSet={(at) => updateRecord({ at })}
+        />
+        <TextField
+          label={fields.response}
+          value={record.response}
+          maxLength={TEXT_LIMITS.response}
+          onChangeText={(response) => updateRecord({ response })}
+        />
+        {persistence.isStored && (
+          <Button
+            label={plan.delete}
+            variant="dangerOutline"
+            icon={Trash}
+            onPress={confirmDeletion}
+          />
+        )}
+      </ScrollContent>
+    </Sheet>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+
+import { TEXT_LIMITS } from '../../domain/limits';
+import { hasContent } from '../../domain/text';
+import { PAIN_SCORES } from '../../domain/vitalSet';
+import { strings } from '../../i18n/en';
+import { BelowFold } from '../../ui/BelowFold';
+import { Button } from '../../ui/Button';
+import { RuledHeading } from '../../ui/Field';
+import { ButtonPair } from '../../ui/Grid';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { AutosavedChoiceField } from '../fields/AutosavedChoiceField';
+import { AutosavedTextField, NoteTextField } from '../fields/AutosavedTextField';
+import { OptionalTimeField } from '../fields/TimeField';
+import { useNoteField } from '../fields/useNoteField';
+import { NextSectionButton, NoteScreen } from '../NoteScreen';
+
+const PAIN_CHOICES = PAIN_SCORES.map((score) => ({ value: score as number, label: String(score) }));
+
+function OnsetField(): ReactElement {
+  return (
+    <OptionalTimeField
+      label={strings.fields.onsetAt}
+      field={useNoteField('subjective', 'onsetAt')}
+    />
+  );
+}
+
+function PainField(): ReactElement {
+  const field = useNoteField('subjective', 'painScore');
+  return (
+    <AutosavedChoiceField
+      label={strings.fields.painScore}
+      choices={PAIN_CHOICES}
+      field={field}
+      maxColumnCount={4}
+      minColumnWidth={36}
+      onClear={() => field.setValue(null)}
+    />
+  );
+}
+
+/** A history field that offers the two common answers while it is empty. */
+function HistoryField({ name }: { name: 'allergies' | 'medications' | 'history' }): ReactElement {
+  const text = useNoteField('subjective', name);
+  const label = strings.fields[name];
+  return (
+    <AutosavedTextField text={text} label={label} maxLength={TEXT_LIMITS[name]}>
+      {!hasContent(text.value) && (
+        <ButtonPair>
+          {strings.subjective.quickAnswers.map((answer) => (
+            <Button
+              key={answer}
+              label={answer}
+              accessibilityHint={label}
+              onPress={() => text.setValue(answer)}
+            />
+          ))}
+        </ButtonPair>
+      )}
+    </AutosavedTextField>
+  );
+}
+
+export function SubjectiveScreen(): ReactElement {
+  return (
+    <NoteScreen
+      title={strings.sections.subjective}
+      footer={<NextSectionButton section="subjective" />}
+    >
+      <ScrollContent>
+        <NoteTextField group="subjective" name="chiefComplaint" isRequired />
+        <NoteTextField group="subjective" name="mechanism" isRequired />
+        <OnsetField />
+        <PainField />
+        <RuledHeading>{strings.subjective.sampleHistory}</RuledHeading>
+        <NoteTextField group="subjective" name="symptoms" />
+        <BelowFold>
+          <HistoryField name="allergies" />
+          <HistoryField name="medications" />
+          <HistoryField name="history" />
+          <NoteTextField group="subjective" name="lastIntake" />
+          <NoteTextField group="subjective" name="events" />
+          <NoteTextField group="subjective" name="notes" />
+        </BelowFold>
+      </ScrollContent>
+    </NoteScreen>
+  );
+}

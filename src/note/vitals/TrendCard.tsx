@@ -1,0 +1,61 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { TrendChart } from './TrendChart';
+import { listReadings, summarizeReadings } from '../../domain/trend';
+import type { Metric, VitalSet } from '../../domain/vitalSet';
+import {
+  describeTrend,
+  formatReading,
+  formatTrendArrow,
+  getMetricUnit,
+  listTrendCaptions,
+} from '../../formatting/formatVitals';
+import { strings } from '../../i18n/en';
+import { useSetting } from '../../stores/StoresContext';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { useNoteTimeFormat } from '../NoteContext';
+
+export const TrendCard = memo(function TrendCard({
+  metric,
+  vitalSets,
+}: {
+  metric: Metric;
+  vitalSets: VitalSet[];
+}): ReactElement {
+  const tempUnit = useSetting('tempUnit');
+  const { formatRecentTime } = useNoteTimeFormat();
+  const readings = listReadings(vitalSets, metric);
+  const summary = summarizeReadings(readings);
+  const { latest } = summary;
+  const isInLatestSet = vitalSets.at(-1)?.[metric] !== null;
+  const ownTime = latest && !isInLatestSet ? formatRecentTime(latest.takenAt) : null;
+  const captions = latest
+    ? [getMetricUnit(metric, tempUnit), ...listTrendCaptions(metric, summary, tempUnit, ownTime)]
+    : [strings.vitals.noReadings];
+
+  return (
+    <Card className="gap-2 px-4 py-3">
+      <View
+        accessible
+        role="group"
+        aria-label={describeTrend(metric, summary, tempUnit, ownTime)}
+        className="flex-row items-center gap-2"
+      >
+        <View className="flex-1">
+          <Text variant="label">{strings.metrics.names[metric]}</Text>
+          <Text color="textSecondary">{captions.join(' · ')}</Text>
+        </View>
+        {latest && <Text variant="display">{formatReading(metric, latest.value, tempUnit)}</Text>}
+        <Text
+          variant={summary.trend ? 'display' : 'heading'}
+          color={summary.trend ? 'text' : 'textSecondary'}
+        >
+          {formatTrendArrow(summary)}
+        </Text>
+      </View>
+      {latest && <TrendChart metric={metric} readings={readings} />}
+    </Card>
+  );
+});

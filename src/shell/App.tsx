@@ -1,0 +1,20 @@
+import '../../global.css';
+
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+
+import { AppProviders } from './AppProviders';
+import type { Services } from '../services/services';
+
+void preventAutoHideAsync();
+
+const ROUTES = require.context('../../app');
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <AppProviders services={services}>
+      <ExpoRoot context={ROUTES} />
+    </AppProviders>
+  );
+}
