@@ -12,6 +12,7 @@ import { DatabaseFailure } from '../recovery/DatabaseFailure';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/ServicesContext';
 import { createStores, StoresContext, useSetting, useStores } from '../stores/StoresContext';
+import { CommandRunner } from '../ui/CommandRunner';
 import { FONT_FILES } from '../ui/fonts';
 import { ThemeRoot } from '../ui/theme';
 
@@ -36,15 +37,17 @@ function StartupGate({ children }: { children: ReactNode }): ReactElement | null
   if (!isReady) return null;
   return (
     <ThemeRoot theme={theme}>
-      {failureReason ? (
-        <DatabaseFailure
-          title={strings.recovery.openFailedTitle}
-          reason={failureReason}
-          onRetry={databaseStore.getState().openDatabase}
-        />
-      ) : (
-        children
-      )}
+      <CommandRunner>
+        {failureReason ? (
+          <DatabaseFailure
+            title={strings.recovery.openFailedTitle}
+            reason={failureReason}
+            onRetry={databaseStore.getState().openDatabase}
+          />
+        ) : (
+          children
+        )}
+      </CommandRunner>
     </ThemeRoot>
   );
 }

@@ -2,6 +2,7 @@ export const COMMON_STRINGS = {
   common: {
     appName: 'Talus',
     back: 'Back',
+    busy: 'Working…',
     cancel: 'Cancel',
     clear: 'Clear',
     close: 'Close',

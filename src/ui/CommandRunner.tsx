@@ -1,0 +1,121 @@
+import {
+  createContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { BusyOverlay } from './BusyOverlay';
+import { DOUBLE_TAP_INTERVAL_MS } from './DoubleTapGuard';
+import { useRequiredContext } from '../services/useRequiredContext';
+
+export interface CommandFailure {
+  error: unknown;
+  /** Replaces the default message, which states that saving failed. */
+  message: string | undefined;
+  retry(): void;
+}
+
+interface CommandControls {
+  /** True from the start of a command until React has committed its result. */
+  isInputLocked(): boolean;
+  /** Runs `task`, which must not reject, with input locked. */
+  runExclusively(task: () => Promise<void>): Promise<void>;
+  setFailure(failure: CommandFailure | null): void;
+}
+
+interface CommandStatus {
+  isRunning: boolean;
+  failure: CommandFailure | null;
+}
+
+const ControlsContext = createContext<CommandControls | null>(null);
+const StatusContext = createContext<CommandStatus | null>(null);
+
+/** Runs one command at a time, and blocks all other input until it ends. */
+export function CommandRunner({ children }: { children: ReactNode }): ReactElement {
+  const isLocked = useRef(false);
+  const [isRunning, setIsRunning] = useState(false);
+  const [finishedCount, setFinishedCount] = useState(0);
+  const [failure, setFailure] = useState<CommandFailure | null>(null);
+
+  // Unlocking in an effect keeps the screen that a command closes inert until it is replaced.
+  useEffect(() => {
+    isLocked.current = false;
+  }, [finishedCount]);
+
+  const controls: CommandControls = {
+    setFailure,
+    isInputLocked: () => isLocked.current,
+    async runExclusively(task) {
+      isLocked.current = true;
+      Keyboard.dismiss();
+      setIsRunning(true);
+      await task();
+      setIsRunning(false);
+      setFinishedCount((count) => count + 1);
+    },
+  };
+
+  return (
+    <ControlsContext value={controls}>
+      <StatusContext value={{ isRunning, failure }}>
+        <View className="flex-1">
+          {children}
+          {isRunning && <BusyOverlay />}
+        </View>
+      </StatusContext>
+    </ControlsContext>
+  );
+}
+
+export function useCommandControls(): CommandControls {
+  return useRequiredContext(ControlsContext, 'ControlsContext');
+}
+
+export function useCommandStatus(): CommandStatus {
+  return useRequiredContext(StatusContext, 'StatusContext');
+}
+
+/**
+ * Returns an event handler that runs `perform` as a command. A rejection is shown in the pinned
+ * notice until the next command starts, the route changes or the calling component unmounts.
+ */
+export function useCommand<Parameters extends unknown[] = []>(
+  perform: (...parameters: Parameters) => Promise<void>,
+  failureMessage?: string,
+): (...parameters: Parameters) => void {
+  const { isInputLocked, runExclusively, setFailure } = useCommandControls();
+  const latestPerform = useRef(perform);
+  const lastRun = useRef({ startedAt: -Infinity, hasFailed: false });
+
+  useEffect(() => {
+    latestPerform.current = perform;
+  });
+
+  useEffect(
+    () => () => {
+      if (lastRun.current.hasFailed) setFailure(null);
+    },
+    [setFailure],
+  );
+
+  function runCommand(...parameters: Parameters): void {
+    const startedAt = performance.now();
+    const isDoubleTap = startedAt - lastRun.current.startedAt < DOUBLE_TAP_INTERVAL_MS;
+    if (isInputLocked() || (isDoubleTap && !lastRun.current.hasFailed)) return;
+    lastRun.current = { startedAt, hasFailed: false };
+    setFailure(null);
+    void runExclusively(() =>
+      latestPerform.current(...parameters).catch((error: unknown) => {
+        lastRun.current = { startedAt, hasFailed: true };
+        setFailure({ error, message: failureMessage, retry: () => runCommand(...parameters) });
+      }),
+    );
+  }
+
+  return runCommand;
+}
