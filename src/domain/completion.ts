@@ -1,5 +1,6 @@
 import { listRegionsInState, type ExamRegion } from './exam';
-import type { Differential, Note } from './note';
+import type { Differential } from './differential';
+import type { Note } from './note';
 import { hasContent } from './text';
 
 /** The sections of a note, in SOAP order. */
@@ -33,7 +34,7 @@ export function listMissingRequirements(note: Note): MissingRequirement[] {
   return missing;
 }
 
-/** A differential is stored as it is typed, so a blank one can exist. It is not content. */
+/** A stored differential can be blank. It is not content. */
 export function listFilledDifferentials(note: Note): Differential[] {
   return note.differentials.filter(({ text }) => hasContent(text));
 }

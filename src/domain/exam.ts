@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 // There is no spine region: a receiver could read "Spine: no findings" as a cleared spine.
 export const EXAM_REGIONS = [
   'head',
@@ -15,23 +17,43 @@ export const EXAM_REGIONS = [
   'skin',
 ] as const;
 
-export const EXAM_STATES = ['NotExamined', 'NoFindings', 'Findings'] as const;
+/** The states of a region's toggle. Only "Mark rest unable to examine" sets the fourth. */
+export const TOGGLE_STATES = ['NotExamined', 'NoFindings', 'Findings'] as const;
+export const EXAM_STATES = [...TOGGLE_STATES, 'UnableToExamine'] as const;
 
 export type ExamRegion = (typeof EXAM_REGIONS)[number];
 export type ExamState = (typeof EXAM_STATES)[number];
 
-export interface ExamFinding {
-  state: ExamState;
-  /** Retained in every state, and reported only in the Findings state. */
-  text: string;
-}
+export const EXAM_FINDING_SCHEMA = v.object({
+  state: v.picklist(EXAM_STATES),
+  /** The first finding. It is retained in every state; `getRegionHistory` says if it is reported. */
+  text: v.string(),
+  /** When the first finding was noted. Null if it was stored in format 1. */
+  notedAt: v.nullable(v.number()),
+  /** Empty in every state other than UnableToExamine. */
+  unableReason: v.string(),
+});
 
+export type ExamFinding = v.InferOutput<typeof EXAM_FINDING_SCHEMA>;
 export type Exam = Record<ExamRegion, ExamFinding>;
+
+export const BLANK_FINDING: ExamFinding = {
+  state: 'NotExamined',
+  text: '',
+  notedAt: null,
+  unableReason: '',
+};
+
+export function createExam(getFinding: (region: ExamRegion) => ExamFinding): Exam {
+  return Object.fromEntries(EXAM_REGIONS.map((region) => [region, getFinding(region)])) as Exam;
+}
 
 export function listRegionsInState(exam: Exam, state: ExamState): ExamRegion[] {
   return EXAM_REGIONS.filter((region) => exam[region].state === state);
 }
 
 export function countExaminedRegions(exam: Exam): number {
-  return EXAM_REGIONS.length - listRegionsInState(exam, 'NotExamined').length;
+  return (
+    listRegionsInState(exam, 'NoFindings').length + listRegionsInState(exam, 'Findings').length
+  );
 }

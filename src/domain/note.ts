@@ -1,114 +1,95 @@
-import type { Exam } from './exam';
+import type { Amendment } from './amendment';
+import type { Differential } from './differential';
+import { BLANK_FINDING, createExam, type Exam, type ExamRegion } from './exam';
+import { createFieldGroups, type FieldGroups, type FieldName, type Fields } from './fields';
 import type { PendingEntry } from './pendingEntry';
-import type { VitalSet } from './vitalSet';
+import type { MessageBatch, ReportCheckpoint } from './reportCheckpoint';
+import type { EntryLists } from './timedEntry';
 
 export const NOTE_STATUSES = ['Draft', 'Complete'] as const;
-export const SEXES = ['Female', 'Male', 'Other'] as const;
-export const AGE_UNITS = ['years', 'months'] as const;
-export const WEIGHT_UNITS = ['kg', 'lb'] as const;
-export const URGENCIES = ['None', 'NonUrgent', 'Urgent', 'Emergent'] as const;
-export const EVACUATION_MODES = ['WalkOut', 'CarryOut', 'Vehicle', 'Air', 'Undecided'] as const;
-export const SAMPLE_HISTORY_FIELDS = [
-  'symptoms',
-  'allergies',
-  'medications',
-  'history',
-  'lastIntake',
-  'events',
-] as const;
 
 export type NoteStatus = (typeof NOTE_STATUSES)[number];
-export type AgeUnit = (typeof AGE_UNITS)[number];
-export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 
-/** A number in the unit that it was entered in. It is never converted. */
-export interface Quantity<Unit extends AgeUnit | WeightUnit> {
-  value: number;
-  unit: Unit;
-}
+/** A stored value that failed its schema. The note has the default instead, and the row is intact. */
+export type UnreadableValue =
+  | { type: 'field'; id: FieldName }
+  | { type: 'finding'; id: ExamRegion }
+  | { type: 'entry' | 'pendingEntry' | 'other'; id: string };
 
-export interface Details {
-  patientLabel: string;
-  age: Quantity<AgeUnit> | null;
-  sex: (typeof SEXES)[number] | null;
-  weight: Quantity<WeightUnit> | null;
-  emergencyContact: string;
-  incidentAt: number;
-  locationText: string;
-  providerName: string;
-}
-
-export interface Subjective {
-  chiefComplaint: string;
-  mechanism: string;
-  onsetAt: number | null;
-  symptoms: string;
-  allergies: string;
-  medications: string;
-  history: string;
-  lastIntake: string;
-  events: string;
-  painScore: number | null;
-  notes: string;
-}
-
-export interface Evacuation {
-  urgency: (typeof URGENCIES)[number] | null;
-  mode: (typeof EVACUATION_MODES)[number];
-  reasons: string;
-  conditions: string;
-  destination: string;
-  handoverTo: string;
-  handoverAt: number | null;
-}
-
-/** The groups of single-valued fields. Each is one database row per note. */
-export interface FieldGroups {
-  details: Details;
-  subjective: Subjective;
-  assessment: { anticipated: string };
-  plan: { monitoring: string };
-  evacuation: Evacuation;
-}
-
-export type FieldGroupName = keyof FieldGroups;
-
-export interface Differential {
+export interface NoteIdentity {
   id: string;
-  text: string;
+  patientNumber: number;
+  /** Shared by the notes of one incident. Null for a single patient. */
+  incidentId: string | null;
+  createdAt: number;
+  utcOffsetMinutes: number;
 }
 
-export interface Intervention {
-  id: string;
-  at: number;
-  description: string;
-  response: string;
+export interface NoteSummary
+  extends
+    NoteIdentity,
+    Pick<
+      Fields,
+      | 'patientLabel'
+      | 'age'
+      | 'locationText'
+      | 'chiefComplaint'
+      | 'mechanism'
+      | 'urgency'
+      | 'outcome'
+    > {
+  status: NoteStatus;
+  completedAt: number | null;
+  /** The time of the latest vital set. */
+  lastVitalsAt: number | null;
+  /** 1 for a single patient. */
+  incidentPatientCount: number;
+  hasUnreadableValue: boolean;
 }
 
 /** Every instant is in epoch milliseconds and is displayed at `utcOffsetMinutes`. */
-export interface Note extends FieldGroups {
-  id: string;
-  patientNumber: number;
+export interface Note extends NoteIdentity, FieldGroups, EntryLists {
   status: NoteStatus;
-  createdAt: number;
   updatedAt: number;
   completedAt: number | null;
-  utcOffsetMinutes: number;
   /** False while `details.incidentAt` still holds its default. */
   isIncidentTimeEntered: boolean;
-  isEditedAfterCompletion: boolean;
-  /** Oldest first. Entries within the same minute keep their entry order. */
-  vitalSets: VitalSet[];
+  /** The time of the last edit after completion in format 1, which has no amendments. */
+  unitemizedEditAt: number | null;
   exam: Exam;
   differentials: Differential[];
-  /** Ordered as `vitalSets` is. */
-  interventions: Intervention[];
+  amendments: Amendment[];
   pendingEntries: PendingEntry[];
+  reportCheckpoints: ReportCheckpoint[];
+  messageBatch: MessageBatch | null;
+  /** The other notes of the incident, by patient number. */
+  otherPatients: NoteSummary[];
+  unreadableValues: UnreadableValue[];
 }
 
-export type NoteSummary = Pick<
-  Note,
-  'id' | 'patientNumber' | 'status' | 'createdAt' | 'completedAt' | 'utcOffsetMinutes'
-> &
-  Pick<Details, 'patientLabel' | 'age'> &
-  Pick<Subjective, 'chiefComplaint'> & { lastVitalsAt: number | null };
+export function createBlankNote(identity: NoteIdentity, fields: Partial<Fields> = {}): Note {
+  return {
+    ...identity,
+    ...createFieldGroups({ incidentAt: identity.createdAt, ...fields }),
+    status: 'Draft',
+    updatedAt: identity.createdAt,
+    completedAt: null,
+    isIncidentTimeEntered: false,
+    unitemizedEditAt: null,
+    exam: createExam(() => BLANK_FINDING),
+    differentials: [],
+    vitalSets: [],
+    interventions: [],
+    historyEntries: [],
+    amendments: [],
+    pendingEntries: [],
+    reportCheckpoints: [],
+    messageBatch: null,
+    otherPatients: [],
+    unreadableValues: [],
+  };
+}
+
+export function isEditedAfterCompletion(note: Note): boolean {
+  return note.amendments.length > 0 || note.unitemizedEditAt !== null;
+}

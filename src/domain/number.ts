@@ -1,4 +1,9 @@
-import type { NumberRange } from './limits';
+/** An inclusive range with the maximum number of decimal places. */
+export interface NumberRange {
+  min: number;
+  max: number;
+  decimalPlaces: number;
+}
 
 export type NumberIssueCode = 'notANumber' | 'outOfRange' | 'tooManyDecimals';
 

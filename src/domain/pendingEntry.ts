@@ -1,40 +1,76 @@
-import type { Intervention } from './note';
-import type { TempUnit } from './temperature';
-import type { NumericMetric, VitalSet } from './vitalSet';
+import isDeepEqual from 'fast-deep-equal';
+import * as v from 'valibot';
 
-export interface PendingVitalSet {
-  kind: 'vitalSet';
-  /** The set being edited. Its numeric metrics change only when `typedText` is parsed. */
-  record: VitalSet;
-  /** The unvalidated keypad text of each metric that was touched. */
-  typedText: Partial<Record<NumericMetric, string>>;
+import { HISTORY_ENTRY_SCHEMA, type HistoryEntry } from './historyEntry';
+import { INTERVENTION_SCHEMA } from './intervention';
+import { KEYED_SIGN_NAMES } from './metrics';
+import { GLUCOSE_UNITS } from './quantity';
+import { TEMP_UNITS } from './temperature';
+import { hasContent } from './text';
+import { findEntry, type EntryLists, type TimedEntry } from './timedEntry';
+import { createBlankVitalSet, VITAL_SET_SCHEMA } from './vitalSet';
+
+/** The signs that have a keypad cell. */
+export const CELL_NAMES = [...KEYED_SIGN_NAMES, 'glucose' as const];
+
+export type CellName = (typeof CELL_NAMES)[number];
+
+const PENDING_VITAL_SET_SCHEMA = v.object({
+  kind: v.literal('vitalSet'),
+  openedAt: v.number(),
+  /** Its keyed signs change only when `typedText` is parsed. */
+  record: VITAL_SET_SCHEMA,
+  /** The unvalidated keypad text of each cell that was touched. */
+  typedText: v.record(v.picklist(CELL_NAMES), v.string()),
   /** The unit of `typedText.tempC`, which a later change of settings must not reinterpret. */
-  tempUnit: TempUnit;
-}
-
-export interface PendingIntervention {
-  kind: 'intervention';
-  record: Intervention;
-}
+  tempUnit: v.picklist(TEMP_UNITS),
+  /** The unit of `typedText.glucose`. Null until the provider chooses one. */
+  glucoseUnit: v.nullable(v.picklist(GLUCOSE_UNITS)),
+});
 
 /**
- * The state of an editor that has not been saved to the note. `record.id` is the id of the row that
- * it creates or edits, which makes saving idempotent.
+ * The state of an editor that has not been saved to the note. `record.id` is the id of the entry
+ * that it creates or edits, which makes saving idempotent. `openedAt` is when its sheet first opened.
  */
-export type PendingEntry = PendingVitalSet | PendingIntervention;
+export const PENDING_ENTRY_SCHEMA = v.variant('kind', [
+  PENDING_VITAL_SET_SCHEMA,
+  v.object({ kind: v.literal('intervention'), openedAt: v.number(), record: INTERVENTION_SCHEMA }),
+  v.object({ kind: v.literal('history'), openedAt: v.number(), record: HISTORY_ENTRY_SCHEMA }),
+]);
 
-export function getEntryTime(entry: PendingEntry): number {
-  return entry.kind === 'vitalSet' ? entry.record.takenAt : entry.record.at;
+export type PendingEntry = v.InferOutput<typeof PENDING_ENTRY_SCHEMA>;
+export type PendingVitalSet = Extract<PendingEntry, { kind: 'vitalSet' }>;
+export type PendingIntervention = Extract<PendingEntry, { kind: 'intervention' }>;
+
+export interface PendingHistoryEntry<Entry extends HistoryEntry = HistoryEntry> {
+  kind: 'history';
+  openedAt: number;
+  record: Entry;
 }
 
-export function setEntryTime(entry: PendingEntry, instant: number): PendingEntry {
-  return entry.kind === 'vitalSet'
-    ? { ...entry, record: { ...entry.record, takenAt: instant } }
-    : { ...entry, record: { ...entry.record, at: instant } };
+function hasRecordContent(record: TimedEntry): boolean {
+  switch (record.kind) {
+    case 'vitalSet':
+      return !isDeepEqual(record, createBlankVitalSet(record.id, record.takenAt));
+    case 'intervention':
+      return hasContent(record.description + record.response) || record.volumeMl !== null;
+    case 'recheck':
+      return hasContent(record.text);
+    case 'move':
+      return hasContent(record.locationText);
+    case 'providerChange':
+      return hasContent(record.providerName);
+    case 'resolution':
+    case 'urgencyChange':
+    case 'modeChange':
+      return false;
+  }
 }
 
-/** What the provider entered that the record does not hold. */
-export interface UnsavedWork {
-  pendingEntries: PendingEntry[];
-  hasFailedSave: boolean;
+/** Whether closing the editor would lose anything. The time of a blank new entry does not count. */
+export function hasUnsavedContent(lists: EntryLists, entry: PendingEntry): boolean {
+  if (entry.kind === 'vitalSet' && Object.keys(entry.typedText).length > 0) return true;
+  const storedRecord = findEntry(lists, entry.record.id);
+  if (!storedRecord) return hasRecordContent(entry.record);
+  return !isDeepEqual({ ...entry.record, sortAt: storedRecord.sortAt }, storedRecord);
 }

@@ -1,15 +1,5 @@
-import type { ExamFinding, ExamRegion, ExamState } from './exam';
-import type {
-  Differential,
-  FieldGroupName,
-  FieldGroups,
-  Intervention,
-  Note,
-  NoteStatus,
-  NoteSummary,
-} from './note';
-import type { PendingEntry } from './pendingEntry';
-import type { VitalSet } from './vitalSet';
+import type { Note, NoteStatus, NoteSummary } from './note';
+import type { EditContext, NoteEdit } from './noteEdit';
 
 export interface NoteQuery {
   searchText: string;
@@ -19,12 +9,8 @@ export interface NoteQuery {
   after?: Pick<NoteSummary, 'createdAt' | 'patientNumber'>;
 }
 
-export interface ExamStateChange {
-  regions: ExamRegion[];
-  /** Regions in any other state are left unchanged. */
-  from: ExamState;
-  to: ExamState;
-}
+/** An edit without a context is made now, as a visit of its own. */
+export type EditRequest = NoteEdit & { context?: EditContext };
 
 /**
  * Calls run one at a time, in call order. Each write is one transaction that resolves with the data
@@ -33,39 +19,21 @@ export interface ExamStateChange {
 export interface NoteRepository {
   /** Newest first. */
   listNotes(query: NoteQuery): Promise<NoteSummary[]>;
+  /** Oldest first. */
+  listNoteIds(createdSince: number): Promise<string[]>;
   countNotes(): Promise<number>;
   getNote(noteId: string): Promise<Note | null>;
 
-  /** With `sameIncidentAs`, copies that note's incident time, UTC offset and location. */
+  /** With `sameIncidentAs`, joins that note's incident and copies its time, offset and location. */
   createNote(options: { providerName: string; sameIncidentAs?: string }): Promise<Note>;
-  completeNote(noteId: string): Promise<Note>;
+  /** Stores a note from another file, unless this file has a note with its id. */
+  importNote(note: Note): Promise<void>;
+  /** Applies all of `edits` in order, or none. An unchanged value is not written. */
+  editNote(noteId: string, ...edits: EditRequest[]): Promise<Note>;
+  /** Overwrites the note's rows, and records that the file needs `rebuildFile`. */
   deleteNote(noteId: string): Promise<void>;
-  deleteAllNotes(): Promise<void>;
-
-  updateFields<Group extends FieldGroupName>(
-    noteId: string,
-    group: Group,
-    patch: Partial<FieldGroups[Group]>,
-  ): Promise<Note>;
-  updateExamFinding(noteId: string, region: ExamRegion, patch: Partial<ExamFinding>): Promise<Note>;
-  changeExamStates(noteId: string, change: ExamStateChange): Promise<Note>;
-
-  /** Inserts or updates by id, and deletes the pending entry with that id. */
-  saveVitalSet(noteId: string, vitalSet: VitalSet): Promise<Note>;
-  deleteVitalSet(noteId: string, vitalSetId: string): Promise<Note>;
-
-  /** Inserts or updates by id, and deletes the pending entry with that id. */
-  saveIntervention(noteId: string, intervention: Intervention): Promise<Note>;
-  deleteIntervention(noteId: string, interventionId: string): Promise<Note>;
-
-  /** Appends or updates by id. */
-  saveDifferential(noteId: string, differential: Differential): Promise<Note>;
-  moveDifferential(noteId: string, differentialId: string, toIndex: number): Promise<Note>;
-  deleteDifferential(noteId: string, differentialId: string): Promise<Note>;
-
-  /** Pending entries are outside the record: writing one does not change `updatedAt`. */
-  savePendingEntry(noteId: string, entry: PendingEntry): Promise<Pick<Note, 'pendingEntries'>>;
-  deletePendingEntry(noteId: string, entryId: string): Promise<Pick<Note, 'pendingEntries'>>;
+  /** Removes every remnant of deleted notes from the file. Does nothing if there are none. */
+  rebuildFile(): Promise<void>;
 }
 
 /** A second database file exists only after the provider continued from one that failed. */
@@ -80,7 +48,8 @@ export interface NoteStorage {
   getFiles(): Promise<DatabaseFiles>;
   /** Selects the file that `openRepository` opens, and creates it there if it is new. */
   selectFile(fileNumber: number): Promise<void>;
-  deleteInactiveFiles(): Promise<void>;
+  /** Closes the repository and deletes every database file, readable or not. */
+  deleteAllFiles(): Promise<void>;
 }
 
 export type StorageErrorReason = 'corrupt' | 'newerVersion' | 'diskFull' | 'unknown';

@@ -5,18 +5,14 @@ import { TEMP_UNITS } from './temperature';
 
 export const THEMES = ['Dark', 'Light'] as const;
 
+/** A key that is absent or invalid takes its default, and leaves the others as stored. */
 export const SETTINGS_SCHEMA = v.object({
-  theme: v.picklist(THEMES),
-  tempUnit: v.picklist(TEMP_UNITS),
-  defaultProvider: v.pipe(v.string(), v.maxLength(TEXT_LIMITS.providerName)),
-  disclaimerAcceptedAt: v.nullable(v.number()),
+  theme: v.fallback(v.picklist(THEMES), 'Dark'),
+  tempUnit: v.fallback(v.picklist(TEMP_UNITS), 'C'),
+  defaultProvider: v.fallback(v.pipe(v.string(), v.maxLength(TEXT_LIMITS.providerName)), ''),
+  disclaimerAcceptedAt: v.fallback(v.nullable(v.number()), null),
 });
 
 export type Settings = v.InferOutput<typeof SETTINGS_SCHEMA>;
 
-export const DEFAULT_SETTINGS: Settings = {
-  theme: 'Dark',
-  tempUnit: 'C',
-  defaultProvider: '',
-  disclaimerAcceptedAt: null,
-};
+export const DEFAULT_SETTINGS: Settings = v.getFallbacks(SETTINGS_SCHEMA);

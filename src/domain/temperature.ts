@@ -1,8 +1,11 @@
-import { METRIC_RANGES } from './limits';
-import { roundToDecimals } from './number';
+import { KEYED_SIGNS } from './metrics';
+import { roundToDecimals, type NumberRange } from './number';
 
 export const TEMP_UNITS = ['C', 'F'] as const;
 export const DISPLAYED_TEMP_DECIMALS = 1;
+
+/** A temperature outside the range of `tempC` and inside this one can be kept, uncharted. */
+export const OUT_OF_RANGE_TEMP_LIMITS: NumberRange = { min: 10, max: 47, decimalPlaces: 2 };
 
 export type TempUnit = (typeof TEMP_UNITS)[number];
 
@@ -13,7 +16,7 @@ export function convertFromCelsius(tempC: number, unit: TempUnit): number {
 /** The result has two decimal places, so that every 0.1 °F step converts back unchanged. */
 export function convertToCelsius(value: number, unit: TempUnit): number {
   const tempC = unit === 'F' ? ((value - 32) * 5) / 9 : value;
-  return roundToDecimals(tempC, METRIC_RANGES.tempC.decimalPlaces);
+  return roundToDecimals(tempC, KEYED_SIGNS.tempC.range.decimalPlaces);
 }
 
 export function formatTemperature(tempC: number, unit: TempUnit): string {

@@ -1,4 +1,6 @@
-import { getAvpuRank, type Metric, type VitalSet } from './vitalSet';
+import type { Metric } from './metrics';
+import { sortByRecency } from './timedEntry';
+import { getAvpuRank, type VitalSet } from './vitalSet';
 
 const TREND_THRESHOLD_PERCENT = 5;
 
@@ -10,21 +12,30 @@ export interface Reading {
   value: number;
 }
 
-export interface MetricSummary {
-  latest: Reading | undefined;
-  previous: Reading | undefined;
-  /** Null with fewer than two readings. */
-  trend: Trend | null;
+export interface SummaryReading extends Reading {
+  /** The value is the set's `outOfRangeTempC`. */
+  isOutOfRange: boolean;
 }
 
+export interface MetricSummary {
+  latest: SummaryReading | undefined;
+  previous: SummaryReading | undefined;
+  /** Null with fewer than two readings, and if either one is out of range. */
+  trend: Trend | null;
+  /** The time of `latest` if it is not from the latest set, and otherwise null. */
+  readingTime: number | null;
+}
+
+function getMetricValue(vitalSet: VitalSet, metric: Metric): number | null {
+  const value = vitalSet[metric];
+  return typeof value === 'string' ? getAvpuRank(value) : value;
+}
+
+/** The points of a chart, in the order of `vitalSets`. */
 export function listReadings(vitalSets: VitalSet[], metric: Metric): Reading[] {
   return vitalSets.flatMap((vitalSet) => {
-    const value = vitalSet[metric];
-    if (value === null) return [];
-    return {
-      takenAt: vitalSet.takenAt,
-      value: typeof value === 'number' ? value : getAvpuRank(value),
-    };
+    const value = getMetricValue(vitalSet, metric);
+    return value === null ? [] : { takenAt: vitalSet.takenAt, value };
   });
 }
 
@@ -37,9 +48,31 @@ export function calculateTrend(previous: number, latest: number): Trend {
   return change > 0 ? 'up' : 'down';
 }
 
-export function summarizeReadings(readings: Reading[]): MetricSummary {
-  const latest = readings.at(-1);
-  const previous = readings.at(-2);
-  const trend = latest && previous ? calculateTrend(previous.value, latest.value) : null;
-  return { latest, previous, trend };
+function getSummaryReading(vitalSet: VitalSet, metric: Metric): SummaryReading | undefined {
+  const outOfRangeValue = metric === 'tempC' ? vitalSet.outOfRangeTempC : null;
+  const value = outOfRangeValue ?? getMetricValue(vitalSet, metric);
+  if (value === null) return undefined;
+  return { takenAt: vitalSet.takenAt, value, isOutOfRange: outOfRangeValue !== null };
+}
+
+/** The two latest values that `getValue` finds, following `sortAt`. Null and undefined are blanks. */
+export function findLatestValues<Value>(
+  vitalSets: VitalSet[],
+  getValue: (vitalSet: VitalSet) => Value | null | undefined,
+): { latest: Value | undefined; previous: Value | undefined; readingTime: number | null } {
+  const sortedSets = sortByRecency(vitalSets);
+  const filledSets = sortedSets.filter((vitalSet) => (getValue(vitalSet) ?? null) !== null);
+  const [latestSet, previousSet] = [filledSets.at(-1), filledSets.at(-2)];
+  return {
+    latest: (latestSet && getValue(latestSet)) ?? undefined,
+    previous: (previousSet && getValue(previousSet)) ?? undefined,
+    readingTime: latestSet && latestSet !== sortedSets.at(-1) ? latestSet.takenAt : null,
+  };
+}
+
+export function summarizeMetric(vitalSets: VitalSet[], metric: Metric): MetricSummary {
+  const values = findLatestValues(vitalSets, (vitalSet) => getSummaryReading(vitalSet, metric));
+  const { latest, previous } = values;
+  const isComparable = latest && previous && !latest.isOutOfRange && !previous.isOutOfRange;
+  return { ...values, trend: isComparable ? calculateTrend(previous.value, latest.value) : null };
 }

@@ -1,147 +1,127 @@
-import { EXAM_STATES, type ExamFinding } from './exam';
-import {
-  METRIC_RANGES,
-  QUANTITY_RANGES,
-  TEXT_LIMITS,
-  type NumberRange,
-  type TextFieldName,
-} from './limits';
-import {
-  AGE_UNITS,
-  EVACUATION_MODES,
-  SEXES,
-  URGENCIES,
-  WEIGHT_UNITS,
-  type AgeUnit,
-  type Details,
-  type Evacuation,
-  type Intervention,
-  type Quantity,
-  type Subjective,
-  type WeightUnit,
-} from './note';
-import { findNumberIssue, type NumberIssueCode } from './number';
+import * as v from 'valibot';
+
+import { listMissingRequirements } from './completion';
+import { EXAM_FINDING_SCHEMA } from './exam';
+import { FIELDS_SCHEMA, type Fields } from './fields';
+import type { Intervention } from './intervention';
+import { MAX_DIFFERENTIAL_COUNT, TEXT_LIMITS, VOLUME_RANGE_ML, type TextFieldName } from './limits';
+import { KEYED_SIGN_NAMES, KEYED_SIGNS } from './metrics';
+import type { Note } from './note';
+import type { NoteEdit } from './noteEdit';
+import { OUT_OF_RANGE_TEMP_LIMITS } from './temperature';
 import { hasContent } from './text';
 import { isInLaterMinute } from './time';
+import { findEntry, getEntryTime, TIMED_ENTRY_SCHEMA, type TimedEntry } from './timedEntry';
+import { ValidationError } from './validationError';
 import {
-  AVPU_LEVELS,
-  METRICS,
-  NUMERIC_METRICS,
-  OBSERVATION_NAMES,
-  OBSERVATION_OPTIONS,
-  PAIN_SCORES,
-  type VitalSet,
-} from './vitalSet';
+  validateNumber,
+  validateQuantity,
+  validateRequiredText,
+  validateShape,
+  validateText,
+  validateTime,
+} from './valueValidation';
+import { NULLABLE_SIGN_NAMES, type VitalSet } from './vitalSet';
 
-export type IssueCode =
-  | NumberIssueCode
-  | 'notBelowSystolic'
-  | 'inFuture'
-  | 'empty'
-  | 'tooLong'
-  | 'containsNul'
-  | 'unknownOption'
-  | 'missingRequirements';
+const FINDING_PATCH_SCHEMA = v.partial(EXAM_FINDING_SCHEMA);
 
-/** The message omits the value, which is patient data. */
-export class ValidationError extends Error {
-  readonly field: string;
-  readonly code: IssueCode;
-
-  constructor(field: string, code: IssueCode) {
-    super(`Field ${field} failed validation with code ${code}`);
-    this.name = 'ValidationError';
-    this.field = field;
-    this.code = code;
-  }
-}
-
-export function validateText(field: TextFieldName, text: string): void {
-  if (text.length > TEXT_LIMITS[field]) throw new ValidationError(field, 'tooLong');
-  // expo-sqlite on iOS truncates a string at its first NUL character.
-  if (text.includes('\0')) throw new ValidationError(field, 'containsNul');
-}
-
-/** Validates the fields present in a patch to one field group. */
-export function validateFields(
-  patch: Partial<Details & Subjective & Evacuation>,
-  now: number,
-): void {
+export function validateFields(patch: Partial<Fields>, now: number): void {
+  validateShape(FIELDS_SCHEMA, patch);
   for (const [field, value] of Object.entries(patch)) {
     if (field in TEXT_LIMITS) validateText(field as TextFieldName, String(value));
   }
   validateTime('incidentAt', patch.incidentAt, now);
   validateTime('onsetAt', patch.onsetAt, now);
-  validateTime('handoverAt', patch.handoverAt, now);
-  validateOption('sex', patch.sex, SEXES);
-  validateOption('painScore', patch.painScore, PAIN_SCORES);
-  validateOption('urgency', patch.urgency, URGENCIES);
-  validateOption('mode', patch.mode, EVACUATION_MODES);
-  validateQuantity('age', patch.age, AGE_UNITS);
-  validateQuantity('weight', patch.weight, WEIGHT_UNITS);
+  validateTime('outcomeAt', patch.outcomeAt, now);
+  validateQuantity('age', patch.age);
+  validateQuantity('weight', patch.weight);
+}
+
+function validateVitalSet(vitalSet: VitalSet): void {
+  for (const name of KEYED_SIGN_NAMES)
+    validateNumber(name, vitalSet[name], KEYED_SIGNS[name].range);
+  validateNumber('outOfRangeTempC', vitalSet.outOfRangeTempC, OUT_OF_RANGE_TEMP_LIMITS);
+  validateQuantity('glucose', vitalSet.glucose);
+  if (vitalSet.sbp !== null && vitalSet.dbp !== null && vitalSet.dbp >= vitalSet.sbp)
+    throw new ValidationError('dbp', 'notBelowSystolic');
+  validateText('skin', vitalSet.skin);
+  validateText('note', vitalSet.note);
+  const hasValue = NULLABLE_SIGN_NAMES.some((name) => vitalSet[name] !== null);
+  if (!hasValue && !hasContent(vitalSet.skin + vitalSet.note))
+    throw new ValidationError('vitalSet', 'empty');
+}
+
+function validateIntervention(
+  entry: Intervention,
+  stored: TimedEntry | undefined,
+  now: number,
+): void {
+  validateRequiredText('description', entry.description);
+  validateText('response', entry.response);
+  validateNumber('volumeMl', entry.volumeMl, VOLUME_RANGE_ML);
+  // A start that is in the future was recorded before the clock was set back.
+  const isStartReliable = !isInLaterMinute(entry.at, now);
+  for (const field of ['stoppedAt', 'responseAt'] as const) {
+    const instant = entry[field];
+    if (instant === null) continue;
+    if (stored?.kind !== 'intervention' || instant !== stored[field])
+      validateTime(field, instant, now);
+    if (isStartReliable && isInLaterMinute(entry.at, instant))
+      throw new ValidationError(field, 'beforeStart');
+  }
 }
 
 /** An unchanged time is not checked, so that `stored` stays editable after the clock is set back. */
-export function validateVitalSet(
-  vitalSet: VitalSet,
-  stored: VitalSet | undefined,
+export function validateEntry(
+  entry: TimedEntry,
+  stored: TimedEntry | undefined,
   now: number,
 ): void {
-  for (const metric of NUMERIC_METRICS)
-    validateNumber(metric, vitalSet[metric], METRIC_RANGES[metric]);
-  if (vitalSet.sbp !== null && vitalSet.dbp !== null && vitalSet.dbp >= vitalSet.sbp) {
-    throw new ValidationError('dbp', 'notBelowSystolic');
+  validateShape(TIMED_ENTRY_SCHEMA, entry);
+  if (!stored || getEntryTime(entry) !== getEntryTime(stored))
+    validateTime(entry.kind === 'vitalSet' ? 'takenAt' : 'at', getEntryTime(entry), now);
+  switch (entry.kind) {
+    case 'vitalSet':
+      return validateVitalSet(entry);
+    case 'intervention':
+      return validateIntervention(entry, stored, now);
+    case 'recheck':
+      return validateRequiredText('findingText', entry.text);
+    case 'move':
+      return validateRequiredText('locationText', entry.locationText);
+    case 'providerChange':
+      return validateRequiredText('providerName', entry.providerName);
+    case 'resolution':
+    case 'urgencyChange':
+    case 'modeChange':
+      return;
+    default:
+      return entry satisfies never;
   }
-  validateOption('avpu', vitalSet.avpu, AVPU_LEVELS);
-  for (const name of OBSERVATION_NAMES)
-    validateOption(name, vitalSet[name], OBSERVATION_OPTIONS[name]);
-  validateText('skin', vitalSet.skin);
-  validateText('note', vitalSet.note);
-  const hasValue = [...METRICS, ...OBSERVATION_NAMES].some((name) => vitalSet[name] !== null);
-  if (!hasValue && !hasContent(vitalSet.skin + vitalSet.note)) {
-    throw new ValidationError('vitalSet', 'empty');
+}
+
+/** Throws a ValidationError if `edit` may not be applied to `note` at the time `now`. */
+export function validateEdit(note: Note, edit: NoteEdit, now: number): void {
+  switch (edit.type) {
+    case 'setFields':
+      return validateFields(edit.patch, now);
+    case 'setFinding':
+      validateShape(FINDING_PATCH_SCHEMA, edit.patch);
+      validateText('findingText', edit.patch.text);
+      validateText('unableReason', edit.patch.unableReason);
+      return validateTime('notedAt', edit.patch.notedAt, now);
+    case 'changeExamStates':
+      return validateText('unableReason', edit.unableReason);
+    case 'saveEntry':
+      return validateEntry(edit.entry, findEntry(note, edit.entry.id), now);
+    case 'saveDifferential': {
+      const isNew = note.differentials.every(({ id }) => id !== edit.differential.id);
+      if (isNew && note.differentials.length >= MAX_DIFFERENTIAL_COUNT)
+        throw new ValidationError('differentials', 'tooMany');
+      return validateText('differentialText', edit.differential.text);
+    }
+    case 'completeNote':
+      if (note.status === 'Draft' && listMissingRequirements(note).length > 0)
+        throw new ValidationError('status', 'missingRequirements');
   }
-  if (vitalSet.takenAt !== stored?.takenAt) validateTime('takenAt', vitalSet.takenAt, now);
-}
-
-export function validateIntervention(
-  intervention: Intervention,
-  stored: Intervention | undefined,
-  now: number,
-): void {
-  if (!hasContent(intervention.description)) throw new ValidationError('description', 'empty');
-  validateText('description', intervention.description);
-  validateText('response', intervention.response);
-  if (intervention.at !== stored?.at) validateTime('at', intervention.at, now);
-}
-
-export function validateExamFinding(patch: Partial<ExamFinding>): void {
-  validateOption('state', patch.state, EXAM_STATES);
-  validateText('findingText', patch.text ?? '');
-}
-
-function validateTime(field: string, instant: number | null | undefined, now: number): void {
-  if (instant === null || instant === undefined) return;
-  if (!Number.isInteger(instant)) throw new ValidationError(field, 'notANumber');
-  if (isInLaterMinute(instant, now)) throw new ValidationError(field, 'inFuture');
-}
-
-function validateOption(field: string, value: unknown, options: readonly unknown[]): void {
-  if (value === null || value === undefined) return;
-  if (!options.includes(value)) throw new ValidationError(field, 'unknownOption');
-}
-
-function validateNumber(field: string, value: number | null, range: NumberRange): void {
-  const issueCode = value === null ? null : findNumberIssue(value, range);
-  if (issueCode) throw new ValidationError(field, issueCode);
-}
-
-function validateQuantity(
-  field: string,
-  quantity: Quantity<AgeUnit | WeightUnit> | null | undefined,
-  units: readonly string[],
-): void {
-  if (!quantity) return;
-  validateOption(field, quantity.unit, units);
-  validateNumber(field, quantity.value, QUANTITY_RANGES[quantity.unit]);
 }

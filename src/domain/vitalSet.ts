@@ -1,66 +1,72 @@
-export const NUMERIC_METRICS = ['hr', 'rr', 'spo2', 'sbp', 'dbp', 'tempC'] as const;
-export const METRICS = [...NUMERIC_METRICS, 'avpu'] as const;
+import * as v from 'valibot';
+
+import { KEYED_SIGN_NAMES } from './metrics';
+import { createQuantitySchema, GLUCOSE_UNITS } from './quantity';
+
 export const AVPU_LEVELS = ['A', 'V', 'P', 'U'] as const;
-export const PAIN_SCORES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10] as const;
 
 /** The allowed values of each observation, in display order. */
 export const OBSERVATION_OPTIONS = {
   orientation: [0, 1, 2, 3, 4],
+  pupils: ['Perrl', 'EqualSlow', 'Unequal', 'Nonreactive', 'Dilated', 'Pinpoint'],
   pulseStrength: ['Strong', 'Weak', 'Bounding', 'NotPalpable'],
   pulseRhythm: ['Regular', 'Irregular'],
   radialPulse: ['Present', 'Absent'],
-  breathingEffort: ['Easy', 'Labored', 'Shallow'],
+  breathingEffort: ['Easy', 'Labored'],
+  breathingDepth: ['Shallow', 'Deep'],
   breathingRhythm: ['Regular', 'Irregular'],
-  pupils: ['Perrl', 'EqualSlow', 'Unequal', 'Nonreactive', 'Dilated', 'Pinpoint'],
-  painScore: PAIN_SCORES,
   skinColor: ['Pink', 'Pale', 'Flushed', 'Blue', 'Mottled', 'Yellow'],
   skinTemperature: ['Hot', 'Warm', 'Cool', 'Cold'],
   skinMoisture: ['Dry', 'Moist', 'Wet'],
 } as const;
 
-export type NumericMetric = (typeof NUMERIC_METRICS)[number];
-export type Metric = (typeof METRICS)[number];
 export type AvpuLevel = (typeof AVPU_LEVELS)[number];
 export type ObservationName = keyof typeof OBSERVATION_OPTIONS;
 export type ObservationValue<Name extends ObservationName> =
   (typeof OBSERVATION_OPTIONS)[Name][number];
-export type Observations = { [Name in ObservationName]: ObservationValue<Name> | null };
 
 export const OBSERVATION_NAMES = Object.keys(OBSERVATION_OPTIONS) as ObservationName[];
 
-export interface VitalSet extends Record<NumericMetric, number | null>, Observations {
-  id: string;
-  takenAt: number;
-  avpu: AvpuLevel | null;
-  skin: string;
-  note: string;
-}
+const OBSERVATION_SCHEMAS = Object.fromEntries<v.GenericSchema>(
+  OBSERVATION_NAMES.map((name) => [name, v.nullable(v.picklist(OBSERVATION_OPTIONS[name]))]),
+) as { [Name in ObservationName]: v.GenericSchema<ObservationValue<Name> | null> };
+
+/** Each sign is null while it is blank. Zero is a value. */
+const NULLABLE_SIGN_SCHEMAS = {
+  ...v.entriesFromList(KEYED_SIGN_NAMES, v.nullable(v.number())),
+  /** Set only while `tempC` is null. It is the temperature at that time, and is never charted. */
+  outOfRangeTempC: v.nullable(v.number()),
+  glucose: v.nullable(createQuantitySchema(GLUCOSE_UNITS)),
+  avpu: v.nullable(v.picklist(AVPU_LEVELS)),
+  ...OBSERVATION_SCHEMAS,
+};
+
+type NullableSignName = keyof typeof NULLABLE_SIGN_SCHEMAS;
+
+export const NULLABLE_SIGN_NAMES = Object.keys(NULLABLE_SIGN_SCHEMAS) as NullableSignName[];
+
+export const VITAL_SET_SCHEMA = v.object({
+  kind: v.literal('vitalSet'),
+  id: v.string(),
+  takenAt: v.number(),
+  sortAt: v.number(),
+  ...NULLABLE_SIGN_SCHEMAS,
+  skin: v.string(),
+  note: v.string(),
+});
+
+export type VitalSet = v.InferOutput<typeof VITAL_SET_SCHEMA>;
+
+/** Every field of a set that the provider fills in. */
+export type SignName = Exclude<keyof VitalSet, 'kind' | 'id' | 'takenAt' | 'sortAt'>;
+
+const BLANK_SIGNS = Object.fromEntries(NULLABLE_SIGN_NAMES.map((name) => [name, null])) as Record<
+  NullableSignName,
+  null
+>;
 
 export function createBlankVitalSet(id: string, takenAt: number): VitalSet {
-  return {
-    id,
-    takenAt,
-    hr: null,
-    rr: null,
-    spo2: null,
-    sbp: null,
-    dbp: null,
-    tempC: null,
-    avpu: null,
-    orientation: null,
-    pulseStrength: null,
-    pulseRhythm: null,
-    radialPulse: null,
-    breathingEffort: null,
-    breathingRhythm: null,
-    pupils: null,
-    painScore: null,
-    skinColor: null,
-    skinTemperature: null,
-    skinMoisture: null,
-    skin: '',
-    note: '',
-  };
+  return { kind: 'vitalSet', id, takenAt, sortAt: takenAt, ...BLANK_SIGNS, skin: '', note: '' };
 }
 
 /** Maps U, P, V, A to 1, 2, 3, 4. */

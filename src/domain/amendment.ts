@@ -1,0 +1,29 @@
+import isDeepEqual from 'fast-deep-equal';
+import * as v from 'valibot';
+
+import { FACT_CHANGE_SCHEMA, type FactChange } from './fact';
+
+/** A change to a Complete note. Its id is shared by the autosaves of one visit to a field. */
+export const AMENDMENT_SCHEMA = v.object({
+  id: v.string(),
+  at: v.number(),
+  ...FACT_CHANGE_SCHEMA.entries,
+});
+
+export type Amendment = v.InferOutput<typeof AMENDMENT_SCHEMA>;
+
+/** Merges `change` into the amendment of the same visit, and drops one that changes nothing. */
+export function appendAmendment(
+  amendments: Amendment[],
+  change: FactChange,
+  { at, visitId }: { at: number; visitId: string },
+): Amendment[] {
+  const id = `${visitId}/${change.key}`;
+  const earlier = amendments.find((amendment) => amendment.id === id);
+  if (!earlier) return [...amendments, { ...change, id, at }];
+  if (isDeepEqual(earlier.before, change.after))
+    return amendments.filter((amendment) => amendment !== earlier);
+  return amendments.map((amendment) =>
+    amendment === earlier ? { ...earlier, at, after: change.after } : amendment,
+  );
+}

@@ -1,0 +1,36 @@
+import type { Evacuation } from './fields';
+import type { Note } from './note';
+import { findLatestEntry } from './timedEntry';
+
+/** `since` is null for a value that no timed entry set. */
+export interface CurrentValue<Value> {
+  value: Value;
+  since: number | null;
+}
+
+export function getCurrentLocation(note: Note): CurrentValue<string> {
+  const move = findLatestEntry(note, 'move');
+  return { value: move?.locationText ?? note.details.locationText, since: move?.at ?? null };
+}
+
+export function getCurrentProvider(note: Note): CurrentValue<string> {
+  const change = findLatestEntry(note, 'providerChange');
+  return { value: change?.providerName ?? note.details.providerName, since: change?.at ?? null };
+}
+
+export function getCurrentUrgency(note: Note): CurrentValue<Evacuation['urgency']> {
+  const value = note.evacuation.urgency;
+  const change = findLatestEntry(note, 'urgencyChange');
+  return { value, since: change?.to === value ? change.at : null };
+}
+
+export function getCurrentMode(note: Note): CurrentValue<Evacuation['mode']> {
+  const value = note.evacuation.mode;
+  const change = findLatestEntry(note, 'modeChange');
+  return { value, since: change?.to === value ? change.at : null };
+}
+
+/** Where the elapsed time of an Ongoing entry ends. A patient who declined is still in care. */
+export function getOngoingEndTime({ outcome, outcomeAt }: Evacuation, now: number): number {
+  return outcome === null || outcome === 'Declined' ? now : (outcomeAt ?? now);
+}

@@ -1,0 +1,81 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import { deleteEntry, saveEntry } from './entryEdits';
+import type { ExamFinding, ExamRegion } from './exam';
+import { createFieldGroups, getFields, type Fields } from './fields';
+import type { Note } from './note';
+import type { EditContext } from './noteEdit';
+import { listRegionEntries } from './regionHistory';
+import { getReportedFacts } from './reportCheckpoint';
+import { createFactKey } from './fact';
+import { hasContent } from './text';
+import { findLatestEntry, type EntryOfKind } from './timedEntry';
+
+/** Changes of urgency or mode that follow each other within this interval count as one. */
+const MERGE_INTERVAL_MS = 2 * millisecondsInMinute;
+
+type EvacuationChange = EntryOfKind<'urgencyChange' | 'modeChange'>;
+
+/** A change that was reported stays separate, because the receiver acted on it. */
+function canMergeChanges(note: Note, earlier: EvacuationChange, later: EvacuationChange): boolean {
+  const intervalMs = later.at - earlier.at;
+  if (intervalMs < 0 || intervalMs > MERGE_INTERVAL_MS || earlier.to !== later.from) return false;
+  const batch = note.messageBatch ? [note.messageBatch] : [];
+  const reportedFacts = getReportedFacts([...note.reportCheckpoints, ...batch]);
+  return !reportedFacts.has(createFactKey('entry', earlier.id));
+}
+
+function recordChange(note: Note, change: EvacuationChange): Note {
+  if (change.from === change.to) return note;
+  const earlier = findLatestEntry(note, change.kind);
+  if (!earlier || !canMergeChanges(note, earlier, change))
+    return saveEntry(note, change, change.at);
+  if (earlier.from === change.to) return deleteEntry(note, earlier.id);
+  const merged = { ...change, id: earlier.id, from: earlier.from } as EvacuationChange;
+  return saveEntry(note, merged, change.at);
+}
+
+export function setFields(note: Note, patch: Partial<Fields>, context: EditContext): Note {
+  const before = getFields(note);
+  const after = { ...before, ...patch };
+  const times = { at: context.editedAt, sortAt: context.editedAt };
+  const changes: EvacuationChange[] = [
+    {
+      kind: 'urgencyChange',
+      id: `${context.visitId}/urgency`,
+      ...times,
+      from: before.urgency,
+      to: after.urgency,
+    },
+    {
+      kind: 'modeChange',
+      id: `${context.visitId}/mode`,
+      ...times,
+      from: before.mode,
+      to: after.mode,
+    },
+  ];
+  return changes.reduce(recordChange, {
+    ...note,
+    ...createFieldGroups(after),
+    isIncidentTimeEntered: note.isIncidentTimeEntered || patch.incidentAt !== undefined,
+  });
+}
+
+/** A finding is timed when Findings is chosen, unless the region kept one from before. */
+export function setFinding(
+  note: Note,
+  region: ExamRegion,
+  patch: Partial<ExamFinding>,
+  now: number,
+): Note {
+  const stored = note.exam[region];
+  const isFirstFinding =
+    patch.state === 'Findings' &&
+    stored.state !== 'Findings' &&
+    !hasContent(stored.text) &&
+    listRegionEntries(note.historyEntries, region).length === 0;
+  const finding = { ...stored, ...(isFirstFinding ? { notedAt: now } : {}), ...patch };
+  const unableReason = finding.state === 'UnableToExamine' ? finding.unableReason : '';
+  return { ...note, exam: { ...note.exam, [region]: { ...finding, unableReason } } };
+}

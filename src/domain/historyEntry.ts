@@ -1,0 +1,21 @@
+import * as v from 'valibot';
+
+import { EXAM_REGIONS } from './exam';
+import { EVACUATION_MODES, URGENCIES } from './fields';
+
+const SHARED_SCHEMAS = { id: v.string(), at: v.number(), sortAt: v.number() };
+const REGION = v.picklist(EXAM_REGIONS);
+const URGENCY = v.nullable(v.picklist(URGENCIES));
+const MODE = v.picklist(EVACUATION_MODES);
+
+/** The timed entries that have no table of their own. A new kind needs no migration. */
+export const HISTORY_ENTRY_SCHEMA = v.variant('kind', [
+  v.object({ kind: v.literal('recheck'), ...SHARED_SCHEMAS, region: REGION, text: v.string() }),
+  v.object({ kind: v.literal('resolution'), ...SHARED_SCHEMAS, region: REGION }),
+  v.object({ kind: v.literal('move'), ...SHARED_SCHEMAS, locationText: v.string() }),
+  v.object({ kind: v.literal('providerChange'), ...SHARED_SCHEMAS, providerName: v.string() }),
+  v.object({ kind: v.literal('urgencyChange'), ...SHARED_SCHEMAS, from: URGENCY, to: URGENCY }),
+  v.object({ kind: v.literal('modeChange'), ...SHARED_SCHEMAS, from: MODE, to: MODE }),
+]);
+
+export type HistoryEntry = v.InferOutput<typeof HISTORY_ENTRY_SCHEMA>;
