@@ -6,7 +6,9 @@ import { NOTE_STRINGS } from './en/note';
 import { NOTE_LIST_STRINGS } from './en/noteList';
 import { OVERVIEW_STRINGS } from './en/overview';
 import { PLAN_STRINGS } from './en/plan';
+import { RADIO_STRINGS } from './en/radio';
 import { REPORTS_STRINGS } from './en/reports';
+import { SIGNS_STRINGS } from './en/signs';
 import { TIME_STRINGS } from './en/time';
 import { VITALS_STRINGS } from './en/vitals';
 
@@ -20,7 +22,9 @@ export const strings = {
   ...NOTE_LIST_STRINGS,
   ...OVERVIEW_STRINGS,
   ...PLAN_STRINGS,
+  ...RADIO_STRINGS,
   ...REPORTS_STRINGS,
+  ...SIGNS_STRINGS,
   ...TIME_STRINGS,
   ...VITALS_STRINGS,
 };

@@ -17,7 +17,12 @@ export const EXAM_STRINGS = {
       rightLeg: 'Right leg',
       skin: 'Skin',
     },
-    states: { NotExamined: 'Not examined', NoFindings: 'No findings', Findings: 'Findings' },
+    states: {
+      NotExamined: 'Not examined',
+      NoFindings: 'No findings',
+      Findings: 'Findings',
+      UnableToExamine: 'Unable to examine',
+    },
     findingsField: (region: string) => `${region} findings`,
     progress: (count: number, total: number) => `${count} of ${total}`,
     examined: 'examined',

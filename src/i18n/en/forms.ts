@@ -7,6 +7,7 @@ export const FORMS_STRINGS = {
     quantityNames: {
       years: 'Age in years',
       months: 'Age in months',
+      days: 'Age in days',
       kg: 'Weight in kg',
       lb: 'Weight in lb',
     },
@@ -38,8 +39,14 @@ export const FORMS_STRINGS = {
       CarryOut: 'Carry-out',
       Vehicle: 'Vehicle',
       Air: 'Air',
+      Boat: 'Boat',
       Undecided: 'Undecided',
     },
-    handover: 'Handover',
+    outcomes: {
+      HandedOver: 'Handed over',
+      Released: 'Released',
+      Declined: 'Declined care or evacuation',
+      Died: 'Died',
+    },
   },
 } as const;

@@ -3,12 +3,21 @@ import { formatCount } from '../formatCount';
 export const NOTE_STRINGS = {
   patient: {
     numbered: (patientNumber: number) => `Patient ${patientNumber}`,
-    shortAgeUnits: { years: 'y', months: 'mo' },
+    shortAgeUnits: { years: 'y', months: 'mo', days: 'd' },
     age: {
       years: (count: number) => formatCount(count, 'year'),
       months: (count: number) => formatCount(count, 'month'),
+      days: (count: number) => formatCount(count, 'day'),
     },
-    units: { years: 'Years', months: 'Months', kg: 'kg', lb: 'lb' },
+    units: {
+      years: 'Years',
+      months: 'Months',
+      days: 'Days',
+      kg: 'kg',
+      lb: 'lb',
+      'mg/dL': 'mg/dL',
+      'mmol/L': 'mmol/L',
+    },
     sexes: { Female: 'Female', Male: 'Male', Other: 'Other' },
   },
 
@@ -35,6 +44,7 @@ export const NOTE_STRINGS = {
     providerName: 'Provider',
     chiefComplaint: 'Chief complaint',
     mechanism: 'Mechanism',
+    positionFound: 'Position found',
     onsetAt: 'Onset',
     painScore: 'Pain, 0 to 10',
     symptoms: 'Symptoms',
@@ -55,8 +65,20 @@ export const NOTE_STRINGS = {
     reasons: 'Your reasons',
     conditions: 'Terrain, weather, resources',
     destination: 'Destination',
-    handoverTo: 'Handed over to',
-    handoverAt: 'Handover time',
+    outcome: 'Outcome',
+    outcomeAt: 'Outcome time',
+    outcomeParty: 'Received or witnessed by',
+  },
+
+  entryKinds: {
+    vitalSet: 'Vitals',
+    intervention: 'Intervention',
+    recheck: 'Recheck',
+    resolution: 'Resolved',
+    move: 'Patient moved',
+    providerChange: 'Provider changed',
+    urgencyChange: 'Urgency',
+    modeChange: 'Mode',
   },
 
   validation: {
