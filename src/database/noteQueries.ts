@@ -1,22 +1,14 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-import {
-  and,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  max,
-  sql,
-  type Column,
-  type SQL,
-} from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
+import * as v from 'valibot';
 
+import { parseRow } from './parseRow';
 import {
   assessments,
   differentials,
   evacuations,
   examFindings,
   interventions,
+  noteItems,
   notes,
   pendingEntries,
   planExtras,
@@ -24,141 +16,173 @@ import {
   vitalSets,
 } from './schema';
 import type { Database } from './session';
-import type { Exam } from '../domain/exam';
-import type { Note, NoteSummary } from '../domain/note';
-import type { PendingEntry } from '../domain/pendingEntry';
-import type { NoteQuery } from '../domain/repository';
-import { normalizeSearchText } from '../domain/text';
+import { NOTE_HEADER_SCHEMA, selectOtherPatients } from './summaryQueries';
+import { AMENDMENT_SCHEMA } from '../domain/amendment';
+import { DIFFERENTIAL_SCHEMA } from '../domain/differential';
+import { BLANK_FINDING, createExam, EXAM_FINDING_SCHEMA } from '../domain/exam';
+import { createFieldGroups, FIELDS_SCHEMA } from '../domain/fields';
+import { HISTORY_ENTRY_SCHEMA } from '../domain/historyEntry';
+import { createBlankIntervention, INTERVENTION_SCHEMA } from '../domain/intervention';
+import type { Note, UnreadableValue } from '../domain/note';
+import { PENDING_ENTRY_SCHEMA } from '../domain/pendingEntry';
+import { MESSAGE_BATCH_SCHEMA, REPORT_CHECKPOINT_SCHEMA } from '../domain/reportCheckpoint';
+import { sortByTime } from '../domain/timedEntry';
+import { createBlankVitalSet, VITAL_SET_SCHEMA } from '../domain/vitalSet';
 
-function omitKeyColumns<Columns extends { noteId: Column; entryOrder?: Column }>({
-  noteId,
-  entryOrder,
-  ...valueColumns
-}: Columns): Omit<Columns, 'noteId' | 'entryOrder'> {
-  return valueColumns;
-}
+const METADATA_SCHEMA = v.object({
+  ...NOTE_HEADER_SCHEMA.entries,
+  updatedAt: v.optional(v.number(), 0),
+  unitemizedEditAt: v.optional(v.nullable(v.number()), null),
+});
 
-/** Times are displayed by the minute, so entries that show the same time sort as equal. */
-function truncateToMinute(column: Column): SQL {
-  return sql`${column} / ${sql.raw(String(millisecondsInMinute))}`;
-}
-
-export const VITAL_SET_COLUMNS = omitKeyColumns(getTableColumns(vitalSets));
-export const INTERVENTION_COLUMNS = omitKeyColumns(getTableColumns(interventions));
-
-const NOTE_COLUMNS = {
-  id: notes.id,
-  patientNumber: notes.patientNumber,
-  status: notes.status,
-  createdAt: notes.createdAt,
-  updatedAt: notes.updatedAt,
-  completedAt: notes.completedAt,
-  utcOffsetMinutes: notes.utcOffsetMinutes,
-  isIncidentTimeEntered: notes.isIncidentTimeEntered,
-  isEditedAfterCompletion: notes.isEditedAfterCompletion,
-  details: {
-    patientLabel: notes.patientLabel,
-    age: notes.age,
-    sex: notes.sex,
-    weight: notes.weight,
-    emergencyContact: notes.emergencyContact,
-    incidentAt: notes.incidentAt,
-    locationText: notes.locationText,
-    providerName: notes.providerName,
-  },
-  subjective: omitKeyColumns(getTableColumns(subjectives)),
-  assessment: omitKeyColumns(getTableColumns(assessments)),
-  plan: omitKeyColumns(getTableColumns(planExtras)),
-  evacuation: omitKeyColumns(getTableColumns(evacuations)),
-};
-
-export async function selectNote(database: Database, noteId: string): Promise<Note | null> {
-  const [noteRow] = await database
-    .select(NOTE_COLUMNS)
+async function selectRows(database: Database, noteId: string) {
+  const [groups] = await database
+    .select()
     .from(notes)
     .innerJoin(subjectives, eq(subjectives.noteId, notes.id))
     .innerJoin(assessments, eq(assessments.noteId, notes.id))
     .innerJoin(planExtras, eq(planExtras.noteId, notes.id))
     .innerJoin(evacuations, eq(evacuations.noteId, notes.id))
     .where(eq(notes.id, noteId));
-  if (!noteRow) return null;
-
-  const findingRows = await database
-    .select()
-    .from(examFindings)
-    .where(eq(examFindings.noteId, noteId));
+  if (!groups) return null;
   return {
-    ...noteRow,
-    exam: Object.fromEntries(
-      findingRows.map(({ region, state, text }) => [region, { state, text }]),
-    ) as Exam,
+    note: {
+      ...groups.subjectives,
+      ...groups.assessments,
+      ...groups.plan_extras,
+      ...groups.evacuations,
+      ...groups.notes,
+    },
+    findings: await database.select().from(examFindings).where(eq(examFindings.noteId, noteId)),
     vitalSets: await database
-      .select(VITAL_SET_COLUMNS)
+      .select()
       .from(vitalSets)
       .where(eq(vitalSets.noteId, noteId))
-      .orderBy(truncateToMinute(vitalSets.takenAt), vitalSets.entryOrder),
+      .orderBy(vitalSets.entryOrder),
     interventions: await database
-      .select(INTERVENTION_COLUMNS)
+      .select()
       .from(interventions)
       .where(eq(interventions.noteId, noteId))
-      .orderBy(truncateToMinute(interventions.at), interventions.entryOrder),
+      .orderBy(interventions.entryOrder),
     differentials: await database
-      .select({ id: differentials.id, text: differentials.text })
+      .select()
       .from(differentials)
       .where(eq(differentials.noteId, noteId))
       .orderBy(differentials.order),
-    pendingEntries: await selectPendingEntries(database, noteId),
+    pendingEntries: await database
+      .select()
+      .from(pendingEntries)
+      .where(eq(pendingEntries.noteId, noteId))
+      .orderBy(pendingEntries.entryOrder),
+    items: await database
+      .select()
+      .from(noteItems)
+      .where(eq(noteItems.noteId, noteId))
+      .orderBy(noteItems.entryOrder),
   };
 }
 
-export async function selectPendingEntries(
-  database: Database,
-  noteId: string,
-): Promise<PendingEntry[]> {
-  const rows = await database
-    .select({ entry: pendingEntries.entry })
-    .from(pendingEntries)
-    .where(eq(pendingEntries.noteId, noteId))
-    .orderBy(pendingEntries.entryOrder);
-  return rows.map(({ entry }) => entry);
-}
+type NoteRows = NonNullable<Awaited<ReturnType<typeof selectRows>>>;
 
-export function selectNoteSummaries(database: Database, query: NoteQuery): Promise<NoteSummary[]> {
-  const { status, after, limit } = query;
-  const searchText = normalizeSearchText(query.searchText);
-  const lastVitalsAt = database
-    .select({ takenAt: max(vitalSets.takenAt) })
-    .from(vitalSets)
-    .where(eq(vitalSets.noteId, notes.id));
+/** An unreadable column takes its default and an unreadable JSON item is omitted. Both are listed. */
+function parseNote(rows: NoteRows): Omit<Note, 'otherPatients'> {
+  const unreadableValues: UnreadableValue[] = [];
 
-  return database
-    .select({
-      id: notes.id,
-      patientNumber: notes.patientNumber,
-      status: notes.status,
-      createdAt: notes.createdAt,
-      completedAt: notes.completedAt,
-      utcOffsetMinutes: notes.utcOffsetMinutes,
-      patientLabel: notes.patientLabel,
-      age: notes.age,
-      chiefComplaint: subjectives.chiefComplaint,
-      lastVitalsAt: sql<number | null>`(${lastVitalsAt})`,
-    })
-    .from(notes)
-    .innerJoin(subjectives, eq(subjectives.noteId, notes.id))
-    .where(
-      and(
-        status ? eq(notes.status, status) : undefined,
-        searchText ? sql`instr(${notes.searchText}, ${searchText}) > 0` : undefined,
-        after &&
-          sql`(${notes.createdAt}, ${notes.patientNumber}) < (${after.createdAt}, ${after.patientNumber})`,
+  function parseColumns<Value extends object>(
+    schema: v.GenericSchema<unknown, Value>,
+    row: object,
+    getDefaults: () => Value,
+    marker: UnreadableValue,
+  ): Value {
+    const { value, invalidKeys } = parseRow(schema, row, getDefaults);
+    if (invalidKeys.length > 0) unreadableValues.push(marker);
+    return value;
+  }
+
+  function parseJson<Value>(
+    schema: v.GenericSchema<unknown, Value>,
+    json: unknown,
+    marker: UnreadableValue,
+  ): Value[] {
+    const result = v.safeParse(schema, json);
+    if (!result.success) unreadableValues.push(marker);
+    return result.success ? [result.output] : [];
+  }
+
+  function parseItems<Value>(
+    list: NoteRows['items'][number]['list'],
+    schema: v.GenericSchema<unknown, Value>,
+  ): Value[] {
+    const type = list === 'historyEntries' ? 'entry' : 'other';
+    return rows.items
+      .filter((row) => row.list === list)
+      .flatMap(({ id, item }) => parseJson(schema, item, { type, id }));
+  }
+
+  const { id, patientNumber, incidentId, isIncidentTimeEntered } = rows.note;
+  const metadata = parseColumns(METADATA_SCHEMA, rows.note, () => v.parse(METADATA_SCHEMA, {}), {
+    type: 'other',
+    id,
+  });
+  const fields = parseRow(FIELDS_SCHEMA, rows.note, () =>
+    v.parse(FIELDS_SCHEMA, { incidentAt: metadata.createdAt }),
+  );
+  unreadableValues.push(
+    ...fields.invalidKeys.map((name) => ({ type: 'field', id: name }) as const),
+  );
+
+  return {
+    id,
+    patientNumber,
+    incidentId,
+    isIncidentTimeEntered: isIncidentTimeEntered && !fields.invalidKeys.includes('incidentAt'),
+    ...metadata,
+    ...createFieldGroups(fields.value),
+    exam: createExam((region) =>
+      parseColumns(
+        EXAM_FINDING_SCHEMA,
+        rows.findings.find((row) => row.region === region) ?? {},
+        () => BLANK_FINDING,
+        { type: 'finding', id: region },
       ),
-    )
-    .orderBy(desc(notes.createdAt), desc(notes.patientNumber))
-    .limit(limit);
+    ),
+    vitalSets: sortByTime(
+      rows.vitalSets.map((row) =>
+        parseColumns(
+          VITAL_SET_SCHEMA,
+          { ...row, kind: 'vitalSet', sortAt: row.sortAt ?? row.takenAt },
+          () => createBlankVitalSet(row.id, metadata.createdAt),
+          { type: 'entry', id: row.id },
+        ),
+      ),
+    ),
+    interventions: sortByTime(
+      rows.interventions.map((row) =>
+        parseColumns(
+          INTERVENTION_SCHEMA,
+          { ...row, kind: 'intervention', sortAt: row.sortAt ?? row.at },
+          () => ({ ...createBlankIntervention(row.id, metadata.createdAt), category: null }),
+          { type: 'entry', id: row.id },
+        ),
+      ),
+    ),
+    differentials: rows.differentials.flatMap((row) =>
+      parseJson(DIFFERENTIAL_SCHEMA, row, { type: 'other', id: row.id }),
+    ),
+    pendingEntries: rows.pendingEntries.flatMap((row) =>
+      parseJson(PENDING_ENTRY_SCHEMA, row.entry, { type: 'pendingEntry', id: row.id }),
+    ),
+    historyEntries: sortByTime(parseItems('historyEntries', HISTORY_ENTRY_SCHEMA)),
+    amendments: parseItems('amendments', AMENDMENT_SCHEMA),
+    reportCheckpoints: parseItems('reportCheckpoints', REPORT_CHECKPOINT_SCHEMA),
+    messageBatch: parseItems('messageBatch', MESSAGE_BATCH_SCHEMA).at(-1) ?? null,
+    unreadableValues,
+  };
 }
 
-export async function selectNoteCount(database: Database): Promise<number> {
-  const [row] = await database.select({ noteCount: count() }).from(notes);
-  return row?.noteCount ?? 0;
+export async function selectNote(database: Database, noteId: string): Promise<Note | null> {
+  const rows = await selectRows(database, noteId);
+  if (!rows) return null;
+  const otherPatients = await selectOtherPatients(database, noteId, rows.note.incidentId);
+  return { ...parseNote(rows), otherPatients };
 }

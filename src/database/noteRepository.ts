@@ -1,163 +1,115 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
-import {
-  deleteEntry,
-  moveDifferential,
-  upsertDifferential,
-  upsertIntervention,
-  upsertPendingEntry,
-  upsertVitalSet,
-} from './entryWrites';
-import {
-  selectNote,
-  selectNoteCount,
-  selectNoteSummaries,
-  selectPendingEntries,
-} from './noteQueries';
-import {
-  deleteAllNotes,
-  insertNote,
-  updateExamFinding,
-  updateExamStates,
-  updateFieldGroup,
-  updateNoteMetadata,
-} from './noteWrites';
-import { differentials, interventions, notes, pendingEntries, vitalSets } from './schema';
+import { selectNote } from './noteQueries';
+import { insertNote, selectNextPatientNumber, writeNoteChanges } from './noteWrites';
+import { notes, pendingRebuilds } from './schema';
 import type { Database, DatabaseSession } from './session';
-import { listMissingRequirements } from '../domain/completion';
-import type { Note } from '../domain/note';
+import {
+  selectNoteCount,
+  selectNoteIds,
+  selectNoteSummaries,
+  selectOtherPatients,
+} from './summaryQueries';
+import { applyEdit } from '../domain/applyEdit';
+import { createBlankNote, type Note } from '../domain/note';
 import { StorageError, type NoteRepository } from '../domain/repository';
 import type { Clock } from '../domain/time';
-import {
-  validateExamFinding,
-  validateFields,
-  validateText,
-  ValidationError,
-} from '../domain/validation';
-
-/** Returns whether it changed the record. */
-type Edit = (database: Database, now: number) => Promise<boolean>;
-
-async function requireNote(database: Database, noteId: string): Promise<Note> {
-  const note = await selectNote(database, noteId);
-  if (!note) throw new StorageError('unknown', `No note exists with id ${noteId}`);
-  return note;
-}
-
-/** `updatedAt` increases on every change, also when the clock was set back. */
-async function storeRevision(database: Database, note: Note, now: number): Promise<Note> {
-  const revision = { ...note, updatedAt: Math.max(now, note.updatedAt + 1) };
-  await updateNoteMetadata(database, revision);
-  return revision;
-}
+import { validateEdit } from '../domain/validation';
+import { validateText } from '../domain/valueValidation';
 
 export function createNoteRepository(
   session: DatabaseSession,
   clock: Clock,
   createId: () => string,
 ): NoteRepository {
-  function editNote(noteId: string, applyEdit: Edit): Promise<Note> {
-    return session.write(async (database) => {
-      const now = clock.getNow();
-      const hasChanged = await applyEdit(database, now);
-      const note = await requireNote(database, noteId);
-      if (!hasChanged) return note;
-      const isEditedAfterCompletion = note.status === 'Complete';
-      return storeRevision(database, { ...note, isEditedAfterCompletion }, now);
-    });
+  // Every write goes through this repository, so an edit of the note used last needs no read.
+  let cachedNote: Note | null = null;
+  const cacheNote = (note: Note | null): Note | null => (cachedNote = note);
+
+  async function requireNote(database: Database, noteId: string): Promise<Note> {
+    const note = cachedNote?.id === noteId ? cachedNote : await selectNote(database, noteId);
+    if (!note) throw new StorageError('unknown', `No note exists with id ${noteId}`);
+    return note;
   }
 
-  /** Applies an edit to one list entry and deletes its pending entry in the same transaction. */
-  function editEntry(noteId: string, entryId: string, applyEdit: Edit): Promise<Note> {
-    return editNote(noteId, async (database, now) => {
-      await deleteEntry(database, pendingEntries, noteId, entryId);
-      return applyEdit(database, now);
-    });
+  /** Starting an incident is not an edit of `source`. */
+  async function joinIncident(database: Database, note: Note, source: Note): Promise<Note> {
+    const incidentId = source.incidentId ?? createId();
+    await writeNoteChanges(database, source, { ...source, incidentId });
+    const { incidentAt, locationText } = source.details;
+    return {
+      ...note,
+      incidentId,
+      utcOffsetMinutes: source.utcOffsetMinutes,
+      isIncidentTimeEntered: source.isIncidentTimeEntered,
+      details: { ...note.details, incidentAt, locationText },
+    };
   }
 
   return {
-    listNotes: (query) => session.read((database) => selectNoteSummaries(database, query)),
-    countNotes: () => session.read(selectNoteCount),
-    getNote: (noteId) => session.read((database) => selectNote(database, noteId)),
+    listNotes: (query) => session.runTask((database) => selectNoteSummaries(database, query)),
+    listNoteIds: (createdSince) =>
+      session.runTask((database) => selectNoteIds(database, createdSince)),
+    countNotes: () => session.runTask(selectNoteCount),
+    getNote: (noteId) =>
+      session.runTask((database) => selectNote(database, noteId).then(cacheNote)),
 
     createNote: ({ providerName, sameIncidentAs }) =>
-      session.write(async (database) => {
+      session.runWriteTask(async (database) => {
         validateText('providerName', providerName);
-        const id = createId();
-        const now = clock.getNow();
-        const source = sameIncidentAs ? await requireNote(database, sameIncidentAs) : undefined;
-        await insertNote(database, {
-          id,
-          providerName,
-          createdAt: now,
-          updatedAt: now,
-          utcOffsetMinutes: source?.utcOffsetMinutes ?? clock.getUtcOffsetMinutes(),
-          incidentAt: source?.details.incidentAt ?? now,
-          isIncidentTimeEntered: source?.isIncidentTimeEntered,
-          locationText: source?.details.locationText,
-        });
-        const note = await requireNote(database, id);
-        await updateNoteMetadata(database, note);
-        return note;
+        const identity = {
+          id: createId(),
+          patientNumber: await selectNextPatientNumber(database),
+          incidentId: null,
+          createdAt: clock.getNow(),
+          utcOffsetMinutes: clock.getUtcOffsetMinutes(),
+        };
+        const blankNote = createBlankNote(identity, { providerName });
+        const note = sameIncidentAs
+          ? await joinIncident(database, blankNote, await requireNote(database, sameIncidentAs))
+          : blankNote;
+        await insertNote(database, note);
+        return {
+          ...note,
+          otherPatients: await selectOtherPatients(database, note.id, note.incidentId),
+        };
+      }, cacheNote),
+
+    importNote: (note) =>
+      session.runWriteTask(async (database) => {
+        cacheNote(null);
+        if (await selectNote(database, note.id)) return;
+        // The note keeps its number, which reports have used, unless this file has passed it.
+        const patientNumber = Math.max(note.patientNumber, await selectNextPatientNumber(database));
+        await insertNote(database, { ...note, patientNumber });
       }),
 
-    completeNote: (noteId) =>
-      session.write(async (database) => {
-        const note = await requireNote(database, noteId);
-        if (note.status === 'Complete') return note;
-        if (listMissingRequirements(note).length > 0)
-          throw new ValidationError('status', 'missingRequirements');
-        const now = clock.getNow();
-        return storeRevision(database, { ...note, status: 'Complete', completedAt: now }, now);
-      }),
+    editNote: (noteId, ...edits) =>
+      session.runWriteTask(async (database) => {
+        const storedNote = await requireNote(database, noteId);
+        const editedNote = edits.reduce((note, edit) => {
+          const context = edit.context ?? { editedAt: clock.getNow(), visitId: createId() };
+          validateEdit(note, edit, context.editedAt);
+          return applyEdit(note, edit, context);
+        }, storedNote);
+        await writeNoteChanges(database, storedNote, editedNote);
+        return editedNote;
+      }, cacheNote),
 
     deleteNote: (noteId) =>
-      session.erase((database) => database.delete(notes).where(eq(notes.id, noteId))),
-    deleteAllNotes: () => session.erase(deleteAllNotes),
-
-    updateFields: (noteId, group, patch) =>
-      editNote(noteId, (database, now) => {
-        validateFields(patch, now);
-        return updateFieldGroup(database, noteId, group, patch);
+      session.runWriteTask(async (database) => {
+        cacheNote(null);
+        await database.delete(notes).where(eq(notes.id, noteId));
+        await database.insert(pendingRebuilds).values({ id: 1 }).onConflictDoNothing();
       }),
-    updateExamFinding: (noteId, region, patch) =>
-      editNote(noteId, (database) => {
-        validateExamFinding(patch);
-        return updateExamFinding(database, noteId, region, patch);
-      }),
-    changeExamStates: (noteId, change) =>
-      editNote(noteId, (database) => updateExamStates(database, noteId, change)),
 
-    saveVitalSet: (noteId, vitalSet) =>
-      editEntry(noteId, vitalSet.id, (database, now) =>
-        upsertVitalSet(database, noteId, vitalSet, now),
-      ),
-    deleteVitalSet: (noteId, id) =>
-      editEntry(noteId, id, (database) => deleteEntry(database, vitalSets, noteId, id)),
-
-    saveIntervention: (noteId, intervention) =>
-      editEntry(noteId, intervention.id, (database, now) =>
-        upsertIntervention(database, noteId, intervention, now),
-      ),
-    deleteIntervention: (noteId, id) =>
-      editEntry(noteId, id, (database) => deleteEntry(database, interventions, noteId, id)),
-
-    saveDifferential: (noteId, differential) =>
-      editNote(noteId, (database) => upsertDifferential(database, noteId, differential)),
-    moveDifferential: (noteId, id, toIndex) =>
-      editNote(noteId, (database) => moveDifferential(database, noteId, id, toIndex)),
-    deleteDifferential: (noteId, id) =>
-      editNote(noteId, (database) => deleteEntry(database, differentials, noteId, id)),
-
-    savePendingEntry: (noteId, entry) =>
-      session.write(async (database) => {
-        await upsertPendingEntry(database, noteId, entry);
-        return { pendingEntries: await selectPendingEntries(database, noteId) };
-      }),
-    deletePendingEntry: (noteId, entryId) =>
-      session.write(async (database) => {
-        await deleteEntry(database, pendingEntries, noteId, entryId);
-        return { pendingEntries: await selectPendingEntries(database, noteId) };
+    // secure_delete misses the stale copies of a row that B-tree rebalancing leaves in the unused
+    // space of live pages. VACUUM removes them, and takes time in proportion to the file's size.
+    rebuildFile: () =>
+      session.runTask(async (database) => {
+        if ((await database.select().from(pendingRebuilds)).length === 0) return;
+        await database.run(sql`VACUUM`);
+        await database.delete(pendingRebuilds);
       }),
   };
 }

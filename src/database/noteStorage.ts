@@ -3,7 +3,8 @@ import * as v from 'valibot';
 import { convertToStorageError, type SqlDriver } from './connection';
 import { migrateDatabase } from './migrate';
 import { createNoteRepository } from './noteRepository';
-import { createDatabaseSession, type DatabaseSession } from './session';
+import { rebuildSearchText } from './noteWrites';
+import { createDatabase, createDatabaseSession, type DatabaseSession } from './session';
 import { readStoredJson, type KeyValueStorage } from '../domain/keyValueStorage';
 import type { DatabaseFiles, NoteStorage } from '../domain/repository';
 import type { Clock } from '../domain/time';
@@ -12,6 +13,10 @@ import type { Clock } from '../domain/time';
 const FILES_KEY = 'talus.databaseFiles';
 const FILES_SCHEMA = v.object({ fileNumbers: v.array(v.number()), activeFileNumber: v.number() });
 const INITIAL_FILES: DatabaseFiles = { fileNumbers: [1], activeFileNumber: 1 };
+
+// expo-sqlite cannot list files, and the record of them can be lost. A new file takes the next
+// number, so deletion also tries this many numbers above the highest recorded one.
+const UNRECORDED_FILE_COUNT = 32;
 
 // secure_delete overwrites deleted text. It requires the default DELETE journal: a WAL retains it.
 // temp_store keeps the copy of the database that VACUUM makes out of temporary files.
@@ -45,12 +50,16 @@ export function createNoteStorage(options: NoteStorageOptions): NoteStorage {
     cachedFiles = files;
   }
 
+  async function closeSession(): Promise<void> {
+    await session?.close().catch(() => undefined);
+    session = undefined;
+  }
+
   return {
     getFiles,
 
     async openRepository() {
-      await session?.close().catch(() => undefined);
-      session = undefined;
+      await closeSession();
       // The cache holds INITIAL_FILES after a failed read, which a retry must not reuse.
       cachedFiles = undefined;
       try {
@@ -59,7 +68,9 @@ export function createNoteStorage(options: NoteStorageOptions): NoteStorage {
         );
         session = createDatabaseSession(connection);
         await connection.execute(CONNECTION_PRAGMAS);
-        await migrateDatabase(connection, migrations);
+        await migrateDatabase(connection, migrations, () =>
+          rebuildSearchText(createDatabase(connection)),
+        );
         return createNoteRepository(session, clock, createId);
       } catch (error) {
         throw convertToStorageError(error);
@@ -74,17 +85,15 @@ export function createNoteStorage(options: NoteStorageOptions): NoteStorage {
       });
     },
 
-    async deleteInactiveFiles() {
-      const { fileNumbers, activeFileNumber } = await getFiles();
-      const inactiveFileNumbers = fileNumbers.filter(
-        (fileNumber) => fileNumber !== activeFileNumber,
-      );
-      if (inactiveFileNumbers.length === 0) return;
-      for (const fileName of inactiveFileNumbers.map(getDatabaseFileName)) {
-        await driver.deleteFile(fileName);
-        await driver.deleteFile(`${fileName}-journal`);
+    async deleteAllFiles() {
+      await closeSession();
+      const lastFileNumber = Math.max(...(await getFiles()).fileNumbers) + UNRECORDED_FILE_COUNT;
+      for (let fileNumber = lastFileNumber; fileNumber > 0; fileNumber--) {
+        await driver.deleteFile(getDatabaseFileName(fileNumber));
+        await driver.deleteFile(`${getDatabaseFileName(fileNumber)}-journal`);
       }
-      await storeFiles({ fileNumbers: [activeFileNumber], activeFileNumber });
+      await keyValueStorage.removeItem(FILES_KEY);
+      cachedFiles = undefined;
     },
   };
 }

@@ -1,104 +1,125 @@
-import { and, eq, getTableColumns, inArray, or, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { eq, gt, sql } from 'drizzle-orm';
+import isDeepEqual from 'fast-deep-equal';
 
+import { updateChangedColumns, writeListChanges } from './listWrites';
 import { assessments, evacuations, examFindings, notes, planExtras, subjectives } from './schema';
 import type { Database } from './session';
-import { EXAM_REGIONS, type ExamFinding, type ExamRegion } from '../domain/exam';
-import type { FieldGroupName, FieldGroups, Note } from '../domain/note';
-import type { ExamStateChange } from '../domain/repository';
-import { normalizeSearchText } from '../domain/text';
-import { formatPatientLabel } from '../formatting/formatPatient';
+import { EXAM_REGIONS, type ExamRegion } from '../domain/exam';
+import { createBlankNote, type Note } from '../domain/note';
+import { createSearchText } from '../domain/search';
 
-const CHILD_GROUP_TABLES = {
-  subjective: subjectives,
-  assessment: assessments,
-  plan: planExtras,
-  evacuation: evacuations,
-};
+const GROUP_TABLES = [
+  ['subjective', subjectives],
+  ['assessment', assessments],
+  ['plan', planExtras],
+  ['evacuation', evacuations],
+] as const;
 
-/** Updates the matching rows in which a value differs from `patch`. Returns whether any did. */
-export async function updateChangedRows(
-  database: Database,
-  table: SQLiteTable,
-  condition: SQL | undefined,
-  patch: object,
-): Promise<boolean> {
-  const columns = getTableColumns(table);
-  const differences = Object.entries(patch)
-    .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => sql`${columns[name]} IS NOT ${sql.param(value, columns[name])}`);
-  if (differences.length === 0) return false;
-  const updatedRows = await database
-    .update(table)
-    .set(patch)
-    .where(and(condition, or(...differences)))
-    .returning({ isUpdated: sql`1` });
-  return updatedRows.length > 0;
+const SEARCH_REBUILD_PAGE_SIZE = 500;
+
+function createNoteRow(note: Note): typeof notes.$inferInsert {
+  const { id, patientNumber, incidentId, status, createdAt, updatedAt, completedAt } = note;
+  const { utcOffsetMinutes, isIncidentTimeEntered, unitemizedEditAt, details, subjective } = note;
+  return {
+    id,
+    incidentId,
+    status,
+    createdAt,
+    updatedAt,
+    completedAt,
+    utcOffsetMinutes,
+    isIncidentTimeEntered,
+    unitemizedEditAt,
+    ...details,
+    searchText: createSearchText({ patientNumber, ...details, ...subjective }),
+  };
 }
 
-export async function insertNote(
+async function upsertFindings(
   database: Database,
-  row: typeof notes.$inferInsert,
+  note: Note,
+  regions: readonly ExamRegion[],
 ): Promise<void> {
-  const noteId = row.id;
-  await database.insert(notes).values(row);
-  for (const table of Object.values(CHILD_GROUP_TABLES))
-    await database.insert(table).values({ noteId });
-  await database.insert(examFindings).values(EXAM_REGIONS.map((region) => ({ noteId, region })));
-}
-
-export function updateFieldGroup<Group extends FieldGroupName>(
-  database: Database,
-  noteId: string,
-  group: Group,
-  patch: Partial<FieldGroups[Group]>,
-): Promise<boolean> {
-  if (group === 'details') {
-    const hasIncidentTime = 'incidentAt' in patch && patch.incidentAt !== undefined;
-    const flags = hasIncidentTime ? { isIncidentTimeEntered: true } : {};
-    return updateChangedRows(database, notes, eq(notes.id, noteId), { ...patch, ...flags });
-  }
-  const table = CHILD_GROUP_TABLES[group as Exclude<FieldGroupName, 'details'>];
-  return updateChangedRows(database, table, eq(table.noteId, noteId), patch);
-}
-
-export function updateExamFinding(
-  database: Database,
-  noteId: string,
-  region: ExamRegion,
-  patch: Partial<ExamFinding>,
-): Promise<boolean> {
-  const condition = and(eq(examFindings.noteId, noteId), eq(examFindings.region, region));
-  return updateChangedRows(database, examFindings, condition, patch);
-}
-
-export function updateExamStates(
-  database: Database,
-  noteId: string,
-  { regions, from, to }: ExamStateChange,
-): Promise<boolean> {
-  const condition = and(
-    eq(examFindings.noteId, noteId),
-    inArray(examFindings.region, regions),
-    eq(examFindings.state, from),
-  );
-  return updateChangedRows(database, examFindings, condition, { state: to });
-}
-
-/** Stores `note`'s revision columns and rebuilds its search text. */
-export async function updateNoteMetadata(database: Database, note: Note): Promise<void> {
-  const { status, updatedAt, completedAt, isEditedAfterCompletion } = note;
-  const label = formatPatientLabel(note.details.patientLabel, note.patientNumber);
-  // A normalized query contains no newline, so it cannot match across the two fields.
-  const searchText = [label, note.subjective.chiefComplaint].map(normalizeSearchText).join('\n');
+  if (regions.length === 0) return;
   await database
-    .update(notes)
-    .set({ status, updatedAt, completedAt, isEditedAfterCompletion, searchText })
-    .where(eq(notes.id, note.id));
+    .insert(examFindings)
+    .values(regions.map((region) => ({ noteId: note.id, region, ...note.exam[region] })))
+    .onConflictDoUpdate({
+      target: [examFindings.noteId, examFindings.region],
+      set: {
+        state: sql`excluded.state`,
+        text: sql`excluded.text`,
+        notedAt: sql`excluded.noted_at`,
+        unableReason: sql`excluded.unable_reason`,
+      },
+    });
 }
 
-export async function deleteAllNotes(database: Database): Promise<void> {
-  await database.delete(notes);
-  // Patient numbers restart at 1.
-  await database.run(sql`DELETE FROM sqlite_sequence WHERE name = 'notes'`);
+/** AUTOINCREMENT records the highest number ever stored, so a deleted note's is not reused. */
+export async function selectNextPatientNumber(database: Database): Promise<number> {
+  const [row] = await database.values<[number]>(
+    sql`SELECT seq FROM sqlite_sequence WHERE name = 'notes'`,
+  );
+  return (row?.[0] ?? 0) + 1;
+}
+
+export async function insertNote(database: Database, note: Note): Promise<void> {
+  await database
+    .insert(notes)
+    .values({ ...createNoteRow(note), patientNumber: note.patientNumber });
+  for (const [group, table] of GROUP_TABLES)
+    await database.insert(table).values({ noteId: note.id, ...note[group] });
+  await upsertFindings(database, note, EXAM_REGIONS);
+  await writeListChanges(database, createBlankNote(note), note);
+}
+
+/** Stores the difference between two states of one note. */
+export async function writeNoteChanges(
+  database: Database,
+  before: Note,
+  after: Note,
+): Promise<void> {
+  const noteId = after.id;
+  await updateChangedColumns(
+    database,
+    notes,
+    eq(notes.id, noteId),
+    createNoteRow(before),
+    createNoteRow(after),
+  );
+  for (const [group, table] of GROUP_TABLES)
+    await updateChangedColumns(
+      database,
+      table,
+      eq(table.noteId, noteId),
+      before[group],
+      after[group],
+    );
+  const changedRegions = EXAM_REGIONS.filter(
+    (region) => !isDeepEqual(before.exam[region], after.exam[region]),
+  );
+  await upsertFindings(database, after, changedRegions);
+  await writeListChanges(database, before, after);
+}
+
+/** Computes the search text of every note again, in pages that take two statements each. */
+export async function rebuildSearchText(database: Database): Promise<void> {
+  let lastPatientNumber: number | undefined = 0;
+  while (lastPatientNumber !== undefined) {
+    const rows: Parameters<typeof createSearchText>[0][] = await database
+      .select({
+        patientNumber: notes.patientNumber,
+        patientLabel: sql<string>`cast(${notes.patientLabel} AS text)`,
+        chiefComplaint: sql<string>`cast(${subjectives.chiefComplaint} AS text)`,
+      })
+      .from(notes)
+      .innerJoin(subjectives, eq(subjectives.noteId, notes.id))
+      .where(gt(notes.patientNumber, lastPatientNumber))
+      .orderBy(notes.patientNumber)
+      .limit(SEARCH_REBUILD_PAGE_SIZE);
+    const pairs = JSON.stringify(rows.map((row) => [row.patientNumber, createSearchText(row)]));
+    await database.run(sql`UPDATE ${notes} SET search_text = pair.value ->> 1
+      FROM json_each(${pairs}) AS pair WHERE ${notes.patientNumber} = pair.value ->> 0`);
+    lastPatientNumber = rows.at(-1)?.patientNumber;
+  }
 }

@@ -1,20 +1,34 @@
-import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-
-import { EXAM_REGIONS, EXAM_STATES } from '../domain/exam';
 import {
-  EVACUATION_MODES,
-  NOTE_STATUSES,
-  SEXES,
-  URGENCIES,
-  type AgeUnit,
-  type Quantity,
-  type WeightUnit,
-} from '../domain/note';
-import type { PendingEntry } from '../domain/pendingEntry';
-import { AVPU_LEVELS, OBSERVATION_OPTIONS, type ObservationValue } from '../domain/vitalSet';
+  customType,
+  index,
+  integer,
+  primaryKey,
+  real,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 
+// Columns have SQLite's types only. The domain's schemas check each value when it is read.
+
+/** Text that is not JSON is read as it is, and then fails the schema of its value. */
+function parseJson(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return json;
+  }
+}
+
+const createJsonColumn = customType<{ data: unknown; driverData: string }>({
+  dataType: () => 'text',
+  toDriver: (value) => JSON.stringify(value),
+  fromDriver: parseJson,
+});
 const createTextColumn = () => text().notNull().default('');
 const createFlagColumn = () => integer({ mode: 'boolean' }).notNull().default(false);
+/** Null stands for the entry's own time. */
+const createSortTimeColumn = () => integer();
 const createNoteIdColumn = () =>
   text()
     .notNull()
@@ -26,17 +40,18 @@ export const notes = sqliteTable(
     // AUTOINCREMENT prevents the number of a deleted note from being assigned again.
     patientNumber: integer().primaryKey({ autoIncrement: true }),
     id: text().notNull().unique(),
-    status: text({ enum: NOTE_STATUSES }).notNull().default('Draft'),
+    status: text().notNull().default('Draft'),
     createdAt: integer().notNull(),
     updatedAt: integer().notNull(),
     completedAt: integer(),
     utcOffsetMinutes: integer().notNull(),
     isIncidentTimeEntered: createFlagColumn(),
-    isEditedAfterCompletion: createFlagColumn(),
+    unitemizedEditAt: integer(),
+    incidentId: text(),
     patientLabel: createTextColumn(),
-    age: text({ mode: 'json' }).$type<Quantity<AgeUnit>>(),
-    sex: text({ enum: SEXES }),
-    weight: text({ mode: 'json' }).$type<Quantity<WeightUnit>>(),
+    age: createJsonColumn(),
+    sex: text(),
+    weight: createJsonColumn(),
     emergencyContact: createTextColumn(),
     incidentAt: integer().notNull(),
     locationText: createTextColumn(),
@@ -47,6 +62,7 @@ export const notes = sqliteTable(
   // Covers the order and both filters of the list, so a search reads no table row it rejects.
   (table) => [
     index('notes_list').on(table.createdAt, table.patientNumber, table.status, table.searchText),
+    index('notes_by_incident').on(table.incidentId),
   ],
 );
 
@@ -54,6 +70,7 @@ export const subjectives = sqliteTable('subjectives', {
   noteId: createNoteIdColumn().primaryKey(),
   chiefComplaint: createTextColumn(),
   mechanism: createTextColumn(),
+  positionFound: createTextColumn(),
   onsetAt: integer(),
   symptoms: createTextColumn(),
   allergies: createTextColumn(),
@@ -72,24 +89,29 @@ export const vitalSets = sqliteTable(
     id: text().notNull().unique(),
     noteId: createNoteIdColumn(),
     takenAt: integer().notNull(),
+    sortAt: createSortTimeColumn(),
     hr: integer(),
     rr: integer(),
     spo2: integer(),
     sbp: integer(),
     dbp: integer(),
     tempC: real(),
-    avpu: text({ enum: AVPU_LEVELS }),
-    orientation: integer().$type<ObservationValue<'orientation'>>(),
-    pulseStrength: text({ enum: OBSERVATION_OPTIONS.pulseStrength }),
-    pulseRhythm: text({ enum: OBSERVATION_OPTIONS.pulseRhythm }),
-    radialPulse: text({ enum: OBSERVATION_OPTIONS.radialPulse }),
-    breathingEffort: text({ enum: OBSERVATION_OPTIONS.breathingEffort }),
-    breathingRhythm: text({ enum: OBSERVATION_OPTIONS.breathingRhythm }),
-    pupils: text({ enum: OBSERVATION_OPTIONS.pupils }),
-    painScore: integer().$type<ObservationValue<'painScore'>>(),
-    skinColor: text({ enum: OBSERVATION_OPTIONS.skinColor }),
-    skinTemperature: text({ enum: OBSERVATION_OPTIONS.skinTemperature }),
-    skinMoisture: text({ enum: OBSERVATION_OPTIONS.skinMoisture }),
+    outOfRangeTempC: real(),
+    gcs: integer(),
+    glucose: createJsonColumn(),
+    avpu: text(),
+    orientation: integer(),
+    pulseStrength: text(),
+    pulseRhythm: text(),
+    radialPulse: text(),
+    breathingEffort: text(),
+    breathingDepth: text(),
+    breathingRhythm: text(),
+    pupils: text(),
+    painScore: integer(),
+    skinColor: text(),
+    skinTemperature: text(),
+    skinMoisture: text(),
     skin: createTextColumn(),
     note: createTextColumn(),
   },
@@ -100,9 +122,11 @@ export const examFindings = sqliteTable(
   'exam_findings',
   {
     noteId: createNoteIdColumn(),
-    region: text({ enum: EXAM_REGIONS }).notNull(),
-    state: text({ enum: EXAM_STATES }).notNull().default('NotExamined'),
+    region: text().notNull(),
+    state: text().notNull().default('NotExamined'),
     text: createTextColumn(),
+    notedAt: integer(),
+    unableReason: createTextColumn(),
   },
   (table) => [primaryKey({ columns: [table.noteId, table.region] })],
 );
@@ -130,8 +154,14 @@ export const interventions = sqliteTable(
     id: text().notNull().unique(),
     noteId: createNoteIdColumn(),
     at: integer().notNull(),
+    sortAt: createSortTimeColumn(),
+    category: text(),
     description: createTextColumn(),
+    volumeMl: integer(),
+    isOngoing: createFlagColumn(),
+    stoppedAt: integer(),
     response: createTextColumn(),
+    responseAt: integer(),
   },
   (table) => [index('interventions_by_note').on(table.noteId)],
 );
@@ -143,13 +173,14 @@ export const planExtras = sqliteTable('plan_extras', {
 
 export const evacuations = sqliteTable('evacuations', {
   noteId: createNoteIdColumn().primaryKey(),
-  urgency: text({ enum: URGENCIES }),
-  mode: text({ enum: EVACUATION_MODES }).notNull().default('Undecided'),
+  urgency: text(),
+  mode: text().notNull().default('Undecided'),
   reasons: createTextColumn(),
   conditions: createTextColumn(),
   destination: createTextColumn(),
-  handoverTo: createTextColumn(),
-  handoverAt: integer(),
+  outcome: text(),
+  outcomeAt: integer(),
+  outcomeParty: createTextColumn(),
 });
 
 export const pendingEntries = sqliteTable(
@@ -158,7 +189,25 @@ export const pendingEntries = sqliteTable(
     entryOrder: integer().primaryKey(),
     id: text().notNull().unique(),
     noteId: createNoteIdColumn(),
-    entry: text({ mode: 'json' }).$type<PendingEntry>().notNull(),
+    entry: createJsonColumn().notNull(),
   },
   (table) => [index('pending_entries_by_note').on(table.noteId)],
 );
+
+/** The lists of a note that are stored as JSON, so that one query reads them all. */
+export const noteItems = sqliteTable(
+  'note_items',
+  {
+    entryOrder: integer().primaryKey(),
+    noteId: createNoteIdColumn(),
+    list: text({
+      enum: ['historyEntries', 'amendments', 'reportCheckpoints', 'messageBatch'],
+    }).notNull(),
+    id: text().notNull(),
+    item: createJsonColumn().notNull(),
+  },
+  (table) => [uniqueIndex('note_items_by_note').on(table.noteId, table.list, table.id)],
+);
+
+/** Has a row from the deletion of a note until VACUUM has rebuilt the file. */
+export const pendingRebuilds = sqliteTable('pending_rebuilds', { id: integer().primaryKey() });

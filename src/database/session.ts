@@ -1,7 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { convertToStorageError, runInTransaction, type SqlConnection } from './connection';
-import { ValidationError } from '../domain/validation';
+import { ValidationError } from '../domain/validationError';
 
 export type Database = SqliteRemoteDatabase;
 
@@ -9,21 +9,25 @@ type Task<Result> = (database: Database) => Promise<Result>;
 
 /** Serializes all use of one connection, because overlapping transactions on it would interleave. */
 export interface DatabaseSession {
-  read<Result>(task: Task<Result>): Promise<Result>;
-  write<Result>(task: Task<Result>): Promise<Result>;
-  /** Runs a write that deletes notes, then removes every remnant of their text from the file. */
-  erase(task: Task<unknown>): Promise<void>;
+  /** Runs `task` outside a transaction. */
+  runTask<Result>(task: Task<Result>): Promise<Result>;
+  /** `onCommit` is called before any later task starts. */
+  runWriteTask<Result>(task: Task<Result>, onCommit?: (result: Result) => void): Promise<Result>;
   close(): Promise<void>;
 }
 
-export function createDatabaseSession(connection: SqlConnection): DatabaseSession {
+export function createDatabase(connection: SqlConnection): Database {
   // The callback returns row arrays for every method, so Drizzle's single-row get() is unsupported.
   // sqlite-proxy reads `casing` only from its third argument, which follows the batch callback.
-  const database = drizzle(
+  return drizzle(
     async (sql, params) => ({ rows: await connection.query(sql, params) }),
     undefined,
     { casing: 'snake_case' },
   );
+}
+
+export function createDatabaseSession(connection: SqlConnection): DatabaseSession {
+  const database = createDatabase(connection);
   let queueTail: Promise<unknown> = Promise.resolve();
 
   function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -35,14 +39,12 @@ export function createDatabaseSession(connection: SqlConnection): DatabaseSessio
   }
 
   return {
-    read: (task) => enqueueTask(() => task(database)),
-    write: (task) => enqueueTask(() => runInTransaction(connection, () => task(database))),
-    erase: (task) =>
+    runTask: (task) => enqueueTask(() => task(database)),
+    runWriteTask: (task, onCommit) =>
       enqueueTask(async () => {
-        await runInTransaction(connection, () => task(database));
-        // secure_delete misses the stale copies of a row that B-tree rebalancing leaves in the unused
-        // space of live pages. VACUUM needs free disk space; if it fails, the deletion still stands.
-        await connection.execute('VACUUM').catch(() => undefined);
+        const result = await runInTransaction(connection, () => task(database));
+        onCommit?.(result);
+        return result;
       }),
     close: () => enqueueTask(() => connection.close()),
   };

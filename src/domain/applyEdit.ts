@@ -57,7 +57,7 @@ function applyChange(note: Note, edit: NoteEdit, context: EditContext): Note {
       };
     case 'savePendingEntry':
       return {
-        ...note,
+        ...deletePendingEntry(note, edit.pendingEntry.record.id),
         pendingEntries: upsertItem(pendingEntries, edit.pendingEntry, ({ record }) => record.id),
       };
     case 'deletePendingEntry':

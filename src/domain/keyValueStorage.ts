@@ -3,6 +3,7 @@ import * as v from 'valibot';
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
 }
 
 /** Returns `defaultValue` if the key is absent, unreadable, or does not match `schema`. */
