@@ -1,12 +1,11 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-/** Tests that render run once per phone platform. Tests of logic run once, on Node. */
-function createPlatformProject(platform) {
+function createPlatformProject(platform, testPattern) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test', '<rootDir>/app', '<rootDir>/src'],
-    testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    testMatch: [`<rootDir>/test/**/${testPattern}`],
     resolver: 'react-native-worklets/jest/resolver.js',
     // The package's react-native entry is .mjs, which Jest does not transform.
     moduleNameMapper: {
@@ -43,7 +42,8 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsole.ts'],
     },
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    // Screen tests run once. Those that depend on the platform are named *.phone.test.tsx.
+    createPlatformProject('ios', '*.test.tsx'),
+    createPlatformProject('android', '*.phone.test.tsx'),
   ],
 };

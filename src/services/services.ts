@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '../domain/keyValueStorage';
 import type { NoteStorage } from '../domain/repository';
 import type { Clock } from '../domain/time';
 
-export type HapticEffect = 'key' | 'confirm' | 'alert';
+export type HapticEffect = 'key' | 'confirm' | 'alert' | 'countEnd';
 
 /** Everything that the app takes from the device. Each entry point supplies its own. */
 export interface Services {

@@ -46,6 +46,23 @@ describe('the generated iOS project', () => {
   });
   afterAll(() => project.remove());
 
+  it('declares the scene delegate that iOS 27 requires at launch', () => {
+    expect(readPlist(project.resolvePath(INFO_PLIST))).toHaveProperty(
+      'UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication',
+      [expect.objectContaining({ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' })],
+    );
+  });
+
+  it('provides the React Native factory to the scene delegate', () => {
+    expect(project.readFile(APP_DELEGATE)).toMatch(
+      /class AppDelegate:.*ExpoReactNativeFactoryProvider/,
+    );
+  });
+
+  it('does not start React Native in the app delegate', () => {
+    expect(project.readFile(APP_DELEGATE)).not.toContain('startReactNative');
+  });
+
   it('creates the database directory and excludes it from backup before React Native starts', () => {
     const expectedOrder = [
       'didFinishLaunchingWithOptions',
@@ -54,7 +71,7 @@ describe('the generated iOS project', () => {
       'createDirectory(at: databaseDirectory',
       'resourceValues.isExcludedFromBackup = true',
       'databaseDirectory.setResourceValues(resourceValues)',
-      'startReactNative',
+      'reactNativeFactory = factory',
     ];
     const source = project.readFile(APP_DELEGATE);
 

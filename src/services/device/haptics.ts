@@ -6,7 +6,7 @@ import {
   NotificationFeedbackType,
   performAndroidHapticsAsync,
 } from 'expo-haptics';
-import { Platform } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 
 import type { HapticEffect } from '../services';
 
@@ -15,12 +15,15 @@ const ANDROID_EFFECTS: Record<HapticEffect, AndroidHaptics> = {
   key: AndroidHaptics.Keyboard_Tap,
   confirm: AndroidHaptics.Context_Click,
   alert: AndroidHaptics.Long_Press,
+  countEnd: AndroidHaptics.Long_Press,
 };
 
-const IOS_EFFECTS: Record<HapticEffect, () => Promise<void>> = {
+const IOS_EFFECTS: Record<HapticEffect, () => Promise<void> | void> = {
   key: () => impactAsync(ImpactFeedbackStyle.Light),
   confirm: () => impactAsync(ImpactFeedbackStyle.Medium),
   alert: () => notificationAsync(NotificationFeedbackType.Warning),
+  // Low Power Mode silences the feedback generators above, but not the system vibration.
+  countEnd: () => Vibration.vibrate(),
 };
 
 export function playHaptic(effect: HapticEffect): void {
