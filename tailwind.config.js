@@ -1,3 +1,5 @@
+const plugin = require('tailwindcss/plugin');
+
 const colors = require('./src/ui/colors.json');
 const typography = require('./src/ui/typography.json');
 
@@ -6,6 +8,12 @@ module.exports = {
   content: { relative: true, files: ['./app/**/*.tsx', './src/**/*.{ts,tsx}', './dev/*.tsx'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  plugins: [
+    // A component class precedes every utility, so a caller's `min-h-*` overrides it.
+    plugin(({ addComponents }) =>
+      addComponents({ '.touch-target': { minHeight: '56px', minWidth: '56px' } }),
+    ),
+  ],
   // These plugins emit CSS variables or animations. NativeWind remounts a component when such a
   // class is toggled, which crashes on a phone.
   corePlugins: {

@@ -26,6 +26,7 @@ async function showSharedText(message: string): Promise<void> {
 export const BROWSER_STAND_INS: Partial<Services> = {
   shareText: showSharedText,
   playHaptic: () => undefined,
+  interceptBackButton: () => () => undefined,
   acquireWakeLock: () => () => undefined,
   setSystemAppearance: () => undefined,
 };

@@ -39,6 +39,10 @@
       #root svg {
         flex-shrink: 0;
       }
+      /* On a phone, a row's horizontal swipe gesture leaves vertical scrolling enabled. */
+      #root [style*='touch-action']:not([role='dialog'] *) {
+        touch-action: pan-y !important;
+      }
       #root * {
         scrollbar-width: none;
       }

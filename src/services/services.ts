@@ -13,6 +13,8 @@ export interface Services {
   /** Opens the share sheet. Resolving does not imply that anything was sent. */
   shareText(message: string): Promise<void>;
   playHaptic(effect: HapticEffect): void;
+  /** Android's Back calls only the newest `onPress`, until the returned function is called. */
+  interceptBackButton(onPress: () => void): () => void;
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock(): () => void;
   /** Styles what the system draws: the window background, navigation bar and share sheet. */

@@ -1,4 +1,4 @@
-import { Stack, usePathname } from 'expo-router';
+import { Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -16,7 +16,7 @@ export function ScreenStack({ onCoverChange, children }: ScreenStackProps): Reac
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
   return (
-    <SheetHost routePath={usePathname()} onCoverChange={onCoverChange}>
+    <SheetHost isActive onOpenChange={onCoverChange}>
       <Stack
         screenOptions={{
           headerShown: false,

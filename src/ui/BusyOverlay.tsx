@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { Text } from './Text';
 import { useColors } from './theme';
+import { TouchBarrier } from './TouchBarrier';
 import { useAnnouncement } from './useAnnouncement';
 import { strings } from '../i18n/en';
 
@@ -21,11 +22,7 @@ export function BusyOverlay({ label = strings.common.busy }: { label?: string })
   }, []);
 
   return (
-    <View
-      testID="busy-overlay"
-      collapsable={false}
-      className="absolute inset-0 items-center justify-center"
-    >
+    <TouchBarrier testID="busy-overlay">
       {isIndicatorVisible && (
         <View
           accessible
@@ -39,6 +36,6 @@ export function BusyOverlay({ label = strings.common.busy }: { label?: string })
           </Text>
         </View>
       )}
-    </View>
+    </TouchBarrier>
   );
 }

@@ -26,6 +26,8 @@ interface ButtonProps {
   onPress(): void;
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
+  /** Defaults to `label`. */
+  accessibleName?: string;
   accessibilityHint?: string;
   disabled?: boolean;
   isBusy?: boolean;
@@ -35,6 +37,7 @@ export function Button({
   label,
   variant = 'outline',
   icon,
+  accessibleName = label,
   isBusy,
   ...props
 }: ButtonProps): ReactElement {
@@ -43,7 +46,7 @@ export function Button({
   const colors = useColors();
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibleName}
       aria-busy={isBusy}
       className={`min-h-button flex-row items-center justify-center gap-1.5 rounded-[30px] border px-2 py-1 ${className}`}
       {...props}
@@ -57,11 +60,13 @@ export function Button({
   );
 }
 
-interface IconButtonProps {
+interface InlineButtonProps {
   label: string;
-  icon: LucideIcon;
-  onPress(): void;
+  /** Defaults to `label`. */
+  accessibleName?: string;
+  icon?: LucideIcon;
   accessibilityHint?: string;
+  onPress(): void;
 }
 
 /** A pill as wide as its label, for a row or a header. */
@@ -70,29 +75,51 @@ export function InlineButton({
   icon,
   accessibleName = label,
   ...props
-}: IconButtonProps & { accessibleName?: string }): ReactElement {
+}: InlineButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={accessibleName}
-      className="flex-row items-center justify-center gap-1.5 rounded-[28px] border border-outline px-3"
+      className={`flex-row items-center justify-center gap-1.5 rounded-[28px] border border-outline bg-surface ${icon ? 'px-3.5' : 'px-5'}`}
       {...props}
     >
-      <Icon icon={icon} />
-      <Text variant="label" className="text-center">
+      {icon && <Icon icon={icon} />}
+      <Text variant="label" className="shrink text-center">
         {label}
       </Text>
     </Touchable>
   );
 }
 
-export function IconButton({ label, icon, ...props }: IconButtonProps): ReactElement {
+const ICON_BUTTON_VARIANTS = {
+  outline: { className: 'border border-divider bg-surface', color: 'text' },
+  tinted: { className: 'bg-accentSubtle', color: 'accent' },
+  onTint: { className: 'bg-surface', color: 'accent' },
+} as const;
+
+interface IconButtonProps {
+  label: string;
+  icon: LucideIcon;
+  /** `onTint` is for a button on a subtle card, where `tinted` would have no edge. */
+  variant?: keyof typeof ICON_BUTTON_VARIANTS;
+  accessibilityHint?: string;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+export function IconButton({
+  label,
+  icon,
+  variant = 'outline',
+  ...props
+}: IconButtonProps): ReactElement {
+  const { className, color } = ICON_BUTTON_VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
-      className="h-target w-target items-center justify-center rounded-full border border-divider bg-surface"
+      className={`h-target w-target items-center justify-center rounded-full ${className}`}
       {...props}
     >
-      <Icon icon={icon} size={26} />
+      <Icon icon={icon} color={props.disabled ? 'outline' : color} size={26} />
     </Touchable>
   );
 }

@@ -1,23 +1,65 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Children, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-const CARD_CLASS = 'rounded-card border border-divider bg-surface';
+const TONE_CLASSES = {
+  surface: 'border border-divider bg-surface',
+  deep: 'bg-deep',
+  subtle: 'bg-accentSubtle',
+  inset: 'border border-divider bg-background',
+};
 
-export function Card({ className = '', ...props }: ViewProps): ReactElement {
-  return <View className={`${CARD_CLASS} ${className}`} {...props} />;
+interface ToneProps {
+  /** Text on `deep` takes the `onDeep` colors. `inset` is for a card on a sheet. */
+  tone?: keyof typeof TONE_CLASSES;
+}
+
+export function Card({
+  tone = 'surface',
+  className = '',
+  ...props
+}: ViewProps & ToneProps): ReactElement {
+  return <View className={`rounded-card ${TONE_CLASSES[tone]} ${className}`} {...props} />;
 }
 
 export function CardButton({
+  tone = 'surface',
   className = '',
   ...props
-}: ComponentProps<typeof Touchable>): ReactElement {
-  return <Touchable className={`${CARD_CLASS} ${className}`} {...props} />;
+}: TouchableProps & ToneProps): ReactElement {
+  return <Touchable className={`rounded-card ${TONE_CLASSES[tone]} ${className}`} {...props} />;
+}
+
+/** One card of rows, with a line between each pair. Rows set only their vertical padding. */
+export function GroupedCard({ tone, children }: ToneProps & { children: ReactNode }): ReactElement {
+  return (
+    <Card tone={tone} className="px-4">
+      <DividedList>{children}</DividedList>
+    </Card>
+  );
+}
+
+interface GroupedListRowProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** A row of a ListContent with `gap={0}`. Consecutive rows look like one GroupedCard. */
+export function GroupedListRow({ isFirst, isLast, children }: GroupedListRowProps): ReactElement {
+  const topClass = isFirst ? 'rounded-t-card border-t' : '';
+  const bottomClass = isLast ? 'rounded-b-card border-b' : '';
+  return (
+    <View className={`border-x border-divider bg-surface px-4 ${topClass} ${bottomClass}`}>
+      {!isFirst && <View className="h-px bg-divider" />}
+      {children}
+    </View>
+  );
 }
 
 /** Stacks its children with a line between each pair. */
@@ -30,6 +72,37 @@ export function DividedList({ children }: { children: ReactNode }): ReactElement
         </View>
       ))}
     </View>
+  );
+}
+
+interface ActionRowProps {
+  icon: LucideIcon;
+  label: string;
+  /** Defaults to `label`. */
+  accessibleName?: string;
+  isDestructive?: boolean;
+  onPress(): void;
+}
+
+/** A compact row of a GroupedCard. */
+export function ActionRow({
+  icon,
+  label,
+  accessibleName = label,
+  isDestructive,
+  onPress,
+}: ActionRowProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={accessibleName}
+      className="min-h-button flex-row items-center gap-3.5 py-1.5"
+      onPress={onPress}
+    >
+      <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} size={24} />
+      <Text variant="label" color={isDestructive ? 'danger' : 'text'} className="flex-1">
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -51,10 +124,10 @@ export function LinkRow({
   return (
     <Touchable
       aria-label={subtitle ? `${title}, ${subtitle}` : title}
-      className="flex-row items-center gap-3 py-3"
+      className="flex-row items-center gap-3.5 py-2.5"
       onPress={onPress}
     >
-      <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} size={26} />
+      <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} size={24} />
       <View className="min-h-[40px] flex-1 justify-center">
         <Text variant="label" color={isDestructive ? 'danger' : 'text'}>
           {title}

@@ -1,37 +1,28 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
+import { ChoiceOption, type Choice } from './ChoiceOption';
 import { Grid } from './Grid';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { useChoicePress } from './useChoicePress';
 
-const APPEARANCES = {
-  unselected: { className: 'border border-outline', color: 'text' },
-  selected: { className: 'border border-accent bg-accent', color: 'onAccent' },
-  selectedMuted: { className: 'border-2 border-text bg-surfaceRaised', color: 'text' },
-} as const;
+export type { Choice };
 
-export interface Choice<Value> {
-  value: Value;
-  label: string;
-  accessibleName?: string;
-  icon?: LucideIcon;
-  /** Shown without the accent when selected, for a choice that stands for "no answer yet". */
-  isMuted?: boolean;
-}
+const DEFAULT_MIN_COLUMN_WIDTH = 104;
 
-export interface ChoiceGroupProps<Value> {
+interface ChoiceGridProps<Value> {
   label: string;
   choices: Choice<Value>[];
+  maxColumnCount?: number;
+  /** The width that the longest word of a label needs, with its padding. */
+  minColumnWidth?: number;
+  inset?: number;
+}
+
+export interface ChoiceGroupProps<Value> extends ChoiceGridProps<Value> {
   selectedValue: Value | null;
   onSelect(value: Value): void;
   /** If set, pressing the selected choice calls it. */
   onClear?(): void;
   kind?: 'radio' | 'tab';
-  maxColumnCount?: number;
-  minColumnWidth?: number;
-  inset?: number;
 }
 
 export function createChoices<Value extends string>(
@@ -41,6 +32,7 @@ export function createChoices<Value extends string>(
   return values.map((value) => ({ value, label: labels[value] }));
 }
 
+/** A grid of filled options, of which one at most is selected. */
 export function ChoiceGroup<Value>({
   label,
   choices,
@@ -49,41 +41,72 @@ export function ChoiceGroup<Value>({
   onClear,
   kind = 'radio',
   maxColumnCount = choices.length,
-  minColumnWidth = 96,
+  minColumnWidth = DEFAULT_MIN_COLUMN_WIDTH,
   inset,
 }: ChoiceGroupProps<Value>): ReactElement {
+  const handlePress = useChoicePress((value: Value) =>
+    value === selectedValue && onClear ? onClear() : onSelect(value),
+  );
   return (
     <Grid
+      isLastRowStretched
       role={kind === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
       maxColumnCount={maxColumnCount}
       minColumnWidth={minColumnWidth}
       inset={inset}
     >
-      {choices.map((choice) => {
-        const isSelected = choice.value === selectedValue;
-        const selectedAppearance = choice.isMuted
-          ? APPEARANCES.selectedMuted
-          : APPEARANCES.selected;
-        const { className, color } = isSelected ? selectedAppearance : APPEARANCES.unselected;
-        return (
-          <Touchable
-            key={choice.label}
-            role={kind}
-            aria-label={choice.accessibleName ?? choice.label}
-            accessibilityHint={label}
-            {...(kind === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
-            haptic="key"
-            className={`grow flex-row items-center justify-center gap-1.5 rounded-control ${className}`}
-            onPress={() => (isSelected && onClear ? onClear() : onSelect(choice.value))}
-          >
-            {choice.icon && <Icon icon={choice.icon} color={color} />}
-            <Text variant="label" color={color} className="shrink text-center">
-              {choice.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {choices.map((choice) => (
+        <ChoiceOption
+          key={choice.label}
+          choice={choice}
+          groupLabel={label}
+          role={kind}
+          shape="filled"
+          isSelected={choice.value === selectedValue}
+          onPress={handlePress}
+        />
+      ))}
+    </Grid>
+  );
+}
+
+interface MultiChoiceGroupProps<Value> extends ChoiceGridProps<Value> {
+  selectedValues: readonly Value[];
+  onToggle(value: Value): void;
+}
+
+/** A grid of filled options, of which any number are selected. */
+export function MultiChoiceGroup<Value>({
+  label,
+  choices,
+  selectedValues,
+  onToggle,
+  maxColumnCount = choices.length,
+  minColumnWidth = DEFAULT_MIN_COLUMN_WIDTH,
+  inset,
+}: MultiChoiceGroupProps<Value>): ReactElement {
+  const handlePress = useChoicePress(onToggle);
+  return (
+    <Grid
+      isLastRowStretched
+      role="group"
+      aria-label={label}
+      maxColumnCount={maxColumnCount}
+      minColumnWidth={minColumnWidth}
+      inset={inset}
+    >
+      {choices.map((choice) => (
+        <ChoiceOption
+          key={choice.label}
+          choice={choice}
+          groupLabel={label}
+          role="checkbox"
+          shape="filled"
+          isSelected={selectedValues.includes(choice.value)}
+          onPress={handlePress}
+        />
+      ))}
     </Grid>
   );
 }

@@ -10,6 +10,7 @@ import { Keyboard, View } from 'react-native';
 
 import { BusyOverlay } from './BusyOverlay';
 import { DOUBLE_TAP_INTERVAL_MS } from './DoubleTapGuard';
+import { useServices } from '../services/ServicesContext';
 import { useRequiredContext } from '../services/useRequiredContext';
 
 export interface CommandFailure {
@@ -37,21 +38,23 @@ const StatusContext = createContext<CommandStatus | null>(null);
 
 /** Runs one command at a time, and blocks all other input until it ends. */
 export function CommandRunner({ children }: { children: ReactNode }): ReactElement {
-  const isLocked = useRef(false);
+  const { interceptBackButton } = useServices();
+  const lock = useRef<{ restoreBackButton(): void } | null>(null);
   const [isRunning, setIsRunning] = useState(false);
   const [finishedCount, setFinishedCount] = useState(0);
   const [failure, setFailure] = useState<CommandFailure | null>(null);
 
   // Unlocking in an effect keeps the screen that a command closes inert until it is replaced.
   useEffect(() => {
-    isLocked.current = false;
+    lock.current?.restoreBackButton();
+    lock.current = null;
   }, [finishedCount]);
 
   const controls: CommandControls = {
     setFailure,
-    isInputLocked: () => isLocked.current,
+    isInputLocked: () => lock.current !== null,
     async runExclusively(task) {
-      isLocked.current = true;
+      lock.current = { restoreBackButton: interceptBackButton(() => undefined) };
       Keyboard.dismiss();
       setIsRunning(true);
       await task();

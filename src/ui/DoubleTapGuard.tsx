@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+
+import { TouchBarrier } from './TouchBarrier';
 
 export const DOUBLE_TAP_INTERVAL_MS = 300;
 
@@ -15,7 +16,5 @@ export function DoubleTapGuard(): ReactElement | null {
     return () => clearTimeout(timer);
   }, []);
 
-  return isActive ? (
-    <View testID="double-tap-guard" collapsable={false} className="absolute inset-0" />
-  ) : null;
+  return isActive ? <TouchBarrier testID="double-tap-guard" /> : null;
 }

@@ -8,27 +8,57 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { strings } from '../i18n/en';
 
+/** `trailing` moves to its own line when it does not fit beside the label. */
+function LabelRow({
+  trailing,
+  children,
+}: {
+  trailing?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      {children}
+      {typeof trailing === 'string' ? (
+        <Text color="textSecondary" className="shrink">
+          {trailing}
+        </Text>
+      ) : (
+        trailing
+      )}
+    </View>
+  );
+}
+
 interface FieldProps {
   label: string;
   isRequired?: boolean;
-  /** Shown at the end of the label's row. */
+  /** Shown at the end of the label's row. A string, such as "Last: 96", is secondary text. */
   accessory?: ReactNode;
+  isLabelHidden?: boolean;
   children: ReactNode;
 }
 
 /** A label above an input and its messages. */
-export function Field({ label, isRequired, accessory, children }: FieldProps): ReactElement {
+export function Field({
+  label,
+  isRequired,
+  accessory,
+  isLabelHidden,
+  children,
+}: FieldProps): ReactElement {
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap items-end gap-x-2">
-        <Text variant="label" className="shrink">
-          {label}
-          {isRequired && (
-            <Text variant="label" color="accent">{` · ${strings.common.required}`}</Text>
-          )}
-        </Text>
-        {accessory && <View className="ml-auto max-w-full">{accessory}</View>}
-      </View>
+      {!isLabelHidden && (
+        <LabelRow trailing={accessory}>
+          <Text variant="label" className="shrink">
+            {label}
+            {isRequired && (
+              <Text variant="label" color="accent">{` · ${strings.common.required}`}</Text>
+            )}
+          </Text>
+        </LabelRow>
+      )}
       {children}
     </View>
   );
@@ -65,6 +95,20 @@ export function GroupHeading({ children }: { children: string }): ReactElement {
     <Text role="heading" variant="label" color="textSecondary" className="shrink">
       {children}
     </Text>
+  );
+}
+
+interface SectionHeadingProps {
+  title: string;
+  /** Shown at the end of the row. A string is secondary text. */
+  trailing?: ReactNode;
+}
+
+export function SectionHeading({ title, trailing }: SectionHeadingProps): ReactElement {
+  return (
+    <LabelRow trailing={trailing}>
+      <GroupHeading>{title}</GroupHeading>
+    </LabelRow>
   );
 }
 

@@ -1,10 +1,12 @@
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
+import { PinnedNoticeContext } from './PinnedNoticeContext';
+import { TopLayerContext } from './TopLayerContext';
 import { strings } from '../i18n/en';
 
 const MIN_BOTTOM_PADDING = 12;
@@ -12,28 +14,47 @@ const MIN_BOTTOM_PADDING = 12;
 interface FooterProps {
   /** On a sheet, the footer takes the sheet's color and has no top line. */
   isOnSheet?: boolean;
+  /** Reports the height that the footer covers above an open keyboard. */
+  onHeightChange?(height: number): void;
   children?: ReactNode;
 }
 
-/** The pinned actions. It stays above an open keyboard, with a button that hides it. */
-export function Footer({ isOnSheet, children }: FooterProps): ReactElement {
+function PinnedNotice(): ReactNode {
+  const notice = useContext(PinnedNoticeContext);
+  return useContext(TopLayerContext) ? notice : null;
+}
+
+/** The pinned notice and actions. It stays above an open keyboard, with a button that hides it. */
+export function Footer({ isOnSheet, onHeightChange, children }: FooterProps): ReactElement {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
-  if (!children && !isKeyboardVisible) return <View style={{ height: paddingBottom }} />;
+  const heightBehindKeyboard = paddingBottom - MIN_BOTTOM_PADDING;
+  const hasActions = Boolean(children) || isKeyboardVisible;
+  const screenClass = hasActions ? 'border-t border-divider bg-background pt-1' : 'bg-background';
 
   return (
-    <KeyboardStickyView offset={{ opened: paddingBottom - MIN_BOTTOM_PADDING }}>
+    <KeyboardStickyView offset={{ opened: heightBehindKeyboard }}>
       <View
-        className={`flex-row items-end gap-2 px-4 ${isOnSheet ? 'bg-surface pt-2' : 'border-t border-divider bg-background pt-3'}`}
+        className={`gap-2 px-4 ${isOnSheet ? 'bg-surface' : screenClass}`}
         style={{ paddingBottom }}
+        onLayout={({ nativeEvent }) =>
+          onHeightChange?.(nativeEvent.layout.height - heightBehindKeyboard)
+        }
       >
-        <View className="flex-1 gap-2">{children}</View>
-        {isKeyboardVisible && (
-          <IconButton
-            label={strings.common.hideKeyboard}
-            icon={KeyboardOff}
-            onPress={Keyboard.dismiss}
-          />
+        {/* The gap after this empty view is top padding that exists only when something follows. */}
+        <View />
+        <PinnedNotice />
+        {hasActions && (
+          <View className="flex-row items-end gap-2">
+            <View className="flex-1 gap-2">{children}</View>
+            {isKeyboardVisible && (
+              <IconButton
+                label={strings.common.hideKeyboard}
+                icon={KeyboardOff}
+                onPress={Keyboard.dismiss}
+              />
+            )}
+          </View>
         )}
       </View>
     </KeyboardStickyView>

@@ -11,6 +11,8 @@ interface GridProps extends Pick<ViewProps, 'role' | 'aria-label'> {
   inset?: number;
   /** Removes the gaps between columns, for cells that have no border. */
   isDense?: boolean;
+  /** Widens the cells of an incomplete last row to fill it. */
+  isLastRowStretched?: boolean;
   children: ReactNode;
 }
 
@@ -20,6 +22,7 @@ export function Grid({
   minColumnWidth,
   inset,
   isDense,
+  isLastRowStretched,
   children,
   ...props
 }: GridProps): ReactElement {
@@ -30,7 +33,7 @@ export function Grid({
         // The width is rounded down, because a sum just above 100% would wrap the last column.
         <View
           key={index}
-          className={isDense ? 'py-0.5' : 'p-1'}
+          className={`${isDense ? 'py-0.5' : 'p-1'} ${isLastRowStretched ? 'grow' : ''}`}
           style={{ width: `${Math.floor(10_000 / columnCount) / 100}%` }}
         >
           {child}

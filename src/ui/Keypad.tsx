@@ -1,20 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Delete from 'lucide-react-native/icons/delete';
-import { type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { KeypadButton } from './KeypadButton';
 import { Text } from './Text';
-import { useLayout } from './useLayout';
+import { GUTTER, useLayout } from './useLayout';
+import { useStableCallback } from './useStableCallback';
 import { strings } from '../i18n/en';
 
-const DIGIT_ROWS = [
-  ['1', '2', '3'],
-  ['4', '5', '6'],
-  ['7', '8', '9'],
-];
-const KEY_GAP = 8;
+const GRID_SIZE = 4;
+const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9'];
 
 export type KeypadKey = string;
 
@@ -31,18 +28,54 @@ export interface CommandKey {
   onPress(): void;
 }
 
-interface KeypadProps {
-  onKey(key: KeypadKey): void;
-  hasDecimalPoint?: boolean;
-  /** Adds a fourth column, which holds Delete and these two. */
-  commandKeys?: { secondary: CommandKey; primary: CommandKey };
+function useKeyMetrics(): { height: number; gap: number } {
+  return useLayout().isShort ? { height: 56, gap: 4 } : { height: 64, gap: 8 };
 }
 
-function KeySlot({ span = 1, children }: { span?: number; children?: ReactNode }): ReactElement {
+interface KeySlotProps {
+  row: number;
+  column: number;
+  rowSpan?: number;
+  columnSpan?: number;
+  children: ReactNode;
+}
+
+function KeySlot({
+  row,
+  column,
+  rowSpan = 1,
+  columnSpan = 1,
+  children,
+}: KeySlotProps): ReactElement {
+  const { height, gap } = useKeyMetrics();
   return (
-    <View style={{ flex: span }}>
-      <View className="flex-1 p-1">{children}</View>
+    <View
+      style={{
+        position: 'absolute',
+        top: row * (height + gap),
+        left: `${(100 * column) / GRID_SIZE}%`,
+        height: rowSpan * (height + gap),
+        width: `${(100 * columnSpan) / GRID_SIZE}%`,
+        padding: gap / 2,
+      }}
+    >
+      {children}
     </View>
+  );
+}
+
+interface CharacterKeyProps extends Omit<KeySlotProps, 'children'> {
+  character: string;
+  onKey(key: KeypadKey): void;
+}
+
+function CharacterKey({ character, onKey, ...position }: CharacterKeyProps): ReactElement {
+  return (
+    <KeySlot {...position}>
+      <KeypadButton label={character} onPress={() => onKey(character)}>
+        <Text variant="title">{character}</Text>
+      </KeypadButton>
+    </KeySlot>
   );
 }
 
@@ -53,8 +86,9 @@ function CommandButton({
   isPrimary,
 }: CommandKey & { isPrimary?: boolean }): ReactElement {
   const color = isPrimary ? 'onPrimary' : 'text';
+  const handlePress = useStableCallback(onPress);
   return (
-    <KeypadButton label={label} isPrimary={isPrimary} onPress={onPress}>
+    <KeypadButton label={label} isPrimary={isPrimary} onPress={handlePress}>
       <Icon icon={icon} color={color} />
       <Text variant="label" color={color} maxFontSizeMultiplier={1.15}>
         {label}
@@ -63,61 +97,55 @@ function CommandButton({
   );
 }
 
+interface KeypadProps {
+  onKey(key: KeypadKey): void;
+  hasDecimalPoint?: boolean;
+  /** Placed under Delete digit, which otherwise extends over their rows. */
+  commandKeys?: { secondary?: CommandKey; primary: CommandKey };
+}
+
+/** A grid of 4 by 4, in which no prop moves a digit, the decimal point or Delete digit. */
 export function Keypad({ onKey, hasDecimalPoint, commandKeys }: KeypadProps): ReactElement {
-  const keyHeight = useLayout().isShort ? 56 : 70;
-
-  function renderCharacterKey(character: string, span?: number): ReactElement {
-    return (
-      <KeySlot key={character} span={span}>
-        <KeypadButton label={character} onPress={() => onKey(character)}>
-          <Text variant="title">{character}</Text>
-        </KeypadButton>
-      </KeySlot>
-    );
-  }
-
-  const deleteKey = (
-    <KeySlot>
-      <KeypadButton label={strings.keypad.deleteDigit} onPress={() => onKey(DELETE_KEY)}>
-        <Icon icon={Delete} size={28} />
-      </KeypadButton>
-    </KeySlot>
-  );
-  const decimalKey = hasDecimalPoint ? renderCharacterKey('.') : <KeySlot />;
+  const { height, gap } = useKeyMetrics();
+  // With a stable handler, a key press renders no other key again.
+  const handleKey = useStableCallback(onKey);
+  const primaryKey = commandKeys?.primary;
+  const secondaryKey = commandKeys?.secondary;
+  const deleteRowSpan = GRID_SIZE - (primaryKey ? 2 : 0) - (secondaryKey ? 1 : 0);
 
   return (
-    <View className="-my-1 flex-row px-3" style={{ height: 4 * (keyHeight + KEY_GAP) }}>
-      <View className="flex-[3]">
-        {DIGIT_ROWS.map((digits) => (
-          <View key={digits[0]} className="flex-1 flex-row">
-            {digits.map((digit) => renderCharacterKey(digit))}
-          </View>
-        ))}
-        <View className="flex-1 flex-row">
-          {commandKeys ? (
-            <>
-              {renderCharacterKey('0', 2)}
-              {decimalKey}
-            </>
-          ) : (
-            <>
-              {decimalKey}
-              {renderCharacterKey('0')}
-              {deleteKey}
-            </>
-          )}
-        </View>
-      </View>
-      {commandKeys && (
-        <View className="flex-1">
-          {deleteKey}
-          <KeySlot>
-            <CommandButton {...commandKeys.secondary} />
-          </KeySlot>
-          <KeySlot span={2}>
-            <CommandButton {...commandKeys.primary} isPrimary />
-          </KeySlot>
-        </View>
+    <View
+      style={{
+        height: GRID_SIZE * (height + gap),
+        marginHorizontal: GUTTER - gap / 2,
+        marginVertical: -gap / 2,
+      }}
+    >
+      {DIGITS.map((digit, index) => (
+        <CharacterKey
+          key={digit}
+          character={digit}
+          row={Math.floor(index / 3)}
+          column={index % 3}
+          onKey={handleKey}
+        />
+      ))}
+      <CharacterKey character="0" row={3} column={0} columnSpan={2} onKey={handleKey} />
+      {hasDecimalPoint && <CharacterKey character="." row={3} column={2} onKey={handleKey} />}
+      <KeySlot row={0} column={3} rowSpan={deleteRowSpan}>
+        <KeypadButton label={strings.keypad.deleteDigit} onPress={() => handleKey(DELETE_KEY)}>
+          <Icon icon={Delete} size={28} />
+        </KeypadButton>
+      </KeySlot>
+      {secondaryKey && (
+        <KeySlot row={1} column={3}>
+          <CommandButton {...secondaryKey} />
+        </KeySlot>
+      )}
+      {primaryKey && (
+        <KeySlot row={2} column={3} rowSpan={2}>
+          <CommandButton {...primaryKey} isPrimary />
+        </KeySlot>
       )}
     </View>
   );

@@ -1,8 +1,22 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { BaseButton } from 'react-native-gesture-handler';
 
+import { useCommandControls } from './CommandRunner';
+import { useColors } from './theme';
 import { useServices } from '../services/ServicesContext';
+
+const BUTTON_STYLE: ViewStyle = { flex: 1, borderRadius: 16 };
+const FACE_STYLE: ViewStyle = {
+  ...BUTTON_STYLE,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderWidth: 1,
+};
+
+// The native button ignores clicks from Switch Access and Voice Access. React Native consumes a
+// click that matches a declared action, so under TalkBack the button does not also receive it.
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 interface KeypadButtonProps {
   label: string;
@@ -10,8 +24,6 @@ interface KeypadButtonProps {
   onPress(): void;
   children: ReactNode;
 }
-
-const BUTTON_STYLE = { flex: 1, borderRadius: 16 };
 
 /**
  * A key that registers while another key is still held. Pressable cannot: React Native has one
@@ -23,24 +35,36 @@ export function KeypadButton({
   onPress,
   children,
 }: KeypadButtonProps): ReactElement {
-  const { playHaptic } = useServices();
+  const services = useServices();
+  const colors = useColors();
+  const { isInputLocked } = useCommandControls();
   const [isPressed, setIsPressed] = useState(false);
-  const colorClass = isPrimary ? 'border-primary bg-primary' : 'border-outline bg-surfaceRaised';
+
+  function handlePress(): void {
+    if (isInputLocked()) return;
+    services.playHaptic('key');
+    onPress();
+  }
+
   return (
     <BaseButton
       exclusive={false}
       accessible
       accessibilityRole="button"
       accessibilityLabel={label}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
       style={BUTTON_STYLE}
+      onAccessibilityAction={handlePress}
       onActiveStateChange={setIsPressed}
-      onPress={() => {
-        playHaptic('key');
-        onPress();
-      }}
+      onPress={handlePress}
     >
       <View
-        className={`flex-1 items-center justify-center rounded-control border ${colorClass} ${isPressed ? 'opacity-60' : ''}`}
+        style={{
+          ...FACE_STYLE,
+          borderColor: isPrimary ? colors.primary : colors.outline,
+          backgroundColor: isPrimary ? colors.primary : colors.surfaceRaised,
+          opacity: isPressed ? 0.6 : 1,
+        }}
       >
         {children}
       </View>

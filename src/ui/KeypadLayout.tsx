@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import { Text } from './Text';
-import { useLayout } from './useLayout';
 
-const MAX_MESSAGE_HEIGHT_RATIO = 0.2;
+/** The value area shrinks first, down to one row of cells. Only then does the message shrink. */
+const VALUE_AREA_STYLE = { flexShrink: 1000, minHeight: 68 };
+const MESSAGE_AREA_STYLE = { flexGrow: 0, flexShrink: 1 };
 
 interface KeypadLayoutProps {
   /** What is being entered. It scrolls when the phone has no room for it above the keypad. */
@@ -23,22 +24,21 @@ export function KeypadLayout({
   scrollRef,
   onViewportLayout,
 }: KeypadLayoutProps): ReactElement {
-  const { windowHeight } = useLayout();
   return (
     <View className="shrink grow gap-2">
       <ScrollView
         ref={scrollRef}
         persistentScrollbar
         onLayout={onViewportLayout}
-        tabIndex={0}
+        style={VALUE_AREA_STYLE}
         contentContainerClassName="grow gap-2 px-4"
       >
         {children}
       </ScrollView>
       {message ? (
-        <View className="px-4" style={{ maxHeight: windowHeight * MAX_MESSAGE_HEIGHT_RATIO }}>
-          <ScrollView tabIndex={0}>{message}</ScrollView>
-        </View>
+        <ScrollView persistentScrollbar style={MESSAGE_AREA_STYLE} contentContainerClassName="px-4">
+          {message}
+        </ScrollView>
       ) : null}
       {keypad}
     </View>
@@ -50,6 +50,8 @@ interface KeypadReadoutProps {
   text: string;
   /** A line above the value. */
   caption?: string;
+  /** The next digit replaces `text`, which is highlighted. */
+  isTextSelected?: boolean;
   isInvalid?: boolean;
 }
 
@@ -58,6 +60,7 @@ export function KeypadReadout({
   label,
   text,
   caption,
+  isTextSelected,
   isInvalid,
 }: KeypadReadoutProps): ReactElement {
   return (
@@ -75,9 +78,11 @@ export function KeypadReadout({
       {text === '' ? (
         <Caret />
       ) : (
-        <Text variant="display" className="max-w-full">
-          {text}
-        </Text>
+        <View className={`max-w-full rounded-lg px-1.5 ${isTextSelected ? 'bg-accent' : ''}`}>
+          <Text variant="display" color={isTextSelected ? 'onAccent' : 'text'}>
+            {text}
+          </Text>
+        </View>
       )}
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Footer } from './Footer';
+import { PageLayout } from './PageLayout';
 
 const MIN_TOP_PADDING = 8;
 
@@ -17,9 +17,9 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
   const paddingTop = Math.max(useSafeAreaInsets().top, MIN_TOP_PADDING);
   return (
     <View className="flex-1 bg-background" style={{ paddingTop }}>
-      {header}
-      <View className="flex-1">{children}</View>
-      <Footer>{footer}</Footer>
+      <PageLayout header={header} footer={footer}>
+        {children}
+      </PageLayout>
     </View>
   );
 }

@@ -1,22 +1,36 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, type FlatListProps, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
-import { GUTTER, useLayout } from './useLayout';
+import { PageContext } from './PageLayout';
+import { GUTTER } from './useLayout';
 
-/** The footer's height and a margin: a focused input stays this far above the keyboard. */
-const FOOTER_CLEARANCE = 104;
+/** The distance between the caret of a focused input and the footer. */
+const CARET_MARGIN = 20;
 
 const CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: GUTTER };
 
-function InputScrollView(props: ScrollViewProps): ReactElement {
-  const { isLargeText } = useLayout();
+/** A ScrollView, with `scrollTo` and `scrollToEnd`. */
+export type ScrollContentRef = KeyboardAwareScrollViewRef;
+
+function InputScrollView({
+  onScroll,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollContentRef> }): ReactElement {
+  const { footerHeight, setIsScrolled } = useContext(PageContext);
+  useEffect(() => () => setIsScrolled(false), [setIsScrolled]);
   return (
     <KeyboardAwareScrollView
-      bottomOffset={isLargeText ? FOOTER_CLEARANCE * 1.5 : FOOTER_CLEARANCE}
+      bottomOffset={footerHeight + CARET_MARGIN}
       // By default, the first tap on a button would only close the keyboard.
       keyboardShouldPersistTaps="handled"
-      tabIndex={0}
+      onScroll={(event) => {
+        setIsScrolled(event.nativeEvent.contentOffset.y > 0);
+        onScroll?.(event);
+      }}
       {...props}
     />
   );
@@ -26,23 +40,28 @@ function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps>
   return <InputScrollView {...props} />;
 }
 
-export function ScrollContent({
-  gap = 16,
-  children,
-}: {
+interface ScrollContentProps {
+  ref?: Ref<ScrollContentRef>;
   gap?: number;
   children: ReactNode;
-}): ReactElement {
+}
+
+export function ScrollContent({ ref, gap = 12, children }: ScrollContentProps): ReactElement {
   return (
-    <InputScrollView contentContainerStyle={[CONTENT_STYLE, { gap }]}>{children}</InputScrollView>
+    <InputScrollView ref={ref} contentContainerStyle={[CONTENT_STYLE, { gap }]}>
+      {children}
+    </InputScrollView>
   );
 }
 
+interface ListContentProps<Item> extends FlatListProps<Item> {
+  ref?: Ref<FlatList<Item>>;
+  /** 0 for a list of GroupedListRow. */
+  gap?: number;
+}
+
 /** The virtualized form of ScrollContent, for lists that can grow without limit. */
-export function ListContent<Item>({
-  gap = 8,
-  ...props
-}: FlatListProps<Item> & { gap?: number }): ReactElement {
+export function ListContent<Item>({ gap = 10, ...props }: ListContentProps<Item>): ReactElement {
   return (
     <FlatList
       contentContainerStyle={[CONTENT_STYLE, { gap }]}

@@ -30,7 +30,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       />
       {value !== '' && (
         <Touchable
-          aria-label={strings.noteList.clearSearch}
+          aria-label={strings.common.clearSearch}
           className="items-center justify-center"
           onPress={() => onChangeText('')}
         >

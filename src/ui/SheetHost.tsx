@@ -8,15 +8,23 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { TopLayerContext } from './TopLayerContext';
 import { useRequiredContext } from '../services/useRequiredContext';
 
 interface OpenSheet {
   id: number;
   content: ReactElement;
 }
+
+interface SheetStack {
+  sheets: OpenSheet[];
+  changeCount: number;
+}
+
+type SetSheetStack = Dispatch<SetStateAction<SheetStack>>;
 
 export interface SheetControls {
   /** Opens a sheet above the caller. */
@@ -33,100 +41,108 @@ let nextSheetId = 1;
 
 /** `depth` is 0 for the screen and 1 for the first sheet. `sheetId` is null for the screen. */
 function createControls(
-  setSheets: Dispatch<SetStateAction<OpenSheet[]>>,
+  setStack: SetSheetStack,
   depth: number,
   sheetId: number | null,
 ): SheetControls {
-  function keepSheets(keptCount: number, content?: ReactElement): void {
+  function updateSheetStack(retainedCount: number, content?: ReactElement): void {
     const addedSheets = content ? [{ id: nextSheetId++, content }] : [];
     Keyboard.dismiss();
-    setSheets((sheets) => {
+    setStack((stack) => {
       // A save can finish after its sheet was closed, and must not close a later sheet.
-      const isCallerOpen = sheetId === null || sheets[depth - 1]?.id === sheetId;
-      return isCallerOpen ? [...sheets.slice(0, keptCount), ...addedSheets] : sheets;
+      const isCallerOpen = sheetId === null || stack.sheets[depth - 1]?.id === sheetId;
+      if (!isCallerOpen) return stack;
+      return {
+        sheets: [...stack.sheets.slice(0, retainedCount), ...addedSheets],
+        changeCount: stack.changeCount + 1,
+      };
     });
   }
   const parentDepth = Math.max(0, depth - 1);
   return {
-    openSheet: (content) => keepSheets(depth, content),
-    replaceSheet: (content) => keepSheets(parentDepth, content),
-    closeSheet: () => keepSheets(parentDepth),
+    openSheet: (content) => updateSheetStack(depth, content),
+    replaceSheet: (content) => updateSheetStack(parentDepth, content),
+    closeSheet: () => updateSheetStack(parentDepth),
   };
 }
 
 interface LayerProps {
-  setSheets: Dispatch<SetStateAction<OpenSheet[]>>;
+  setStack: SetSheetStack;
   depth: number;
   sheetId: number | null;
-  isCovered: boolean;
+  isActive: boolean;
+  hasSheetAbove: boolean;
   children: ReactNode;
 }
 
-function Layer({ setSheets, depth, sheetId, isCovered, children }: LayerProps): ReactElement {
+function Layer({
+  setStack,
+  depth,
+  sheetId,
+  isActive,
+  hasSheetAbove,
+  children,
+}: LayerProps): ReactElement {
   const controls = useMemo(
-    () => createControls(setSheets, depth, sheetId),
-    [setSheets, depth, sheetId],
+    () => createControls(setStack, depth, sheetId),
+    [setStack, depth, sheetId],
   );
-  const isTopSheet = sheetId !== null && !isCovered;
-
-  useEffect(() => {
-    if (!isTopSheet || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      controls.closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isTopSheet, controls]);
-
   return (
     <SheetContext value={controls}>
-      {/* collapsable={false} keeps the native view, and so its children's state, as isCovered changes. */}
-      <View collapsable={false} aria-hidden={isCovered} className="absolute inset-0">
-        {children}
-      </View>
+      <TopLayerContext value={isActive && !hasSheetAbove}>
+        {/* collapsable={false} retains the native view and its state when aria-hidden changes. */}
+        <View collapsable={false} aria-hidden={hasSheetAbove} className="absolute inset-0">
+          {children}
+        </View>
+      </TopLayerContext>
     </SheetContext>
   );
 }
 
 interface SheetHostProps {
-  routePath: string;
-  /** Reports whether any sheet is open. */
-  onCoverChange?(isCovered: boolean): void;
+  /** The host's screen is focused. While it is false, no sheet is open. */
+  isActive: boolean;
+  onOpenChange?(hasOpenSheet: boolean): void;
   children: ReactNode;
 }
 
 /**
- * Draws a stack of sheets above `children`, and closes them when `routePath` changes. They are plain
- * views, because iOS freezes when one native modal is presented while another is being dismissed.
+ * Draws a stack of sheets above `children`. They are plain views, because iOS freezes when one
+ * native modal is presented while another is being dismissed.
  */
-export function SheetHost({ routePath, onCoverChange, children }: SheetHostProps): ReactElement {
-  const [sheets, setSheets] = useState<OpenSheet[]>([]);
-  const [sheetsRoutePath, setSheetsRoutePath] = useState(routePath);
-  if (sheetsRoutePath !== routePath) {
-    setSheetsRoutePath(routePath);
-    setSheets([]);
-  }
+export function SheetHost({ isActive, onOpenChange, children }: SheetHostProps): ReactElement {
+  const [{ sheets, changeCount }, setStack] = useState<SheetStack>({ sheets: [], changeCount: 0 });
+  const hasOpenSheet = sheets.length > 0;
+  if (hasOpenSheet && !isActive) setStack({ sheets: [], changeCount });
 
-  const isCovered = sheets.length > 0;
-  useEffect(() => onCoverChange?.(isCovered), [onCoverChange, isCovered]);
+  useEffect(() => {
+    onOpenChange?.(hasOpenSheet);
+  }, [onOpenChange, hasOpenSheet]);
 
   return (
     <View className="flex-1 overflow-hidden">
-      <Layer setSheets={setSheets} depth={0} sheetId={null} isCovered={isCovered}>
+      <Layer
+        setStack={setStack}
+        depth={0}
+        sheetId={null}
+        isActive={isActive}
+        hasSheetAbove={hasOpenSheet}
+      >
         {children}
       </Layer>
       {sheets.map(({ id, content }, index) => (
         <Layer
           key={id}
-          setSheets={setSheets}
+          setStack={setStack}
           depth={index + 1}
           sheetId={id}
-          isCovered={index < sheets.length - 1}
+          isActive={isActive}
+          hasSheetAbove={index < sheets.length - 1}
         >
           {content}
         </Layer>
       ))}
-      <DoubleTapGuard key={`${routePath} ${sheets.at(-1)?.id}`} />
+      {changeCount > 0 && <DoubleTapGuard key={changeCount} />}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { useCommandControls } from './CommandRunner';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,7 +13,11 @@ import { strings } from '../i18n/en';
 const ACTION_WIDTH = 112;
 const TIMING = { duration: 160 };
 
-/** Swiping left reveals a Delete button. The button exists only while the row is moved aside. */
+/**
+ * Swiping left reveals a Delete button, which is mounted only while the row is moved aside.
+ * ReanimatedSwipeable keeps its actions mounted at opacity 0, where Android's screen reader finds a
+ * Delete button behind every row, and its pan worklet cannot read the input lock.
+ */
 export function SwipeToDelete({
   onDelete,
   children,
@@ -20,11 +25,12 @@ export function SwipeToDelete({
   onDelete(): void;
   children: ReactNode;
 }): ReactElement {
+  const { isInputLocked } = useCommandControls();
   const [isRevealed, setIsRevealed] = useState(false);
   const offsetX = useSharedValue(0);
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
-  function settleRow(isOpen: boolean): void {
+  function setRowOpen(isOpen: boolean): void {
     offsetX.set(withTiming(isOpen ? -ACTION_WIDTH : 0, TIMING));
     setIsRevealed(isOpen);
   }
@@ -34,32 +40,39 @@ export function SwipeToDelete({
     .runOnJS(true)
     .activeOffsetX([-20, 20])
     .failOffsetY([-16, 16])
-    .onStart(() => setIsRevealed(true))
-    .onChange(({ changeX }) =>
-      offsetX.set(Math.max(-ACTION_WIDTH, Math.min(0, offsetX.get() + changeX))),
-    )
-    .onEnd(({ translationX }) => settleRow(translationX < -ACTION_WIDTH / 3));
+    .onChange(({ changeX }) => {
+      if (isInputLocked()) return;
+      setIsRevealed(true);
+      offsetX.set(Math.max(-ACTION_WIDTH, Math.min(0, offsetX.get() + changeX)));
+    })
+    .onEnd(({ translationX }) => setRowOpen(!isInputLocked() && translationX < -ACTION_WIDTH / 3));
 
   return (
-    <View>
-      {isRevealed && (
-        <Touchable
-          aria-label={strings.common.delete}
-          className="absolute inset-y-0 right-0 w-[104px] items-center justify-center gap-1 rounded-card bg-danger"
-          onPress={() => {
-            settleRow(false);
-            onDelete();
-          }}
+    <GestureDetector gesture={swipe}>
+      <View collapsable={false} className="overflow-hidden">
+        <Animated.View
+          style={[{ flexDirection: 'row', marginRight: isRevealed ? -ACTION_WIDTH : 0 }, rowStyle]}
         >
-          <Icon icon={Trash} color="onDanger" size={26} />
-          <Text variant="label" color="onDanger" maxFontSizeMultiplier={1.5}>
-            {strings.common.delete}
-          </Text>
-        </Touchable>
-      )}
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={rowStyle}>{children}</Animated.View>
-      </GestureDetector>
-    </View>
+          <View className="flex-1">{children}</View>
+          {isRevealed && (
+            <View className="py-1 pl-2" style={{ width: ACTION_WIDTH }}>
+              <Touchable
+                aria-label={strings.common.delete}
+                className="grow items-center justify-center gap-1 rounded-control bg-danger"
+                onPress={() => {
+                  setRowOpen(false);
+                  onDelete();
+                }}
+              >
+                <Icon icon={Trash} color="onDanger" size={26} />
+                <Text variant="label" color="onDanger" maxFontSizeMultiplier={1.5}>
+                  {strings.common.delete}
+                </Text>
+              </Touchable>
+            </View>
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }

@@ -1,68 +1,63 @@
 import type { ReactElement } from 'react';
 import {
-  PixelRatio,
-  Platform,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
 
+import { useColors, type ColorName } from './theme';
 import TYPOGRAPHY from './typography.json';
+import { MAX_TEXT_SCALE, useLayout } from './useLayout';
 
-/** Body text follows the system scale to 200%. Larger styles stop at about the size that gives. */
-export const MAX_TEXT_SCALE = 2;
-
+// The larger variants stop scaling at about the size of body text at MAX_TEXT_SCALE.
 const VARIANTS = {
-  countdown: { fontClass: 'font-heavy', maxScale: 1 },
-  display: { fontClass: 'font-heavy', maxScale: 1.15 },
-  title: { fontClass: 'font-heavy', maxScale: 1.3 },
-  value: { fontClass: 'font-heavy', maxScale: 1.6 },
-  heading: { fontClass: 'font-heavy', maxScale: 1.7 },
-  handoff: { fontClass: 'font-strong', maxScale: 1.8 },
-  input: { fontClass: 'font-regular', maxScale: MAX_TEXT_SCALE },
-  label: { fontClass: 'font-strong', maxScale: MAX_TEXT_SCALE },
-  body: { fontClass: 'font-regular', maxScale: MAX_TEXT_SCALE },
+  countdown: { fontFamily: 'Manrope-ExtraBold', maxScale: 1 },
+  display: { fontFamily: 'Manrope-ExtraBold', maxScale: 1.15 },
+  title: { fontFamily: 'Manrope-ExtraBold', maxScale: 1.3 },
+  value: { fontFamily: 'Manrope-ExtraBold', maxScale: 1.6 },
+  heading: { fontFamily: 'Manrope-ExtraBold', maxScale: 1.7 },
+  handoff: { fontFamily: 'Manrope-Bold', maxScale: 1.8 },
+  input: { fontFamily: 'Manrope-Medium', maxScale: MAX_TEXT_SCALE },
+  label: { fontFamily: 'Manrope-Bold', maxScale: MAX_TEXT_SCALE },
+  body: { fontFamily: 'Manrope-Medium', maxScale: MAX_TEXT_SCALE },
 };
 
-const COLOR_CLASSES = {
-  text: 'text-text',
-  textSecondary: 'text-textSecondary',
-  accent: 'text-accent',
-  onAccent: 'text-onAccent',
-  onPrimary: 'text-onPrimary',
-  danger: 'text-danger',
-  onDanger: 'text-onDanger',
-};
-
-export type TextColor = keyof typeof COLOR_CLASSES;
+export type TextColor = ColorName;
+export type TextVariant = keyof typeof VARIANTS;
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof VARIANTS;
+  variant?: TextVariant;
   color?: TextColor;
   style?: TextStyle;
 }
 
-/** Android caps the font size at maxFontSizeMultiplier, but scales the line height without limit. */
-function getLineHeightRatio(maxScale: number): number {
-  return Platform.OS === 'android' ? Math.min(1, maxScale / PixelRatio.getFontScale()) : 1;
-}
-
+/**
+ * Applies the system text scale itself, to the font size and the line height together. Android
+ * scales each of them non-linearly and caps only the font size, which clips large text.
+ */
 export function Text({
   variant = 'body',
   color = 'text',
-  className = '',
   style,
   maxFontSizeMultiplier,
   ...props
 }: TextProps): ReactElement {
-  const maxScale = maxFontSizeMultiplier ?? VARIANTS[variant].maxScale;
-  const lineHeight = TYPOGRAPHY[variant].lineHeight * getLineHeightRatio(maxScale);
+  const colors = useColors();
+  const { fontFamily, maxScale } = VARIANTS[variant];
+  const metrics = TYPOGRAPHY[variant];
+  const scale = Math.min(useLayout().textScale, maxFontSizeMultiplier ?? maxScale);
   return (
     <NativeText
-      maxFontSizeMultiplier={maxScale}
-      className={`${VARIANTS[variant].fontClass} ${COLOR_CLASSES[color]} ${className}`}
+      allowFontScaling={false}
       // Not an array: NativeWind appends to one, and a memoized array would keep old classes.
-      style={{ ...TYPOGRAPHY[variant], lineHeight, ...style }}
+      style={{
+        ...metrics,
+        fontFamily,
+        fontSize: metrics.fontSize * scale,
+        lineHeight: metrics.lineHeight * scale,
+        color: colors[color],
+        ...style,
+      }}
       {...props}
     />
   );

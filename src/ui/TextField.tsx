@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Field } from './Field';
 import { Text } from './Text';
@@ -21,6 +22,9 @@ export interface TextFieldProps {
   isInvalid?: boolean;
   /** Return closes the keyboard instead of starting a line. The text still wraps. */
   isSingleLine?: boolean;
+  /** While the field is empty and unfocused, its label is its placeholder. */
+  isCompact?: boolean;
+  ref?: Ref<TextInput>;
   autoFocus?: boolean;
   autoCapitalize?: 'characters';
   /** Messages and shortcuts, shown under the input. */
@@ -32,6 +36,7 @@ export function TextField({
   isRequired,
   isInvalid,
   isSingleLine,
+  isCompact,
   onBlur,
   children,
   ...inputProps
@@ -42,6 +47,7 @@ export function TextField({
   const isAtLimit = maxLength !== undefined && value.length >= maxLength;
   useAnnouncement(isAtLimit && isFocused ? strings.common.limitReached : null);
 
+  const isLabelHidden = isCompact && !isFocused && value === '';
   const focusBorderClass = isFocused ? 'border-accent' : 'border-outline';
   const widthClass =
     isFocused || isInvalid ? 'border-2 px-[15px] py-[14px]' : 'border px-4 py-[15px]';
@@ -53,10 +59,11 @@ export function TextField({
   );
 
   return (
-    <Field label={label} isRequired={isRequired} accessory={counter}>
+    <Field label={label} isRequired={isRequired} accessory={counter} isLabelHidden={isLabelHidden}>
       <VerbatimInput
         multiline
         aria-label={label}
+        placeholder={isLabelHidden ? label : undefined}
         textAlignVertical="top"
         submitBehavior={isSingleLine ? 'blurAndSubmit' : 'newline'}
         returnKeyType={isSingleLine ? 'done' : 'default'}

@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { MAX_TEXT_SCALE } from './Text';
+import { useCommandControls } from './CommandRunner';
 import { useColors } from './theme';
+import { MAX_TEXT_SCALE } from './useLayout';
 
 interface VerbatimInputProps extends Omit<TextInputProps, 'onChangeText'> {
+  ref?: Ref<TextInput>;
   onChangeText(text: string): void;
 }
 
@@ -15,6 +17,13 @@ export function VerbatimInput({
   ...props
 }: VerbatimInputProps): ReactElement {
   const colors = useColors();
+  const { isInputLocked } = useCommandControls();
+
+  function handleChangeText(text: string): void {
+    // A pasted NUL is invisible, and SQLite on iOS would truncate the text at it.
+    if (!isInputLocked()) onChangeText(text.replaceAll('\0', ''));
+  }
+
   return (
     <TextInput
       autoCorrect={false}
@@ -26,8 +35,7 @@ export function VerbatimInput({
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       className={`font-regular text-text ${className}`}
-      // A pasted NUL is invisible, and SQLite on iOS would truncate the text at it.
-      onChangeText={(text) => onChangeText(text.replaceAll('\0', ''))}
+      onChangeText={handleChangeText}
       {...props}
     />
   );

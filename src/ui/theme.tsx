@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
 import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import COLORS from './colors.json';
+import { createLayout, LayoutContext } from './useLayout';
 import { useServices } from '../services/ServicesContext';
 
 export type ThemeName = keyof typeof COLORS;
@@ -23,6 +24,7 @@ const COLOR_VARIABLES = {
 
 const ThemeContext = createContext<ThemeName>('Dark');
 
+/** Provides the colors and the window's layout, so that no control subscribes to either itself. */
 export function ThemeRoot({
   theme,
   children,
@@ -31,6 +33,8 @@ export function ThemeRoot({
   children: ReactNode;
 }): ReactElement {
   const services = useServices();
+  const { width, height, fontScale } = useWindowDimensions();
+  const layout = createLayout(width, height, fontScale);
   const isDark = theme === 'Dark';
 
   useEffect(() => {
@@ -41,7 +45,7 @@ export function ThemeRoot({
     <ThemeContext value={theme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <View className="flex-1 bg-background" style={COLOR_VARIABLES[theme]}>
-        {children}
+        <LayoutContext value={layout}>{children}</LayoutContext>
       </View>
     </ThemeContext>
   );

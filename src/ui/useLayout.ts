@@ -1,6 +1,11 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext } from 'react';
+
+import { useRequiredContext } from '../services/useRequiredContext';
 
 export const GUTTER = 16;
+
+/** Body text follows the system scale to 200%. iOS reports a `fontScale` of up to 3.571. */
+export const MAX_TEXT_SCALE = 2;
 
 const NARROW_WIDTH = 350;
 const SHORT_HEIGHT = 800;
@@ -10,7 +15,7 @@ export interface Layout {
   /** The width between the gutters. */
   contentWidth: number;
   windowHeight: number;
-  /** The system text scale, at least 1. */
+  /** The system text scale, from 1 to MAX_TEXT_SCALE. */
   textScale: number;
   /** The phone is narrow for its text size. */
   isNarrow: boolean;
@@ -25,9 +30,14 @@ export interface Layout {
   }): number;
 }
 
+export const LayoutContext = createContext<Layout | null>(null);
+
 export function useLayout(): Layout {
-  const { width, height, fontScale } = useWindowDimensions();
-  const textScale = Math.max(1, fontScale);
+  return useRequiredContext(LayoutContext, 'LayoutContext');
+}
+
+export function createLayout(width: number, height: number, fontScale: number): Layout {
+  const textScale = Math.min(MAX_TEXT_SCALE, Math.max(1, fontScale));
   const contentWidth = width - 2 * GUTTER;
   return {
     contentWidth,

@@ -58,6 +58,9 @@ export function createFakeServices({
     shareText: share.shareText,
     playHaptic: (effect) => void haptics.push(effect),
     setSystemAppearance: (appearance) => void systemAppearances.push(appearance),
+    // Loaded on use, because the logic tests cannot import React Native.
+    interceptBackButton: (onPress) =>
+      jest.requireActual('../../src/services/device/backButton').interceptBackButton(onPress),
     acquireWakeLock() {
       const wakeLock = Symbol('wakeLock');
       wakeLocks.add(wakeLock);

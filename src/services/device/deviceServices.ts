@@ -4,6 +4,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, Share } from 'react-native';
 
+import { interceptBackButton } from './backButton';
 import { deviceClock } from './deviceClock';
 import { playHaptic } from './haptics';
 import { sqliteDriver } from './sqliteDriver';
@@ -21,6 +22,7 @@ export function createDeviceServices(): Services {
       migrations: MIGRATIONS,
     }),
     playHaptic,
+    interceptBackButton,
     async shareText(message) {
       await Share.share({ message });
     },
