@@ -5,36 +5,36 @@ const MAX_INPUT_COUNT = 60;
 
 /** `values` are HR, RR, SpO2, systolic and diastolic. */
 async function storeVitalSet(input: InputCounter, values: string[]) {
-  await input.tap('Add vitals');
+  await input.tapControl('Add vitals');
   for (const [index, value] of values.entries()) {
-    if (index > 0) await input.tap('Next');
-    for (const digit of value) await input.tap(digit);
+    if (index > 0) await input.tapControl('Next');
+    for (const digit of value) await input.tapControl(digit);
   }
-  await input.tap('A', 'radio');
-  await input.tap('Save set');
+  await input.tapControl('A', 'radio');
+  await input.tapControl('Save set');
 }
 
 test(`the reference task takes at most ${MAX_INPUT_COUNT} inputs`, async ({ app, page }) => {
-  await app.launch();
+  await app.launchApp();
   const input = new InputCounter(app);
 
-  await input.tap('New note');
+  await input.tapControl('New note');
   await storeVitalSet(input, ['96', '18', '97', '124', '82']);
   await storeVitalSet(input, ['104', '20', '96', '118', '78']);
   await input.scrollIntoView(page.getByText('was 96'));
 
-  await input.tap('Intervention');
+  await input.tapControl('Intervention');
   await input.typeText('Splint');
-  await input.tap('Save');
+  await input.tapControl('Save');
 
-  await input.tap(/^Exam/);
-  await input.tap('Left leg: Findings', 'radio');
+  await input.tapControl(/^Exam/);
+  await input.tapControl('Left leg: Findings', 'radio');
   await input.typeText('pain');
-  await input.tap('Mark rest no findings');
-  await input.tap('Back');
+  await input.tapControl('Mark rest no findings');
+  await input.tapControl('Back');
 
-  await input.tap('Handoff summary');
-  await input.tap('Share as text');
+  await input.tapControl('Handoff summary');
+  await input.tapControl('Share as text');
 
   const sharedText = await app.readSharedText();
   expect(sharedText).toContain('14:52 | 96 | 18 | 124/82 | 97 | - | A');

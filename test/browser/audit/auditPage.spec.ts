@@ -7,14 +7,17 @@ const PAGE_STYLE = `
   body { margin: 0; background: #fff; color: #000; font: 18px sans-serif }
   button, input { box-sizing: border-box; width: 120px; height: 56px; padding: 0; font: inherit }`;
 
-async function auditMarkup(page: Page, markup: string) {
+const CLAMPED_TEXT = `<p style="display:-webkit-box;-webkit-box-orient:vertical;-webkit-line-clamp:1;
+  overflow:clip;width:120px">Pain in the left ankle</p>`;
+
+async function auditMarkup(page: Page, markup: string, truncatableText?: RegExp) {
   await page.setContent(`<!doctype html><html lang="en"><title>Audit</title>
     <style>${PAGE_STYLE}</style><div id="root">${markup}</div></html>`);
-  return auditPage(page);
+  return auditPage(page, { truncatableText });
 }
 
-/** The fault, the markup that has it, and the start of the expected finding. */
-const FAULTS = [
+/** The violation, the markup that has it, and the start of the expected finding. */
+const VIOLATION_CASES = [
   ['a short target', '<button style="height:55px">Save</button>', 'small target'],
   ['a narrow target', '<button style="width:55px">Save</button>', 'small target'],
   ['small text', '<p style="font-size:17px">Note</p>', 'small text'],
@@ -33,13 +36,13 @@ const FAULTS = [
   ['translucent text', '<div style="opacity:0.6"><p>Note</p></div>', 'low contrast'],
   ['a dark ancestor', '<div style="background:#777"><p>Note</p></div>', 'low contrast'],
   [
-    'a pale placeholder',
+    'a low-contrast placeholder',
     '<style>::placeholder{color:#777}</style><input placeholder="Note">',
     'low contrast',
   ],
   ['an offscreen control', '<button style="margin-left:350px">Save</button>', 'overflow'],
   [
-    'sideways scrolling',
+    'horizontal scrolling',
     '<div tabindex="0" style="overflow:auto"><p style="width:500px">Note</p></div>',
     'overflow',
   ],
@@ -47,9 +50,26 @@ const FAULTS = [
   ['text wider than its control', '<button style="width:56px">Evacuation</button>', 'overflow'],
   ['text taller than its control', '<button><div>A<br>B<br>C<br>D</div></button>', 'overflow'],
   [
-    'a broken word',
+    'a split word',
     '<button style="width:70px;overflow-wrap:anywhere">Evacuation</button>',
-    'broken word',
+    'split word',
+  ],
+  [
+    'a number split between two nodes',
+    '<p style="width:45px;overflow-wrap:anywhere"><span>124/</span><span>82</span></p>',
+    'split word',
+  ],
+  ['a date split at a hyphen', '<p style="width:80px">2026-07-18</p>', 'split word'],
+  [
+    'an ellipsis in single-line text',
+    '<p style="width:90px;overflow:hidden;white-space:nowrap;text-overflow:ellipsis">Pain in the ankle</p>',
+    'overflow',
+  ],
+  ['an ellipsis at a line limit', CLAMPED_TEXT, 'truncated text'],
+  [
+    'text clipped by an ancestor',
+    '<div style="height:10px;overflow:hidden"><div>Note</div></div>',
+    'truncated text',
   ],
   ['an unnamed button', '<button></button>', 'axe button-name'],
   [
@@ -61,13 +81,22 @@ const FAULTS = [
   ],
 ];
 
-for (const [fault, markup, expectedFinding] of FAULTS) {
-  test(`the audit reports ${fault}`, async ({ page }) => {
+for (const [violation, markup, expectedFinding] of VIOLATION_CASES) {
+  test(`the audit reports ${violation}`, async ({ page }) => {
     expect(await auditMarkup(page, markup)).toEqual([expect.stringContaining(expectedFinding)]);
   });
 }
 
 test('the audit accepts 56 px targets and 18 px text at 7:1', async ({ page }) => {
   const markup = '<button style="width:56px">Save</button><p style="color:#595959">Note</p>';
+  expect(await auditMarkup(page, markup)).toEqual([]);
+});
+
+test('the audit accepts an ellipsis in text that matches truncatableText', async ({ page }) => {
+  expect(await auditMarkup(page, CLAMPED_TEXT, /^Pain/)).toEqual([]);
+});
+
+test('the audit accepts a number and its smaller unit on one line', async ({ page }) => {
+  const markup = '<p style="font-size:40px">97<span style="font-size:18px">%</span></p>';
   expect(await auditMarkup(page, markup)).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** The page's clock stands at this instant until a test advances it. */
+/** Date.now() returns this instant until a test advances it. */
 export const START_TIME = Date.parse('2026-07-18T14:52:00-06:00');
 
 function overrideDate(instant: number) {

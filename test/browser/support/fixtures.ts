@@ -6,7 +6,7 @@ import { PreviewApp } from './previewApp';
 
 interface Fixtures {
   app: PreviewApp;
-  /** Matches the console errors of a test that provokes one. */
+  /** Matches the console errors of a test that causes one. */
   expectedConsoleError: RegExp | null;
   failOnConsole: void;
 }

@@ -44,7 +44,7 @@ export class InputCounter {
     await this.app.waitUntilIdle();
   }
 
-  async tap(name: ControlName, role?: ControlRole) {
+  async tapControl(name: ControlName, role?: ControlRole) {
     const target = this.app.getControl(name, role);
     await this.scrollIntoView(target);
     const { x, y } = await this.app.getCenter(target);

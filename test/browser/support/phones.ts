@@ -14,12 +14,15 @@ export const REFERENCE_PHONE: Phone = {
   insets: { top: 47, bottom: 34 },
 };
 
-export const PHONES: Phone[] = [
-  REFERENCE_PHONE,
-  { viewport: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 } },
-  { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 24 } },
-  SMALLEST_PHONE,
-];
+export const SMALL_PHONE: Phone = {
+  viewport: { width: 360, height: 640 },
+  insets: { top: 24, bottom: 24 },
+};
+
+export const LARGEST_PHONE: Phone = {
+  viewport: { width: 430, height: 932 },
+  insets: { top: 59, bottom: 34 },
+};
 
 export function formatPhoneSize({ viewport }: Phone) {
   return `${viewport.width}x${viewport.height}`;

@@ -10,21 +10,27 @@ declare const talusPreview: PreviewControls;
 export type ControlName = string | RegExp;
 export type ControlRole = 'button' | 'radio' | 'tab' | 'textbox';
 
+const INPUT_BLOCKER_SELECTOR = '[data-testid="double-tap-guard"], [data-testid="busy-overlay"]';
 const SWIPE_STEP_COUNT = 8;
 const SWIPE_STEP_WIDTH = 20;
 
 /** Operates the preview through its accessible controls. */
 export class PreviewApp {
   private now = START_TIME;
+  private phone: Phone | undefined;
 
   constructor(
     readonly page: Page,
     private readonly session: CDPSession,
   ) {}
 
-  async emulatePhone({ viewport, insets }: Phone) {
-    await this.session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await this.page.setViewportSize(viewport);
+  /** Resolves once the layout has adapted to the phone's size. */
+  async emulatePhone(phone: Phone) {
+    if (phone === this.phone) return;
+    this.phone = phone;
+    await this.session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
+    await this.page.setViewportSize(phone.viewport);
+    await waitForStableLayout(this.page);
   }
 
   async advanceClock(seconds: number) {
@@ -33,17 +39,21 @@ export class PreviewApp {
   }
 
   /** Opens `path` on first launch and accepts the disclaimer. */
-  async launch(path = '/') {
+  async launchApp(path = '/') {
     await this.page.goto(path);
-    await this.tap('I understand');
+    await this.tapControl('I understand');
   }
 
   /** Waits until the app accepts touches and has stopped changing. */
   async waitUntilIdle() {
     await waitForStableLayout(this.page);
-    await this.page.waitForFunction(
-      () => !document.querySelector('[data-testid="double-tap-guard"]'),
-    );
+    while ((await this.page.locator(INPUT_BLOCKER_SELECTOR).count()) > 0) {
+      await this.page.waitForFunction(
+        (selector) => !document.querySelector(selector),
+        INPUT_BLOCKER_SELECTOR,
+      );
+      await waitForStableLayout(this.page);
+    }
   }
 
   getControl(name: ControlName, role: ControlRole = 'button') {
@@ -55,17 +65,17 @@ export class PreviewApp {
   }
 
   /** Taps the first control with this name, scrolling to it if necessary. */
-  async tap(name: ControlName, role: ControlRole = 'button') {
+  async tapControl(name: ControlName, role: ControlRole = 'button') {
     await this.getControl(name, role).first().click();
     await this.waitUntilIdle();
   }
 
   /** Taps buttons in order. */
-  async tapEach(...names: ControlName[]) {
-    for (const name of names) await this.tap(name);
+  async tapButtons(...names: ControlName[]) {
+    for (const name of names) await this.tapControl(name);
   }
 
-  async choose(groupName: string, optionName: string) {
+  async selectOption(groupName: string, optionName: string) {
     await this.page
       .getByRole('radiogroup', { name: groupName, exact: true })
       .getByRole('radio', { name: optionName, exact: true })
@@ -76,7 +86,7 @@ export class PreviewApp {
     for (const character of characters) await this.getControl(character).click();
   }
 
-  /** Fills text fields, keyed by label, and leaves each one. */
+  /** Fills text fields, keyed by label, and blurs each one. */
   async fillFields(textByLabel: Record<string, string>) {
     for (const [label, text] of Object.entries(textByLabel)) {
       const field = this.getControl(label, 'textbox');
@@ -91,15 +101,15 @@ export class PreviewApp {
     return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   }
 
-  /** Taps a button's position twice, whatever is there by the second tap. */
-  async doubleTap(name: ControlName) {
+  /** Taps a button's position twice, regardless of which element receives the second tap. */
+  async doubleTapControl(name: ControlName) {
     const { x, y } = await this.getCenter(this.getControl(name));
     await this.page.touchscreen.tap(x, y);
     await this.page.touchscreen.tap(x, y);
     await this.waitUntilIdle();
   }
 
-  async swipeLeft(target: Locator) {
+  async swipeElementLeft(target: Locator) {
     const { x, y } = await this.getCenter(target);
     for (let step = 0; step <= SWIPE_STEP_COUNT; step++) {
       await this.session.send('Input.dispatchTouchEvent', {

@@ -8,13 +8,13 @@ export function getTopLayer(page: Page) {
 }
 
 /**
- * Calls `visit` at each scroll position of the top layer, from the top down in steps of
+ * Calls `onPosition` at each scroll position of the top layer, from the top down in steps of
  * `pagesPerStep` viewport heights, and then restores the initial position.
  */
-export async function visitScrollPositions(
+export async function forEachScrollPosition(
   page: Page,
   { pagesPerStep, maxStepCount = Infinity }: { pagesPerStep: number; maxStepCount?: number },
-  visit: (stepIndex: number) => Promise<void>,
+  onPosition: (stepIndex: number) => Promise<void>,
 ) {
   const scrollView = await getTopLayer(page).evaluateHandle(
     (layer) =>
@@ -41,7 +41,7 @@ export async function visitScrollPositions(
   const stepHeight = pagesPerStep * (await scrollView.evaluate((element) => element.clientHeight));
   await scrollTo(0);
   let stepIndex = 0;
-  do await visit(stepIndex++);
+  do await onPosition(stepIndex++);
   while (stepIndex < maxStepCount && (await scrollTo((await getOffset()) + stepHeight)));
   await scrollTo(initialOffset);
 }
