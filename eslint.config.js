@@ -41,6 +41,7 @@ const ALLOWED_IMPORTS = {
 /** Inside src/note/, a directory may import only the directories of earlier layers. */
 const NOTE_LAYERS = [['fields'], ['entries'], NOTE_SECTIONS, ['handoff', 'overview']];
 
+// Cycles are checked by test/architecture, because import/no-cycle ignores type-only imports.
 const IMPORT_ZONES = [
   { target: ['./index.tsx', './app', './src'], from: ['./dev', './test', './bench'] },
   ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowedPaths]) => ({
@@ -90,6 +91,11 @@ const MISSING_ON_HERMES = [
   { object: 'Intl', property: 'RelativeTimeFormat' },
 ].map((entry) => ({ ...entry, message: 'Hermes does not implement it.' }));
 
+const STORE_STATE_ACCESS = {
+  property: 'getState',
+  message: 'Only src/stores calls getState. Use a store hook or command.',
+};
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'test-results'] },
   expoConfig,
@@ -117,7 +123,6 @@ module.exports = defineConfig([
           'newlines-between': 'always',
         },
       ],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'no-console': 'error',
       'no-restricted-globals': [
@@ -129,7 +134,7 @@ module.exports = defineConfig([
         '__DEV__',
         'process',
       ],
-      'no-restricted-properties': ['error', ...MISSING_ON_HERMES],
+      'no-restricted-properties': ['error', ...MISSING_ON_HERMES, STORE_STATE_ACCESS],
       'no-restricted-syntax': [
         'error',
         {
@@ -138,6 +143,10 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['src/stores/**'],
+    rules: { 'no-restricted-properties': ['error', ...MISSING_ON_HERMES] },
   },
   { files: ['src/ui/**/*.{ts,tsx}'], rules: restrictImports(...DEVICE_MODULES) },
   { files: ['src/services/device/**'], rules: restrictImports(RAW_PRIMITIVES) },

@@ -1,4 +1,7 @@
+const { availableParallelism } = require('node:os');
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const MAX_WORKER_COUNT = 4;
 
 function createPlatformProject(platform, testPattern) {
   return {
@@ -33,6 +36,8 @@ function createPlatformProject(platform, testPattern) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which halves the speed of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testTimeout: 60_000,
   projects: [
     {
