@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import type { Section } from '../domain/completion';
 
-export type NotePage = Section | 'details' | 'handoff';
+export type NotePage = Section | 'details' | 'handoff' | 'scene';
 
 // Each of these names its destination and is idempotent, so a repeated call navigates once.
 function changeRoute(method: 'navigate' | 'replace' | 'dismissTo', path: string): void {
@@ -13,6 +13,10 @@ function changeRoute(method: 'navigate' | 'replace' | 'dismissTo', path: string)
 
 export function openSettings(): void {
   changeRoute('navigate', '/settings');
+}
+
+export function openFileRecovery(): void {
+  changeRoute('navigate', '/recovery');
 }
 
 export function openNote(noteId: string): void {
@@ -38,4 +42,11 @@ export function returnToOverview(noteId: string): void {
 
 export function returnToNoteList(): void {
   changeRoute('dismissTo', '/');
+}
+
+/** For a screen that several others open. After a link, it has none under it. */
+export function returnToPreviousScreen(): void {
+  if (!router.canGoBack()) return returnToNoteList();
+  Keyboard.dismiss();
+  router.back();
 }

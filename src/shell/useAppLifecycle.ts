@@ -1,28 +1,22 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useStores } from '../stores/StoresContext';
+import { useCommands } from '../stores/StoresContext';
 
-/** Loads stored state at launch. On leaving the foreground, saves all input and stops the clock. */
 export function useAppLifecycle(): void {
-  const { settingsStore, databaseStore, clockStore, autosaveStore } = useStores();
+  const commands = useCommands();
 
   useEffect(() => {
-    void settingsStore.getState().loadSettings();
-    void databaseStore.getState().openDatabase();
-  }, [settingsStore, databaseStore]);
-
-  useEffect(() => {
-    const { startTicking, stopTicking } = clockStore.getState();
-    startTicking();
+    commands.startApp();
+    commands.enterForeground();
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') return startTicking();
-      stopTicking();
-      void autosaveStore.getState().flushChanges();
+      if (appState === 'active') commands.enterForeground();
+      else if (appState === 'background') void commands.enterBackground();
+      else void commands.leaveForeground();
     });
     return () => {
       subscription.remove();
-      stopTicking();
+      void commands.leaveForeground();
     };
-  }, [clockStore, autosaveStore]);
+  }, [commands]);
 }

@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Note } from '../domain/note';
 import {
   getFailureReason,
   type DatabaseFiles,
@@ -9,20 +8,13 @@ import {
   type StorageErrorReason,
 } from '../domain/repository';
 
-export type NoteWrite = (repository: NoteRepository) => Promise<Partial<Note>>;
-
 export interface DatabaseState {
   repository: NoteRepository | null;
+  /** Why the active file could not be opened. */
   failureReason: StorageErrorReason | null;
   files: DatabaseFiles | null;
-  /** The result of the latest `writeNote`. Screens subscribe to it to stay current. */
-  latestWrite: { noteId: string; patch: Partial<Note> } | null;
   openDatabase(): Promise<void>;
-  switchFile(fileNumber: number): Promise<void>;
   getRepository(): NoteRepository;
-  writeNote(noteId: string, write: NoteWrite): Promise<void>;
-  deleteNote(noteId: string): Promise<void>;
-  deleteAllNotes(): Promise<void>;
 }
 
 export function createDatabaseStore(noteStorage: NoteStorage): StoreApi<DatabaseState> {
@@ -30,7 +22,6 @@ export function createDatabaseStore(noteStorage: NoteStorage): StoreApi<Database
     repository: null,
     failureReason: null,
     files: null,
-    latestWrite: null,
 
     async openDatabase() {
       const outcome = await noteStorage.openRepository().then(
@@ -41,31 +32,10 @@ export function createDatabaseStore(noteStorage: NoteStorage): StoreApi<Database
       set({ ...outcome, files: await noteStorage.getFiles() });
     },
 
-    async switchFile(fileNumber) {
-      await noteStorage.selectFile(fileNumber);
-      await get().openDatabase();
-    },
-
     getRepository() {
       const { repository } = get();
       if (!repository) throw new Error('getRepository was called while the database is not open');
       return repository;
-    },
-
-    async writeNote(noteId, write) {
-      const patch = await write(get().getRepository());
-      set({ latestWrite: { noteId, patch } });
-    },
-
-    async deleteNote(noteId) {
-      await get().getRepository().deleteNote(noteId);
-      set({ latestWrite: { noteId, patch: {} } });
-    },
-
-    async deleteAllNotes() {
-      await get().getRepository().deleteAllNotes();
-      await noteStorage.deleteInactiveFiles();
-      set({ latestWrite: null, files: await noteStorage.getFiles() });
     },
   }));
 }

@@ -15,13 +15,20 @@ export interface NoteListState {
   /** The rows with the filter that produced them. Null until the first read completes. */
   result: { notes: NoteSummary[]; filter: NoteFilter; hasMore: boolean } | null;
   failureReason: StorageErrorReason | null;
+  /** The list returns to its top whenever this changes. */
+  scrollResetCount: number;
   setFilter(patch: Partial<NoteFilter>): void;
   /** Reads the loaded pages again, so that the scroll position stays valid. */
   reloadNotes(): Promise<void>;
   loadNextPage(): Promise<void>;
-  /** Drops the filter and the cached rows. The list reloads when it is next focused. */
+  /** Loads the list, and keeps it current until the returned function is called. */
+  watchList(): () => void;
+  /** Reloads the list if it is being watched. */
+  refreshList(): void;
+  /** Drops the filter, and increments `scrollResetCount`. */
+  showNewestNotes(): void;
+  /** Drops the filter, the cached rows and the failure. */
   resetList(): void;
-  reportFailure(reason: StorageErrorReason): void;
 }
 
 export function createNoteListStore(
@@ -29,6 +36,7 @@ export function createNoteListStore(
 ): StoreApi<NoteListState> {
   let latestRequestId = 0;
   let isLoading = false;
+  let isWatched = false;
 
   return createStore<NoteListState>((set, get) => {
     /** Reads `limit` rows after `precedingNotes`. A response is dropped if a newer request exists. */
@@ -58,6 +66,7 @@ export function createNoteListStore(
       filter: NO_FILTER,
       result: null,
       failureReason: null,
+      scrollResetCount: 0,
 
       setFilter(patch) {
         set({ filter: { ...get().filter, ...patch } });
@@ -66,8 +75,22 @@ export function createNoteListStore(
 
       reloadNotes: () => loadNotes([], Math.max(PAGE_SIZE, get().result?.notes.length ?? 0)),
 
-      resetList: () => set({ filter: NO_FILTER, result: null }),
-      reportFailure: (failureReason) => set({ failureReason }),
+      watchList() {
+        isWatched = true;
+        void get().reloadNotes();
+        return () => void (isWatched = false);
+      },
+
+      refreshList() {
+        if (isWatched) void get().reloadNotes();
+      },
+
+      showNewestNotes: () => set({ filter: NO_FILTER, scrollResetCount: get().scrollResetCount + 1 }),
+
+      resetList() {
+        set({ filter: NO_FILTER, result: null, failureReason: null });
+        get().refreshList();
+      },
 
       async loadNextPage() {
         const { result } = get();

@@ -81,6 +81,12 @@ export const NOTE_STRINGS = {
     modeChange: 'Mode',
   },
 
+  entries: {
+    delete: 'Delete entry',
+    deleteTitle: (time: string) => `Delete the ${time} entry?`,
+    unreadablePending: 'An unsaved entry could not be read.',
+  },
+
   validation: {
     outOfRange: (name: string, min: string, max: string) => `${name} must be ${min} to ${max}.`,
     notANumber: (name: string) => `${name} must be a number.`,
@@ -90,6 +96,9 @@ export const NOTE_STRINGS = {
     notBelowSystolic: 'Diastolic pressure must be below systolic.',
     emptyVitalSet: 'Enter at least one value.',
     emptyDescription: 'Describe the intervention.',
+    emptyText: (name: string) => `${name} is empty.`,
+    beforeStart: (name: string) => `${name} is before the entry’s own time.`,
+    timeNames: { stoppedAt: 'The stop time', responseAt: 'The response time' },
     unitMissing: 'Choose a unit.',
   },
 

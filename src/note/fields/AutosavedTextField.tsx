@@ -1,55 +1,59 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 
-import { TEXT_DEBOUNCE_DELAY_MS, type AutosavedValue } from './useAutosave';
 import { useNoteField } from './useNoteField';
-import { TEXT_LIMITS } from '../../domain/limits';
-import type { FieldGroupName, FieldGroups } from '../../domain/note';
+import type { FieldName } from '../../domain/fields';
+import { TEXT_LIMITS, type TextFieldName } from '../../domain/limits';
+import type { AutosavedEdit } from '../../domain/noteEdit';
 import { strings } from '../../i18n/en';
-import { FailureNotice } from '../../ui/Notice';
+import { useServices } from '../../services/ServicesContext';
+import { useNoteCommands } from '../../stores/NoteContext';
 import { TextField, type TextFieldProps } from '../../ui/TextField';
 
-type PresentationProps = Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur'>;
+interface AutosavedTextFieldProps extends Omit<TextFieldProps, 'onChangeText' | 'onBlur'> {
+  createEdit(text: string): AutosavedEdit;
+}
 
-export function AutosavedTextField({
-  text,
-  children,
-  ...props
-}: PresentationProps & { text: AutosavedValue<string> }): ReactElement {
-  return (
-    <TextField
-      {...props}
-      value={text.value}
-      onChangeText={(value) => text.setValue(value, TEXT_DEBOUNCE_DELAY_MS)}
-      onBlur={text.flush}
-    >
-      <FailureNotice hasFailed={text.hasFailed} retry={text.flush} />
-      {children}
-    </TextField>
+/** Saves while the provider types, on blur and on unmount. `value` must come from `useNote`. */
+export function AutosavedTextField({ createEdit, ...props }: AutosavedTextFieldProps): ReactElement {
+  const { createId } = useServices();
+  const { stageTextEdit, flushEdits } = useNoteCommands();
+  /** Null outside a visit, which lasts from the first keystroke until the field loses focus. */
+  const visitId = useRef<string | null>(null);
+
+  function stageText(text: string): void {
+    visitId.current = visitId.current ?? createId();
+    stageTextEdit(createEdit(text), visitId.current);
+  }
+
+  function endVisit(): void {
+    visitId.current = null;
+    void flushEdits();
+  }
+
+  // An input that unmounts receives no blur event.
+  useEffect(
+    () => () => {
+      if (visitId.current !== null) void flushEdits();
+    },
+    [flushEdits],
   );
+
+  return <TextField {...props} onChangeText={stageText} onBlur={endVisit} />;
 }
 
-interface NoteTextFieldProps<Group extends FieldGroupName> extends Pick<
-  TextFieldProps,
-  'isRequired' | 'isSingleLine'
-> {
-  group: Group;
-  name: keyof FieldGroups[Group] & keyof typeof TEXT_LIMITS & keyof typeof strings.fields;
+interface NoteTextFieldProps extends Partial<Omit<AutosavedTextFieldProps, 'value' | 'createEdit'>> {
+  name: FieldName & TextFieldName;
 }
 
-/** A text field of the open note. It subscribes to its own value only. */
-export function NoteTextField<Group extends FieldGroupName>({
-  group,
-  name,
-  ...props
-}: NoteTextFieldProps<Group>): ReactElement {
-  // Every name in TEXT_LIMITS is a string field, which the compiler cannot infer through Group.
-  const text = useNoteField(group, name) as AutosavedValue<unknown> as AutosavedValue<string>;
+/** A text field of the note. It subscribes to its own value only. */
+export function NoteTextField({ name, ...props }: NoteTextFieldProps): ReactElement {
   return (
     <AutosavedTextField
-      {...props}
-      text={text}
       label={strings.fields[name]}
       maxLength={TEXT_LIMITS[name]}
+      {...props}
+      value={useNoteField(name).value}
+      createEdit={(text) => ({ type: 'setFields', patch: { [name]: text } })}
     />
   );
 }

@@ -1,15 +1,16 @@
-import { useNote } from '../NoteContext';
-import { useAutosave, type AutosavedValue } from './useAutosave';
-import type { FieldGroupName, FieldGroups } from '../../domain/note';
+import { getFields, type FieldName, type Fields } from '../../domain/fields';
+import { useNote, useNoteCommands } from '../../stores/NoteContext';
 
-export function useNoteField<
-  Group extends FieldGroupName,
-  Name extends keyof FieldGroups[Group] & string,
->(group: Group, name: Name): AutosavedValue<FieldGroups[Group][Name]> {
-  const storedValue = useNote((note: FieldGroups) => note[group][name]);
-  return useAutosave(`${group}.${name}`, storedValue, (repository, noteId, value) => {
-    const patch: Partial<FieldGroups[Group]> = {};
-    patch[name] = value;
-    return repository.updateFields(noteId, group, patch);
-  });
+export interface NoteField<Value> {
+  value: Value;
+  /** Shows `value` at once, and saves it. */
+  setValue(value: Value): void;
+}
+
+export function useNoteField<Name extends FieldName>(name: Name): NoteField<Fields[Name]> {
+  const { stageEdit } = useNoteCommands();
+  return {
+    value: useNote((note) => getFields(note)[name]),
+    setValue: (value) => stageEdit({ type: 'setFields', patch: { [name]: value } }),
+  };
 }

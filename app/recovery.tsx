@@ -1,0 +1,1 @@
+export { FileRecoveryScreen as default } from '../src/recovery/FileRecoveryScreen';
