@@ -1,7 +1,7 @@
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 
-import { getDayIndex, getElapsedMinutes } from '../domain/time';
+import { getDayIndex, getElapsedMinutes, isInLaterMinute } from '../domain/time';
 import { strings } from '../i18n/en';
 
 /** Formats instants at one fixed UTC offset, on the 24-hour clock. */
@@ -12,6 +12,8 @@ export interface TimeFormat {
   formatShortDate(instant: number): string;
   /** "Sun 10 Jan 2027" */
   formatFullDate(instant: number): string;
+  /** "Sun 10 Jan 2027, 14:05" */
+  formatFullDateAndTime(instant: number): string;
   /** "Today", "Yesterday" or "Sun 3 Jan" */
   formatDay(instant: number): string;
   /** "Today 14:05" */
@@ -21,12 +23,18 @@ export interface TimeFormat {
   isSameDay(first: number, second: number): boolean;
 }
 
+/** Formats an instant with as much of its date as the reader needs. */
+export type InstantFormatter = (instant: number) => string;
+
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
 export function createTimeFormat(utcOffsetMinutes: number, now: number): TimeFormat {
-  /** A Date whose UTC fields are the wall time at the offset. */
+  /**
+   * A Date whose UTC fields are the wall time at the offset. The package `@date-fns/utc` has no
+   * offset other than zero, so it needs this same shift and would replace one line of `formatDate`.
+   */
   const getWallTime = (instant: number): Date =>
     new Date(instant + utcOffsetMinutes * millisecondsInMinute);
   const countDaysAgo = (instant: number): number =>
@@ -51,6 +59,8 @@ export function createTimeFormat(utcOffsetMinutes: number, now: number): TimeFor
     return formatDate(instant, isThisYear ? 'd MMM' : 'd MMM yyyy');
   }
 
+  const formatFullDate = (instant: number): string => formatDate(instant, 'EEE d MMM yyyy');
+
   function formatDay(instant: number): string {
     if (countDaysAgo(instant) === 0) return strings.time.today;
     if (countDaysAgo(instant) === 1) return strings.time.yesterday;
@@ -61,7 +71,8 @@ export function createTimeFormat(utcOffsetMinutes: number, now: number): TimeFor
     formatTime,
     formatShortDate,
     formatDay,
-    formatFullDate: (instant) => formatDate(instant, 'EEE d MMM yyyy'),
+    formatFullDate,
+    formatFullDateAndTime: (instant) => `${formatFullDate(instant)}, ${formatTime(instant)}`,
     formatDayAndTime: (instant) => `${formatDay(instant)} ${formatTime(instant)}`,
     formatRecentTime: (instant) =>
       countDaysAgo(instant) === 0
@@ -92,7 +103,9 @@ export function formatElapsed(start: number, end: number): string {
   );
 }
 
+/** An `instant` after `now` was recorded before the phone's clock was set back. */
 export function formatTimeAgo(instant: number, now: number): string {
+  if (isInLaterMinute(instant, now)) return strings.time.ahead(formatElapsed(now, instant));
   return getElapsedMinutes(instant, now) === 0
     ? strings.time.justNow
     : strings.time.ago(formatElapsed(instant, now));

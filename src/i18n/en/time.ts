@@ -11,6 +11,7 @@ export const TIME_STRINGS = {
     minutesEarlier: (minutes: number) => `${minutes} min earlier`,
     justNow: 'just now',
     ago: (duration: string) => `${duration} ago`,
+    ahead: (duration: string) => `${duration} ahead of the clock`,
     minutes: (minutes: number) => `${minutes} min`,
     hours: (hours: number, minutes: string) => `${hours} h ${minutes} min`,
     days: (days: number, hours: number) => `${days} d ${hours} h`,

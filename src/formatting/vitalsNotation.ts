@@ -1,0 +1,19 @@
+import type { TempUnit } from '../domain/temperature';
+import { strings } from '../i18n/en';
+
+const { metrics } = strings;
+
+/** The two labels that differ between the screen and shared text, which is ASCII. */
+export interface VitalsNotation {
+  tempUnit: TempUnit;
+  spo2Name: string;
+  tempSymbol: string;
+}
+
+export function getScreenNotation(tempUnit: TempUnit): VitalsNotation {
+  return { tempUnit, spo2Name: metrics.shortNames.spo2, tempSymbol: metrics.tempUnits[tempUnit] };
+}
+
+export function getAsciiNotation(tempUnit: TempUnit): VitalsNotation {
+  return { tempUnit, spo2Name: metrics.asciiSpo2Name, tempSymbol: tempUnit };
+}
