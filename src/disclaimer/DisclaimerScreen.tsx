@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { DisclaimerStatements } from './DisclaimerStatements';
 import { strings } from '../i18n/en';
 import { useServices } from '../services/ServicesContext';
-import { useStores } from '../stores/StoresContext';
+import { useCommands } from '../stores/StoresContext';
 import { BrandMark } from '../ui/BrandMark';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
@@ -41,7 +41,7 @@ function ContourLines(): ReactElement {
 
 export function DisclaimerScreen(): ReactElement {
   const { clock } = useServices();
-  const { updateSettings } = useStores().settingsStore.getState();
+  const { updateSettings } = useCommands();
   const { isShort } = useLayout();
   return (
     <Screen

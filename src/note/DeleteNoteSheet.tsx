@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { strings } from '../i18n/en';
-import { useStores } from '../stores/StoresContext';
+import { useCommands } from '../stores/StoresContext';
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
 
 interface DeleteNoteSheetProps {
@@ -15,20 +15,14 @@ export function DeleteNoteSheet({
   patientTitle,
   onDeleted,
 }: DeleteNoteSheetProps): ReactElement {
-  const { databaseStore, autosaveStore } = useStores();
-
-  async function deleteNote(): Promise<void> {
-    await databaseStore.getState().deleteNote(noteId);
-    autosaveStore.getState().discardChanges((change) => change.noteId === noteId);
-    onDeleted?.();
-  }
+  const { deleteNote } = useCommands();
 
   return (
     <ConfirmationSheet
       title={strings.deleteNote.title}
       body={strings.deleteNote.body(patientTitle)}
       confirmLabel={strings.deleteNote.confirm}
-      onConfirm={deleteNote}
+      onConfirm={() => deleteNote(noteId).then(onDeleted)}
     />
   );
 }

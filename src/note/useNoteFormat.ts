@@ -1,4 +1,4 @@
-import { formatPatientTitle } from '../formatting/formatPatient';
+import { formatUniquePatientTitle } from '../formatting/formatPatient';
 import { createTimeFormat, formatUtcOffset, type TimeFormat } from '../formatting/formatTime';
 import { strings } from '../i18n/en';
 import { useNote } from '../stores/NoteContext';
@@ -12,7 +12,7 @@ export function useNoteTimeFormat(): TimeFormat {
 
 /** The header lines that name the patient, and the note's UTC offset if the phone's differs. */
 export function usePatientHeader(): { label: string; caption: string | null } {
-  const label = useNote((note) => formatPatientTitle(note.details, note.patientNumber));
+  const label = useNote((note) => formatUniquePatientTitle(note.details, note.patientNumber));
   const utcOffsetMinutes = useNote((note) => note.utcOffsetMinutes);
   const hasOtherOffset = useDeviceUtcOffset() !== utcOffsetMinutes;
   return {

@@ -1,23 +1,22 @@
 import DatabaseX from 'lucide-react-native/icons/database-x';
 import type { ReactElement, ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import type { StorageErrorReason } from '../domain/repository';
 import { strings } from '../i18n/en';
-import { useStores } from '../stores/StoresContext';
+import { useCommands, useDatabase } from '../stores/StoresContext';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { FailureNotice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Text } from '../ui/Text';
-import { useAction } from '../ui/useAction';
+import { useCommand } from '../ui/CommandRunner';
 
 interface DatabaseFailureProps {
   title: string;
   reason: StorageErrorReason;
   onRetry(): Promise<void>;
+  onFileSwitched?(): void;
   header?: ReactNode;
 }
 
@@ -26,12 +25,14 @@ export function DatabaseFailure({
   title,
   reason,
   onRetry,
+  onFileSwitched,
   header,
 }: DatabaseFailureProps): ReactElement {
   const { recovery } = strings;
-  const { files, switchFile } = useStore(useStores().databaseStore);
-  const fileSwitch = useAction(switchFile);
-  const retrying = useAction(onRetry);
+  const files = useDatabase((state) => state.files);
+  const { switchFile } = useCommands();
+  const continueInFile = useCommand((fileNumber: number) => switchFile(fileNumber).then(onFileSwitched));
+  const retryOpening = useCommand(onRetry);
   const fileNumbers = files?.fileNumbers ?? [];
   const otherFileNumbers = fileNumbers.filter(
     (fileNumber) => fileNumber !== files?.activeFileNumber,
@@ -44,8 +45,7 @@ export function DatabaseFailure({
         <Button
           label={strings.common.tryAgain}
           variant="accent"
-          isBusy={retrying.isBusy}
-          onPress={retrying.run}
+          onPress={retryOpening}
         />
       }
     >
@@ -62,14 +62,13 @@ export function DatabaseFailure({
               <Button
                 key={fileNumber}
                 label={recovery.continueInFile(fileNumber)}
-                onPress={() => fileSwitch.run(fileNumber)}
+                onPress={() => continueInFile(fileNumber)}
               />
             ))}
             <Button
               label={recovery.continueInNewFile}
-              onPress={() => fileSwitch.run(Math.max(...fileNumbers) + 1)}
+              onPress={() => continueInFile(Math.max(...fileNumbers) + 1)}
             />
-            <FailureNotice {...fileSwitch} />
           </Card>
         </EmptyState>
       </ScrollContent>

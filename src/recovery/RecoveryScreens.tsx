@@ -4,10 +4,12 @@ import FileQuestion from 'lucide-react-native/icons/file-question-mark';
 import Signpost from 'lucide-react-native/icons/signpost';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
 
+import type { StorageErrorReason } from '../domain/repository';
 import { strings } from '../i18n/en';
 import { returnToNoteList } from '../shell/navigation';
-import { useStores } from '../stores/StoresContext';
+import { useNoteList } from '../stores/StoresContext';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
@@ -68,12 +70,12 @@ export function NoteNotFoundScreen(): ReactElement {
   );
 }
 
-export function NoteReadFailureScreen({ onRetry }: { onRetry(): void }): ReactElement {
+export function NoteReadFailureScreen({ reason, onRetry }: { reason: StorageErrorReason; onRetry(): void }): ReactElement {
   return (
     <RecoveryScreen
       icon={TriangleAlert}
       title={recovery.noteFailedTitle}
-      body={recovery.reasons.unknown}
+      body={recovery.reasons[reason]}
       onRetry={onRetry}
       onBack={returnToNoteList}
     />
@@ -81,13 +83,13 @@ export function NoteReadFailureScreen({ onRetry }: { onRetry(): void }): ReactEl
 }
 
 /** The error boundary of a note. The error is not shown, because it may quote patient text. */
-export function NoteRenderFailureScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function NoteRenderFailureScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
     <RecoveryScreen
       icon={TriangleAlert}
       title={recovery.renderFailedTitle}
       body={recovery.renderFailedBody}
-      onRetry={retry}
+      onRetry={resetErrorBoundary}
       onBack={returnToNoteList}
     />
   );
@@ -95,11 +97,11 @@ export function NoteRenderFailureScreen({ retry }: ErrorBoundaryProps): ReactEle
 
 /** The root error boundary. It replaces the navigator, so it cannot offer Back. */
 export function RootRenderFailureScreen({ retry }: ErrorBoundaryProps): ReactElement {
-  const { noteListStore } = useStores();
+  const resetList = useNoteList((state) => state.resetList);
 
   function retryWithoutCachedRows(): void {
     // A cached row that caused the error would cause it again before the list could reload.
-    noteListStore.getState().resetList();
+    resetList();
     void retry();
   }
 

@@ -59,6 +59,7 @@ export const APP_STRINGS = {
     opening: 'Opening your notes…',
     writeFailedTitle: 'Could not save to this file',
     writeFailureCauses: { corrupt: 'The notes file is damaged.', diskFull: 'Storage is full.' },
+    withCause: (message: string, cause: string) => `${message}. ${cause}`,
     useAnotherFile: 'Use another file',
     noteFailedTitle: 'Could not load this note',
     noteMissingTitle: 'Note not found',

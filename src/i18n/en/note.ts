@@ -84,7 +84,9 @@ export const NOTE_STRINGS = {
   entries: {
     delete: 'Delete entry',
     deleteTitle: (time: string) => `Delete the ${time} entry?`,
-    unreadablePending: 'An unsaved entry could not be read.',
+    recheckText: 'Findings now',
+    newLocation: 'New location',
+    newProvider: 'New provider',
   },
 
   validation: {
@@ -92,23 +94,19 @@ export const NOTE_STRINGS = {
     notANumber: (name: string) => `${name} must be a number.`,
     wholeNumber: (name: string) => `${name} must be a whole number.`,
     oneDecimal: (name: string) => `${name} takes one decimal place.`,
-    temperatureInNote: 'A reading outside this range can go in the set’s note.',
     notBelowSystolic: 'Diastolic pressure must be below systolic.',
     emptyVitalSet: 'Enter at least one value.',
     emptyDescription: 'Describe the intervention.',
-    emptyText: (name: string) => `${name} is empty.`,
-    beforeStart: (name: string) => `${name} is before the entry’s own time.`,
-    timeNames: { stoppedAt: 'The stop time', responseAt: 'The response time' },
+    emptyText: 'Fill in the required field.',
+    stopBeforeStart: 'The stop time is before the start.',
+    responseBeforeStart: 'The response time is before the entry’s time.',
+    glucoseName: (unit: string) => `Glucose in ${unit}`,
+    glucoseUnitMissing: 'Choose the glucose unit.',
+    volumeName: 'Volume in mL',
     unitMissing: 'Choose a unit.',
   },
 
   unsaved: {
-    pending: {
-      vitalSet: 'An unsaved vital set exists and is not included.',
-      intervention: 'An unsaved intervention exists and is not included.',
-    },
-    failedSave: 'A change could not be saved and is not included.',
-    entryTitle: { vitalSet: 'Unsaved vitals', intervention: 'Unsaved intervention' },
     startedAt: (time: string) => `Started ${time}`,
     changesTo: (time: string) => `Changes to the ${time} entry`,
     resume: 'Resume',

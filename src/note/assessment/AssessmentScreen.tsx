@@ -18,7 +18,7 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { useSheets } from '../../ui/SheetHost';
 import { Text } from '../../ui/Text';
 import { NoteTextField } from '../fields/AutosavedTextField';
-import { useNote } from '../NoteContext';
+import { useNote } from '../../stores/NoteContext';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
 
 function DifferentialRow({ id }: { id: string }): ReactElement {
@@ -81,7 +81,7 @@ export function AssessmentScreen(): ReactElement {
     >
       <ScrollContent>
         <DifferentialList />
-        <NoteTextField group="assessment" name="anticipated" />
+        <NoteTextField name="anticipated" />
       </ScrollContent>
     </NoteScreen>
   );

@@ -19,7 +19,8 @@ import { Sheet } from '../../ui/Sheet';
 import { useSheets } from '../../ui/SheetHost';
 import { useAction } from '../../ui/useAction';
 import { AutosavedTextField } from '../fields/AutosavedTextField';
-import { useNote, useNoteId, usePatientHeader } from '../NoteContext';
+import { useNote, useNoteId } from '../../stores/NoteContext';
+import { usePatientHeader } from '../useNoteFormat';
 import { useNoteCommands } from '../useNoteCommands';
 
 const { assessment } = strings;

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Differential } from '../../domain/note';
 import { useStores } from '../../stores/StoresContext';
 import { createChangeKey, useAutosave, type AutosavedValue } from '../fields/useAutosave';
-import { useNote, useNoteId } from '../NoteContext';
+import { useNote, useNoteId } from '../../stores/NoteContext';
 
 const INPUT_PREFIX = 'differential.';
 

@@ -15,7 +15,7 @@ import { AutosavedChoiceField } from '../fields/AutosavedChoiceField';
 import { NoteTextField } from '../fields/AutosavedTextField';
 import { TimeField } from '../fields/TimeField';
 import { useNoteField } from '../fields/useNoteField';
-import { useNote, useNoteId } from '../NoteContext';
+import { useNote, useNoteId } from '../../stores/NoteContext';
 import { NoteScreen } from '../NoteScreen';
 
 const SEX_CHOICES = createChoices(SEXES, strings.patient.sexes);
@@ -27,21 +27,21 @@ function AgeAndWeightFields(): ReactElement {
         label={strings.fields.age}
         units={AGE_UNITS}
         defaultUnit="years"
-        field={useNoteField('details', 'age')}
+        field={useNoteField('age')}
       />
       {/* Weight has no default unit: a number read in the wrong one is off by a factor of 2.2. */}
       <QuantityField
         label={strings.fields.weight}
         units={WEIGHT_UNITS}
         defaultUnit={null}
-        field={useNoteField('details', 'weight')}
+        field={useNoteField('weight')}
       />
     </Grid>
   );
 }
 
 function SexField(): ReactElement {
-  const field = useNoteField('details', 'sex');
+  const field = useNoteField('sex');
   return (
     <AutosavedChoiceField
       label={strings.fields.sex}
@@ -53,7 +53,7 @@ function SexField(): ReactElement {
 }
 
 function IncidentTimeField(): ReactElement {
-  const field = useNoteField('details', 'incidentAt');
+  const field = useNoteField('incidentAt');
   const isEntered = useNote((note) => note.isIncidentTimeEntered);
   return (
     <TimeField label={strings.fields.incidentAt} instant={field.value} onSet={field.setValue}>
@@ -77,14 +77,14 @@ export function DetailsScreen(): ReactElement {
       }
     >
       <ScrollContent>
-        <NoteTextField group="details" name="patientLabel" isSingleLine />
+        <NoteTextField name="patientLabel" isSingleLine />
         <AgeAndWeightFields />
         <SexField />
-        <NoteTextField group="details" name="emergencyContact" isSingleLine />
+        <NoteTextField name="emergencyContact" isSingleLine />
         <RuledHeading>{strings.details.incidentGroup}</RuledHeading>
-        <NoteTextField group="details" name="locationText" isSingleLine />
+        <NoteTextField name="locationText" isSingleLine />
         <IncidentTimeField />
-        <NoteTextField group="details" name="providerName" isSingleLine />
+        <NoteTextField name="providerName" isSingleLine />
       </ScrollContent>
     </NoteScreen>
   );

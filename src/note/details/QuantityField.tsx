@@ -17,7 +17,7 @@ import { FailureNotice, Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { useSheets } from '../../ui/SheetHost';
 import type { AutosavedValue } from '../fields/useAutosave';
-import { usePatientHeader } from '../NoteContext';
+import { usePatientHeader } from '../useNoteFormat';
 
 interface QuantityFieldProps<Unit extends AgeUnit | WeightUnit> {
   label: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useNow } from '../../stores/StoresContext';
 import { RuledHeading } from '../../ui/Field';
-import { useNoteTimeFormat } from '../NoteContext';
+import { useNoteTimeFormat } from '../useNoteFormat';
 
 interface DayHeadingProps {
   instant: number;

@@ -6,7 +6,7 @@ import { formatTimeAgo } from '../../formatting/formatTime';
 import { useNow } from '../../stores/StoresContext';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { useNoteTimeFormat } from '../NoteContext';
+import { useNoteTimeFormat } from '../useNoteFormat';
 
 interface EntryCardProps {
   instant: number;

@@ -1,28 +1,38 @@
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 
-import { ResumeSheet } from './ResumeSheet';
-import { getEntryTime, type PendingEntry } from '../../domain/pendingEntry';
+import { ResumeSheet, type EntryEditor } from './ResumeSheet';
+import type { PendingEntry } from '../../domain/pendingEntry';
+import { getEntryTime, type EntryKind } from '../../domain/timedEntry';
 import { strings } from '../../i18n/en';
+import { useNote } from '../../stores/NoteContext';
 import { Notice } from '../../ui/Notice';
 import { useSheets } from '../../ui/SheetHost';
-import { useNoteTimeFormat } from '../NoteContext';
-import { useUnsavedWork } from '../useUnsavedWork';
+import { useNoteTimeFormat } from '../useNoteFormat';
 
-/** Offers to resume each pending entry of the open note, or those of one `kind`. */
-export function PendingEntryNotices({ kind }: { kind?: PendingEntry['kind'] }): ReactElement[] {
+interface PendingEntryNoticesProps<Entry extends PendingEntry> {
+  Editor: EntryEditor<Entry>;
+  /** Omit it only with an `Editor` that takes every kind. */
+  kinds?: (Entry['record']['kind'] & EntryKind)[];
+}
+
+/** Offers to resume each of the note's pending entries of `kinds`. */
+export function PendingEntryNotices<Entry extends PendingEntry>({
+  Editor,
+  kinds,
+}: PendingEntryNoticesProps<Entry>): ReactElement[] {
   const { openSheet } = useSheets();
   const { formatRecentTime } = useNoteTimeFormat();
-  return useUnsavedWork()
-    .pendingEntries.filter((entry) => kind === undefined || entry.kind === kind)
+  return useNote((note) => note.pendingEntries)
+    .filter((entry): entry is Entry => kinds?.includes(entry.record.kind) ?? true)
     .map((entry) => (
       <Notice
         key={entry.record.id}
         icon={History}
-        message={`${strings.unsaved.entryTitle[entry.kind]}, ${formatRecentTime(getEntryTime(entry))}`}
+        message={`${strings.entryText.pendingTitles[entry.record.kind]}, ${formatRecentTime(getEntryTime(entry.record))}`}
         action={{
           label: strings.unsaved.resume,
-          onPress: () => openSheet(<ResumeSheet entry={entry} />),
+          onPress: () => openSheet(<ResumeSheet entry={entry} Editor={Editor} />),
         }}
       />
     ));

@@ -1,91 +1,75 @@
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
-import { findStoredRecord } from './entryContent';
-import { EntryEditor } from './EntryEditor';
-import { useEntryRemoval } from './useEntryRemoval';
-import { getEntryTime, setEntryTime, type PendingEntry } from '../../domain/pendingEntry';
-import { NUMERIC_METRICS } from '../../domain/vitalSet';
-import { getCellText } from '../../domain/vitalSetEntry';
-import { formatLabeledText, joinSentences } from '../../formatting/formatText';
-import { describeObservations, getMetricLabel } from '../../formatting/formatVitals';
+import type { PendingEntry } from '../../domain/pendingEntry';
+import { findEntry, getEntryTime, setEntryTime } from '../../domain/timedEntry';
+import { describePendingEntry } from '../../formatting/describePendingEntry';
 import { strings } from '../../i18n/en';
 import { useServices } from '../../services/ServicesContext';
+import { useNote, useNoteCommands } from '../../stores/NoteContext';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { FailureNotice } from '../../ui/Notice';
+import { useCommand } from '../../ui/CommandRunner';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Sheet } from '../../ui/Sheet';
 import { useSheets } from '../../ui/SheetHost';
 import { Text } from '../../ui/Text';
-import { useAction } from '../../ui/useAction';
-import { useNote, useNoteTimeFormat, usePatientHeader } from '../NoteContext';
+import { useNoteTimeFormat, usePatientHeader } from '../useNoteFormat';
 
-interface ResumeSheetProps {
-  entry: PendingEntry;
+/** An editor lives with its feature, which passes it to the components of this directory. */
+export type EntryEditor<Entry extends PendingEntry> = ComponentType<{ initialEntry: Entry }>;
+
+interface ResumeSheetProps<Entry extends PendingEntry> {
+  entry: Entry;
+  Editor: EntryEditor<Entry>;
   /** The entry that the provider asked to open, if they did not ask for this one. */
-  createFreshEntry?(): PendingEntry;
+  createFreshEntry?(): Entry;
 }
 
-function describeEntry(entry: PendingEntry): string {
-  if (entry.kind === 'intervention') {
-    return joinSentences([
-      entry.record.description,
-      formatLabeledText(strings.fields.response, entry.record.response),
-    ]);
-  }
-  const cells = NUMERIC_METRICS.filter((metric) => getCellText(entry, metric) !== '').map(
-    (metric) => `${getMetricLabel(metric, entry.tempUnit)} ${getCellText(entry, metric)}`,
-  );
-  const { avpu } = entry.record;
-  return joinSentences([
-    avpu && strings.metrics.avpuLevels[avpu],
-    cells.join(', '),
-    describeObservations(entry.record),
-  ]);
-}
-
-export function ResumeSheet({ entry, createFreshEntry }: ResumeSheetProps): ReactElement {
+export function ResumeSheet<Entry extends PendingEntry>({
+  entry,
+  Editor,
+  createFreshEntry,
+}: ResumeSheetProps<Entry>): ReactElement {
   const { unsaved } = strings;
   const { clock } = useServices();
   const { replaceSheet, closeSheet } = useSheets();
-  const isEdit = useNote((note) => findStoredRecord(note, entry) !== undefined);
-  const time = useNoteTimeFormat().formatRecentTime(getEntryTime(entry));
-  const deletePendingEntry = useEntryRemoval('deletePendingEntry');
-  const openEditor = (editedEntry: PendingEntry): void =>
-    replaceSheet(<EntryEditor entry={editedEntry} />);
+  const { editNote } = useNoteCommands();
+  const isEdit = useNote((note) => findEntry(note, entry.record.id) !== undefined);
+  const time = useNoteTimeFormat().formatRecentTime(getEntryTime(entry.record));
+  const { title, text } = describePendingEntry(entry);
+  const openEditor = (editedEntry: Entry): void => replaceSheet(<Editor initialEntry={editedEntry} />);
 
-  const discarding = useAction(async () => {
-    await deletePendingEntry(entry.record.id);
+  const discardEntry = useCommand(async () => {
+    await editNote({ type: 'deletePendingEntry', entryId: entry.record.id });
     if (createFreshEntry) openEditor(createFreshEntry());
     else closeSheet();
-  });
+  }, strings.common.deleteFailed);
+
+  function resumeNow(): void {
+    const now = clock.getNow();
+    openEditor({ ...entry, openedAt: now, record: setEntryTime(entry.record, now) });
+  }
 
   return (
     <Sheet
       {...usePatientHeader()}
-      title={unsaved.entryTitle[entry.kind]}
+      title={title}
       footer={
         <Button label={unsaved.resumeAt(time)} variant="accent" onPress={() => openEditor(entry)} />
       }
     >
-      <ScrollContent gap={8}>
-        <Card className="mb-1 gap-1 p-4">
-          <Text color="textSecondary">
+      <ScrollContent gap={10}>
+        <Card tone="subtle" className="gap-1 p-4">
+          <Text variant="label" color="accent">
             {isEdit ? unsaved.changesTo(time) : unsaved.startedAt(time)}
           </Text>
-          <Text variant="handoff">{describeEntry(entry)}</Text>
+          <Text variant="handoff">{text}</Text>
         </Card>
-        <FailureNotice {...discarding} />
-        <Button label={unsaved.discard} variant="dangerOutline" onPress={discarding.run} />
+        <Button label={unsaved.discard} variant="dangerOutline" onPress={discardEntry} />
         {!isEdit && createFreshEntry && (
           <Button label={unsaved.startNew} onPress={() => openEditor(createFreshEntry())} />
         )}
-        {!isEdit && (
-          <Button
-            label={unsaved.resumeNow}
-            onPress={() => openEditor(setEntryTime(entry, clock.getNow()))}
-          />
-        )}
+        {!isEdit && <Button label={unsaved.resumeNow} onPress={resumeNow} />}
       </ScrollContent>
     </Sheet>
   );

@@ -18,7 +18,7 @@ const MODE_CHOICES = createChoices(EVACUATION_MODES, strings.evacuation.modes).m
 }));
 
 function UrgencyField(): ReactElement {
-  const field = useNoteField('evacuation', 'urgency');
+  const field = useNoteField('urgency');
   return (
     <AutosavedChoiceField
       isRequired
@@ -37,7 +37,7 @@ function ModeField(): ReactElement {
     <AutosavedChoiceField
       label={strings.fields.mode}
       choices={MODE_CHOICES}
-      field={useNoteField('evacuation', 'mode')}
+      field={useNoteField('mode')}
       maxColumnCount={3}
       minColumnWidth={108}
     />
@@ -48,7 +48,7 @@ function HandoverTimeField(): ReactElement {
   return (
     <OptionalTimeField
       label={strings.fields.handoverAt}
-      field={useNoteField('evacuation', 'handoverAt')}
+      field={useNoteField('handoverAt')}
     />
   );
 }
@@ -62,11 +62,11 @@ export function EvacuationScreen(): ReactElement {
       <ScrollContent>
         <UrgencyField />
         <ModeField />
-        <NoteTextField group="evacuation" name="reasons" />
-        <NoteTextField group="evacuation" name="conditions" />
-        <NoteTextField group="evacuation" name="destination" isSingleLine />
+        <NoteTextField name="reasons" />
+        <NoteTextField name="conditions" />
+        <NoteTextField name="destination" isSingleLine />
         <RuledHeading>{strings.evacuation.handover}</RuledHeading>
-        <NoteTextField group="evacuation" name="handoverTo" isSingleLine />
+        <NoteTextField name="handoverTo" isSingleLine />
         <HandoverTimeField />
       </ScrollContent>
     </NoteScreen>

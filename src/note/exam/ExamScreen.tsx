@@ -12,7 +12,6 @@ import {
 } from '../../domain/exam';
 import { strings } from '../../i18n/en';
 import { useServices } from '../../services/ServicesContext';
-import { BelowFold } from '../../ui/BelowFold';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
@@ -21,7 +20,7 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useNote, useNoteGetter } from '../NoteContext';
+import { useNote, useNoteGetter } from '../../stores/NoteContext';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
 import { useNoteCommands } from '../useNoteCommands';
 
@@ -122,10 +121,10 @@ export function ExamScreen(): ReactElement {
       <ScrollContent gap={8}>
         <ExamSummary />
         {EXAM_REGIONS.slice(0, VISIBLE_REGION_COUNT).map(renderRegionCard)}
-        <BelowFold>
+        
           {EXAM_REGIONS.slice(VISIBLE_REGION_COUNT).map(renderRegionCard)}
           <TrailingNextButton />
-        </BelowFold>
+        
       </ScrollContent>
     </NoteScreen>
   );

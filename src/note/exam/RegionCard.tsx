@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/useLayout';
 import { AutosavedTextField } from '../fields/AutosavedTextField';
 import { useAutosave, type AutosavedValue } from '../fields/useAutosave';
-import { useNote } from '../NoteContext';
+import { useNote } from '../../stores/NoteContext';
 
 const CARD_INSET = 24;
 

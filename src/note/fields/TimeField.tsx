@@ -1,11 +1,10 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement, ReactNode } from 'react';
 
-import { useNoteTimeFormat } from '../NoteContext';
+import { useNoteTimeFormat } from '../useNoteFormat';
 import { TimeSheet, type TimeSheetProps } from './TimeSheet';
-import type { AutosavedValue } from './useAutosave';
+import type { NoteField } from './useNoteField';
 import { Field, ValueButton } from '../../ui/Field';
-import { FailureNotice } from '../../ui/Notice';
 import { useSheets } from '../../ui/SheetHost';
 
 export function TimeField({
@@ -33,7 +32,7 @@ export function OptionalTimeField({
   field,
 }: {
   label: string;
-  field: AutosavedValue<number | null>;
+  field: NoteField<number | null>;
 }): ReactElement {
   return (
     <TimeField
@@ -41,8 +40,6 @@ export function OptionalTimeField({
       instant={field.value}
       onSet={field.setValue}
       onClear={() => field.setValue(null)}
-    >
-      <FailureNotice hasFailed={field.hasFailed} retry={field.flush} />
-    </TimeField>
+    />
   );
 }

@@ -5,7 +5,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 
-import { useNote, useNoteTimeFormat, usePatientHeader } from '../NoteContext';
+import { useNote } from '../../stores/NoteContext';
+import { useNoteTimeFormat, usePatientHeader } from '../useNoteFormat';
 import { useClockSetBackNotice } from './useClockSetBackNotice';
 import { isInLaterMinute, parseTimeDigits, setMinuteOfDay } from '../../domain/time';
 import { createTimeFormat } from '../../formatting/formatTime';
@@ -26,6 +27,8 @@ export interface TimeSheetProps {
   label: string;
   /** Null opens the sheet at the current time. */
   instant: number | null;
+  /** The time of a set, an intervention, a finding or an outcome. */
+  isTimeOfCare?: boolean;
   onSet(instant: number): void;
   onClear?(): void;
 }

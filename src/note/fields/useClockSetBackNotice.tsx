@@ -5,7 +5,8 @@ import { isInLaterMinute } from '../../domain/time';
 import { strings } from '../../i18n/en';
 import { useServices } from '../../services/ServicesContext';
 import { Notice } from '../../ui/Notice';
-import { useNote, useNoteTimeFormat } from '../NoteContext';
+import { useNote } from '../../stores/NoteContext';
+import { useNoteTimeFormat } from '../useNoteFormat';
 
 function getNewestEntryTime({ createdAt, vitalSets, interventions }: Note): number {
   return Math.max(createdAt, vitalSets.at(-1)?.takenAt ?? 0, interventions.at(-1)?.at ?? 0);

@@ -21,7 +21,7 @@ import { useSheets } from '../../ui/SheetHost';
 import { useAction } from '../../ui/useAction';
 import { useWakeLock } from '../../ui/useWakeLock';
 import { FailedSaveNotice } from '../FailedSaveNotice';
-import { useNoteGetter } from '../NoteContext';
+import { useNoteGetter } from '../../stores/NoteContext';
 import { NoteScreen } from '../NoteScreen';
 import { useNoteCommands } from '../useNoteCommands';
 import { useUnsavedWorkGetter } from '../useUnsavedWork';

@@ -13,7 +13,7 @@ import { FailureNotice } from '../../ui/Notice';
 import { ListContent } from '../../ui/ScrollContent';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { usePatientHeader } from '../NoteContext';
+import { usePatientHeader } from '../useNoteFormat';
 
 const { radio } = strings;
 

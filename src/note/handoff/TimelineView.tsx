@@ -13,7 +13,7 @@ import { Notice } from '../../ui/Notice';
 import { ListContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/useLayout';
-import { useNoteTimeFormat } from '../NoteContext';
+import { useNoteTimeFormat } from '../useNoteFormat';
 
 const TIME_COLUMN_WIDTH = 56;
 

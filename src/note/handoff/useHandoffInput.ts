@@ -2,7 +2,7 @@ import type { TempUnit } from '../../domain/temperature';
 import type { VitalsNotation } from '../../formatting/formatVitals';
 import type { HandoffInput } from '../../reports/handoffModel';
 import { useNow, useSetting } from '../../stores/StoresContext';
-import { useNote } from '../NoteContext';
+import { useNote } from '../../stores/NoteContext';
 import { useUnsavedWork } from '../useUnsavedWork';
 
 export function useHandoffInput(getNotation: (tempUnit: TempUnit) => VitalsNotation): HandoffInput {

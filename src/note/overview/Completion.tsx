@@ -15,13 +15,8 @@ import { Sheet } from '../../ui/Sheet';
 import { useSheets } from '../../ui/SheetHost';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
-import {
-  useNote,
-  useNoteGetter,
-  useNoteId,
-  useNoteTimeFormat,
-  usePatientHeader,
-} from '../NoteContext';
+import { useNote, useNoteGetter, useNoteId } from '../../stores/NoteContext';
+import { useNoteTimeFormat, usePatientHeader } from '../useNoteFormat';
 import { useNoteCommands } from '../useNoteCommands';
 import { useUnsavedWork, useUnsavedWorkGetter } from '../useUnsavedWork';
 

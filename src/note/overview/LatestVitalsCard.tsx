@@ -17,7 +17,8 @@ import { useNow, useSetting } from '../../stores/StoresContext';
 import { CardButton } from '../../ui/Card';
 import { Grid } from '../../ui/Grid';
 import { Text } from '../../ui/Text';
-import { useNote, useNoteId, useNoteTimeFormat } from '../NoteContext';
+import { useNote, useNoteId } from '../../stores/NoteContext';
+import { useNoteTimeFormat } from '../useNoteFormat';
 
 /** Systolic and diastolic are adjacent, on a row of their own where four columns fit. */
 const DISPLAY_ORDER: Metric[] = ['hr', 'rr', 'spo2', 'avpu', 'sbp', 'dbp', 'tempC'];

@@ -7,7 +7,7 @@ import { formatNameList } from '../../formatting/formatText';
 import { strings } from '../../i18n/en';
 import { openNotePage } from '../../shell/navigation';
 import { DividedList, LinkRow } from '../../ui/Card';
-import { useNoteId } from '../NoteContext';
+import { useNoteId } from '../../stores/NoteContext';
 
 function describeRequirement(requirement: MissingRequirement): string {
   switch (requirement.section) {

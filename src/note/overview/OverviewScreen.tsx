@@ -19,7 +19,6 @@ import { SettingsFailureNotice } from '../../settings/SettingsFailureNotice';
 import { openNotePage, replaceWithNote, returnToNoteList } from '../../shell/navigation';
 import { useNow, useSetting, useStores } from '../../stores/StoresContext';
 import { BackButton } from '../../ui/BackButton';
-import { BelowFold } from '../../ui/BelowFold';
 import { Button, IconButton } from '../../ui/Button';
 import { CardButton } from '../../ui/Card';
 import { ButtonPair, Grid } from '../../ui/Grid';
@@ -35,7 +34,8 @@ import { DeleteNoteSheet } from '../DeleteNoteSheet';
 import { PendingEntryNotices } from '../entries/PendingEntryNotices';
 import { useEntrySheets } from '../entries/useEntrySheets';
 import { FailedSaveNotice } from '../FailedSaveNotice';
-import { useNote, useNoteId, useNoteTimeFormat, usePatientHeader } from '../NoteContext';
+import { useNote, useNoteId } from '../../stores/NoteContext';
+import { useNoteTimeFormat, usePatientHeader } from '../useNoteFormat';
 import { useCreateNote } from '../useCreateNote';
 import { useNoteCommands } from '../useNoteCommands';
 
@@ -159,10 +159,10 @@ export function OverviewScreen(): ReactElement {
           onPress={() => openNotePage(noteId, 'handoff')}
         />
         {isDraft && <MarkCompleteButton />}
-        <BelowFold>
+        
           <AnotherPatientButton />
           <DeleteNoteButton />
-        </BelowFold>
+        
       </ScrollContent>
     </Screen>
   );

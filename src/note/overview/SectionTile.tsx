@@ -12,7 +12,7 @@ import { openNotePage } from '../../shell/navigation';
 import { CardButton } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { useNote, useNoteId } from '../NoteContext';
+import { useNote, useNoteId } from '../../stores/NoteContext';
 
 const { overview } = strings;
 

@@ -20,7 +20,7 @@ import { useEntryPersistence } from '../entries/useEntryPersistence';
 import { useEntryRemoval } from '../entries/useEntryRemoval';
 import { TimeField } from '../fields/TimeField';
 import { useClockSetBackNotice } from '../fields/useClockSetBackNotice';
-import { useNoteTimeFormat, usePatientHeader } from '../NoteContext';
+import { useNoteTimeFormat, usePatientHeader } from '../useNoteFormat';
 
 export function InterventionEditor({
   initialEntry,

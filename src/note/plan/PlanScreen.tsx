@@ -17,7 +17,7 @@ import { EntryCard } from '../entries/EntryCard';
 import { PendingEntryNotices } from '../entries/PendingEntryNotices';
 import { useEntrySheets } from '../entries/useEntrySheets';
 import { NoteTextField } from '../fields/AutosavedTextField';
-import { useNote } from '../NoteContext';
+import { useNote } from '../../stores/NoteContext';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
 
 interface InterventionRowProps {
@@ -64,7 +64,7 @@ function PlanFooterFields(): ReactElement {
   return (
     <View className="gap-4">
       <Button label={strings.plan.add} icon={Plus} onPress={useEntrySheets().addIntervention} />
-      <NoteTextField group="plan" name="monitoring" />
+      <NoteTextField name="monitoring" />
     </View>
   );
 }

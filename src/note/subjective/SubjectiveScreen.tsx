@@ -4,7 +4,6 @@ import { TEXT_LIMITS } from '../../domain/limits';
 import { hasContent } from '../../domain/text';
 import { PAIN_SCORES } from '../../domain/vitalSet';
 import { strings } from '../../i18n/en';
-import { BelowFold } from '../../ui/BelowFold';
 import { Button } from '../../ui/Button';
 import { RuledHeading } from '../../ui/Field';
 import { ButtonPair } from '../../ui/Grid';
@@ -21,13 +20,13 @@ function OnsetField(): ReactElement {
   return (
     <OptionalTimeField
       label={strings.fields.onsetAt}
-      field={useNoteField('subjective', 'onsetAt')}
+      field={useNoteField('onsetAt')}
     />
   );
 }
 
 function PainField(): ReactElement {
-  const field = useNoteField('subjective', 'painScore');
+  const field = useNoteField('painScore');
   return (
     <AutosavedChoiceField
       label={strings.fields.painScore}
@@ -42,7 +41,7 @@ function PainField(): ReactElement {
 
 /** A history field that offers the two common answers while it is empty. */
 function HistoryField({ name }: { name: 'allergies' | 'medications' | 'history' }): ReactElement {
-  const text = useNoteField('subjective', name);
+  const text = useNoteField(name);
   const label = strings.fields[name];
   return (
     <AutosavedTextField text={text} label={label} maxLength={TEXT_LIMITS[name]}>
@@ -69,20 +68,20 @@ export function SubjectiveScreen(): ReactElement {
       footer={<NextSectionButton section="subjective" />}
     >
       <ScrollContent>
-        <NoteTextField group="subjective" name="chiefComplaint" isRequired />
-        <NoteTextField group="subjective" name="mechanism" isRequired />
+        <NoteTextField name="chiefComplaint" isRequired />
+        <NoteTextField name="mechanism" isRequired />
         <OnsetField />
         <PainField />
         <RuledHeading>{strings.subjective.sampleHistory}</RuledHeading>
-        <NoteTextField group="subjective" name="symptoms" />
-        <BelowFold>
+        <NoteTextField name="symptoms" />
+        
           <HistoryField name="allergies" />
           <HistoryField name="medications" />
           <HistoryField name="history" />
-          <NoteTextField group="subjective" name="lastIntake" />
-          <NoteTextField group="subjective" name="events" />
-          <NoteTextField group="subjective" name="notes" />
-        </BelowFold>
+          <NoteTextField name="lastIntake" />
+          <NoteTextField name="events" />
+          <NoteTextField name="notes" />
+        
       </ScrollContent>
     </NoteScreen>
   );

@@ -25,7 +25,7 @@ import { useColors } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useLayout } from '../../ui/useLayout';
 import { useWakeLock } from '../../ui/useWakeLock';
-import { usePatientHeader } from '../NoteContext';
+import { usePatientHeader } from '../useNoteFormat';
 
 const DURATIONS_SECONDS = [15, 30, 60];
 const RING = { size: 264, radius: 124, strokeWidth: 14 };

@@ -27,7 +27,8 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useLayout } from '../../ui/useLayout';
-import { useNote, useNoteTimeFormat } from '../NoteContext';
+import { useNote } from '../../stores/NoteContext';
+import { useNoteTimeFormat } from '../useNoteFormat';
 
 type EditorDispatch = Dispatch<VitalSetEditorAction>;
 

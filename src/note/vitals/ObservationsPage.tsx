@@ -10,7 +10,6 @@ import {
 } from '../../domain/vitalSet';
 import { getObservationLabel } from '../../formatting/formatVitals';
 import { strings } from '../../i18n/en';
-import { BelowFold } from '../../ui/BelowFold';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { Field } from '../../ui/Field';
 import { ScrollContent } from '../../ui/ScrollContent';
@@ -100,9 +99,9 @@ export function ObservationsPage({
       <Text color="textSecondary">{strings.vitals.observationsHint}</Text>
       {OBSERVATION_NAMES.filter(isSkinObservation).map(renderField)}
       <SetTextField name="skin" value={record.skin} onChange={onChange} />
-      <BelowFold>
+      
         {OBSERVATION_NAMES.filter((name) => !isSkinObservation(name)).map(renderField)}
-      </BelowFold>
+      
     </ScrollContent>
   );
 }

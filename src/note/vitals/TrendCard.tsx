@@ -15,7 +15,7 @@ import { strings } from '../../i18n/en';
 import { useSetting } from '../../stores/StoresContext';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { useNoteTimeFormat } from '../NoteContext';
+import { useNoteTimeFormat } from '../useNoteFormat';
 
 export const TrendCard = memo(function TrendCard({
   metric,

@@ -17,7 +17,7 @@ import { useNow, useSetting } from '../../stores/StoresContext';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { useLayout } from '../../ui/useLayout';
-import { useNoteTimeFormat } from '../NoteContext';
+import { useNoteTimeFormat } from '../useNoteFormat';
 
 /** The padding and border of the card around the chart, both sides together. */
 const CARD_INSET = 34;

@@ -18,7 +18,7 @@ import { useLayout } from '../../ui/useLayout';
 import { useEntryPersistence } from '../entries/useEntryPersistence';
 import { TimeSheet } from '../fields/TimeSheet';
 import { useClockSetBackNotice } from '../fields/useClockSetBackNotice';
-import { useNoteTimeFormat, usePatientHeader } from '../NoteContext';
+import { useNoteTimeFormat, usePatientHeader } from '../useNoteFormat';
 
 function TimeButton({
   instant,

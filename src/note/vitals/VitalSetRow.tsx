@@ -21,7 +21,7 @@ import { Text } from '../../ui/Text';
 import { EntryCard } from '../entries/EntryCard';
 import { useEntryRemoval } from '../entries/useEntryRemoval';
 import { useEntrySheets } from '../entries/useEntrySheets';
-import { useNoteTimeFormat } from '../NoteContext';
+import { useNoteTimeFormat } from '../useNoteFormat';
 
 interface VitalSetRowProps {
   vitalSet: VitalSet;

@@ -13,7 +13,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ListContent, ScrollContent } from '../../ui/ScrollContent';
 import { PendingEntryNotices } from '../entries/PendingEntryNotices';
 import { useEntrySheets } from '../entries/useEntrySheets';
-import { useNote } from '../NoteContext';
+import { useNote } from '../../stores/NoteContext';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
 
 type VitalsTab = 'trends' | 'sets';

@@ -1,0 +1,117 @@
+import Check from 'lucide-react-native/icons/check';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+
+import { DeleteEntrySheet } from './DeleteEntrySheet';
+import { EntryTimeButton } from './EntryTimeButton';
+import { useEntryPersistence } from './useEntryPersistence';
+import type { HistoryEntry } from '../../domain/historyEntry';
+import { TEXT_LIMITS } from '../../domain/limits';
+import type { PendingHistoryEntry } from '../../domain/pendingEntry';
+import { setEntryTime } from '../../domain/timedEntry';
+import type { ValidationError } from '../../domain/validationError';
+import { describeHistoryEntry } from '../../formatting/describeEntry';
+import { describeEntryIssue } from '../../formatting/formatIssue';
+import { strings } from '../../i18n/en';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { Sheet } from '../../ui/Sheet';
+import { useSheets } from '../../ui/SheetHost';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { usePatientHeader } from '../useNoteFormat';
+
+interface EntryText {
+  label: string;
+  value: string;
+  maxLength: number;
+  createRecord(text: string): HistoryEntry;
+}
+
+/** Null for a kind of which only the time can be edited. */
+function getEntryText(record: HistoryEntry): EntryText | null {
+  switch (record.kind) {
+    case 'recheck':
+      return {
+        label: strings.entries.recheckText,
+        value: record.text,
+        maxLength: TEXT_LIMITS.findingText,
+        createRecord: (text) => ({ ...record, text }),
+      };
+    case 'move':
+      return {
+        label: strings.entries.newLocation,
+        value: record.locationText,
+        maxLength: TEXT_LIMITS.locationText,
+        createRecord: (locationText) => ({ ...record, locationText }),
+      };
+    case 'providerChange':
+      return {
+        label: strings.entries.newProvider,
+        value: record.providerName,
+        maxLength: TEXT_LIMITS.providerName,
+        createRecord: (providerName) => ({ ...record, providerName }),
+      };
+    case 'resolution':
+    case 'urgencyChange':
+    case 'modeChange':
+      return null;
+  }
+}
+
+/** Edits an entry that consists of a time and at most one text. */
+export function HistoryEntryEditor({ initialEntry }: { initialEntry: PendingHistoryEntry }): ReactElement {
+  const { openSheet, closeSheet } = useSheets();
+  const [entry, setEntry] = useState(initialEntry);
+  const [issue, setIssue] = useState<ValidationError | null>(null);
+  const { isStored, saveEntry } = useEntryPersistence(entry, setIssue);
+  const { record } = entry;
+  const description = describeHistoryEntry(record);
+  const entryText = getEntryText(record);
+
+  function setRecord(editedRecord: HistoryEntry): void {
+    setEntry({ ...entry, record: editedRecord });
+    setIssue(null);
+  }
+
+  return (
+    <Sheet
+      {...usePatientHeader()}
+      isFullHeight={entryText !== null}
+      title={description.label}
+      trailing={<EntryTimeButton instant={record.at} onSet={(at) => setRecord(setEntryTime(record, at))} />}
+      footer={
+        <>
+          {issue && <Notice isError message={describeEntryIssue(issue, entry)} />}
+          <Button label={strings.common.save} variant="accent" icon={Check} onPress={saveEntry} />
+        </>
+      }
+    >
+      <ScrollContent>
+        {entryText ? (
+          <TextField
+            isRequired
+            autoFocus={!isStored}
+            isSingleLine={record.kind !== 'recheck'}
+            isInvalid={issue?.code === 'empty'}
+            label={entryText.label}
+            value={entryText.value}
+            maxLength={entryText.maxLength}
+            onChangeText={(text) => setRecord(entryText.createRecord(text))}
+          />
+        ) : (
+          <Text variant="handoff">{description.text}</Text>
+        )}
+        {isStored && (
+          <Button
+            label={strings.entries.delete}
+            variant="dangerOutline"
+            icon={Trash}
+            onPress={() => openSheet(<DeleteEntrySheet entry={initialEntry.record} onDeleted={closeSheet} />)}
+          />
+        )}
+      </ScrollContent>
+    </Sheet>
+  );
+}
