@@ -1,25 +1,14 @@
 import type { Exam } from '../domain/exam';
-import type { Note } from '../domain/note';
-import type { UnsavedWork } from '../domain/pendingEntry';
 import { hasContent } from '../domain/text';
-import { createTimeFormat } from '../formatting/formatTime';
-import type { VitalsNotation } from '../formatting/formatVitals';
 import { strings } from '../i18n/en';
-
-export interface HandoffInput {
-  note: Note;
-  unsavedWork: UnsavedWork;
-  notation: VitalsNotation;
-  now: number;
-}
 
 export interface HandoffField {
   label: string;
   value: string;
-  /** A second statement under the value, with its own label. */
-  detail?: string | null;
+  /** Further statements under the value, each with its own label. */
+  details?: string[];
   /** The value is a statement that nothing was recorded. */
-  isGap?: boolean;
+  isMissing?: boolean;
 }
 
 export interface VitalsRow {
@@ -28,6 +17,7 @@ export interface VitalsRow {
   time: string;
   /** In the order of the table's headings. Null is a blank. */
   cells: (string | null)[];
+  /** The signs that have no column. */
   observations: HandoffField[];
 }
 
@@ -35,7 +25,9 @@ export interface VitalsRow {
 export type HandoffBlock =
   | { kind: 'notice'; message: string }
   | { kind: 'heading'; letter: string | null; title: string }
-  | { kind: 'gap' }
+  | { kind: 'emptySection' }
+  | { kind: 'patient'; fields: HandoffField[] }
+  | { kind: 'ongoing'; field: HandoffField }
   | { kind: 'fields'; fields: HandoffField[] }
   | { kind: 'vitals'; headings: string[]; rows: VitalsRow[] }
   | { kind: 'bodyFigure'; exam: Exam };
@@ -49,43 +41,15 @@ export function createOptionalField(label: string, value: string | null): Handof
 export function createRequiredField(label: string, value: string | null): HandoffField[] {
   return value !== null && hasContent(value)
     ? [{ label, value }]
-    : [{ label, value: strings.common.notRecorded, isGap: true }];
+    : [{ label, value: strings.common.notRecorded, isMissing: true }];
 }
 
-/** A default incident time is labeled as the start of a note. */
-export function getIncidentTimeLabel(note: Note): string {
-  const { handoff } = strings;
-  if (note.isIncidentTimeEntered) return handoff.incident;
-  return note.details.incidentAt === note.createdAt
-    ? handoff.noteStarted
-    : handoff.firstNoteStarted;
+/** One block for all of `fields`, or none if there are no fields. */
+export function createFieldsBlock(fields: HandoffField[]): HandoffBlock[] {
+  return fields.length > 0 ? [{ kind: 'fields', fields }] : [];
 }
 
-export interface EntryTimeFormat {
-  formatDate(instant: number): string | null;
-  formatTime(instant: number): string;
-  /** The time, after the date if there is one. */
-  formatInstant(instant: number): string;
-}
-
-/** Every time carries its date, unless all of the note's times are on the day of `reference`. */
-export function createEntryTimeFormat(note: Note, reference: number): EntryTimeFormat {
-  const { formatTime, formatShortDate, isSameDay } = createTimeFormat(
-    note.utcOffsetMinutes,
-    reference,
-  );
-  const instants = [
-    note.details.incidentAt,
-    note.subjective.onsetAt,
-    note.evacuation.handoverAt,
-    ...note.vitalSets.map(({ takenAt }) => takenAt),
-    ...note.interventions.map(({ at }) => at),
-  ];
-  const hasDates = instants.some((instant) => instant !== null && !isSameDay(instant, reference));
-  return {
-    formatTime,
-    formatDate: (instant) => (hasDates ? formatShortDate(instant) : null),
-    formatInstant: (instant) =>
-      hasDates ? `${formatShortDate(instant)} ${formatTime(instant)}` : formatTime(instant),
-  };
+/** One block per field, so that a list of any length is virtualized. */
+export function createListBlocks(fields: HandoffField[]): HandoffBlock[] {
+  return fields.map((field) => ({ kind: 'fields', fields: [field] }));
 }

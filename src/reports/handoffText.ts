@@ -1,20 +1,10 @@
-import type { HandoffBlock, HandoffField, VitalsRow } from './handoffModel';
+import { formatFieldLines } from './fieldText';
+import { buildFullNote } from './fullNote';
+import type { HandoffBlock, VitalsRow } from './handoffModel';
+import type { ReportInput } from './reportInput';
 import { strings } from '../i18n/en';
 
-const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
-const DETAIL_INDENT = '  ';
-const CONTINUATION_INDENT = '    ';
 const BLANK_CELL = '-';
-
-/** Indented, no line of the provider's text can pass for a heading, a field or a table row. */
-function indentContinuationLines(text: string): string {
-  return text.replace(LINE_BREAK, `$&${CONTINUATION_INDENT}`);
-}
-
-function formatField({ label, value, detail }: HandoffField): string[] {
-  const lines = [`${label}: ${value}`, ...(detail ? [DETAIL_INDENT + detail] : [])];
-  return lines.map(indentContinuationLines);
-}
 
 function formatVitalsRow({ date, time, cells }: VitalsRow): string {
   return [date ? `${date} ${time}` : time, ...cells.map((cell) => cell ?? BLANK_CELL)].join(' | ');
@@ -26,21 +16,26 @@ function formatBlock(block: HandoffBlock): string[] {
       return [block.message];
     case 'heading':
       return ['', block.title.toUpperCase()];
-    case 'gap':
+    case 'emptySection':
       return [strings.handoff.nothingRecorded];
+    case 'patient':
     case 'fields':
-      return block.fields.flatMap(formatField);
+      return block.fields.flatMap(formatFieldLines);
+    case 'ongoing':
+      return formatFieldLines(block.field);
     case 'vitals':
       return [
         [strings.handoff.timeColumn, ...block.headings].join(' | '),
         ...block.rows.map(formatVitalsRow),
-        ...block.rows.flatMap(({ observations }) => observations.flatMap(formatField)),
+        ...block.rows.flatMap(({ observations }) => observations.flatMap(formatFieldLines)),
       ];
     case 'bodyFigure':
       return ['', `${strings.sections.exam}:`];
   }
 }
 
-export function formatHandoffText(blocks: HandoffBlock[]): string {
-  return [strings.handoff.documentTitle.toUpperCase(), ...blocks.flatMap(formatBlock)].join('\n');
+/** The full note as shared text. */
+export function formatHandoffText(input: ReportInput): string {
+  const title = strings.handoff.documentTitle.toUpperCase();
+  return [title, ...buildFullNote(input).flatMap(formatBlock)].join('\n');
 }

@@ -1,64 +1,49 @@
-import { getIncidentTimeLabel, type HandoffInput } from './handoffModel';
-import { createInterventionField } from './noteFields';
-import { hasContent } from '../domain/text';
+import { createReportFormat } from './reportFormat';
+import { listNoticeMessages } from './reportHeader';
+import type { ReportInput } from './reportInput';
+import { listTimelineEvents, type TimelineEvent } from './timelineEvents';
 import { getMinuteIndex } from '../domain/time';
-import { describeVitalSet } from '../formatting/formatVitals';
+import { sortStably } from '../domain/timedEntry';
 import { strings } from '../i18n/en';
 
-export interface TimelineEvent {
-  /** Null for a handover whose time was not recorded. It is listed last. */
-  instant: number | null;
-  label: string;
-  value?: string;
-  detail?: string | null;
+export interface TimelineRow extends TimelineEvent {
+  /** Null if no time was recorded. */
+  time: string | null;
+  /** The heading above the first row of a day, and null for its other rows. */
+  dayHeading: string | null;
 }
 
-/** Events in time order. Those in the same minute keep the order in which care usually runs. */
-export function buildTimeline({
-  note,
-  notation,
-}: Pick<HandoffInput, 'note' | 'notation'>): TimelineEvent[] {
-  const { timeline } = strings;
-  const { details, subjective, evacuation } = note;
-  const handover = {
-    instant: evacuation.handoverAt,
-    label: strings.evacuation.handover,
-    value: evacuation.handoverTo,
+/** The screen and the shared text are both rendered from it. */
+export interface Timeline {
+  notices: string[];
+  /** Oldest first, followed by the events that have no time. */
+  rows: TimelineRow[];
+}
+
+function getSortMinute({ instant }: TimelineEvent): number {
+  return getMinuteIndex(instant ?? Number.MAX_SAFE_INTEGER);
+}
+
+export function buildTimeline(input: ReportInput): Timeline {
+  const format = createReportFormat(input);
+  const events = sortStably(
+    listTimelineEvents(input.note, format),
+    (first, second) => getSortMinute(first) - getSortMinute(second),
+  );
+
+  function getDayHeading({ instant }: TimelineEvent, previous?: TimelineEvent): string | null {
+    if (instant === null) return previous?.instant === null ? null : strings.timeline.noTime;
+    const previousInstant = previous?.instant ?? null;
+    const isSameDay = previousInstant !== null && format.isSameDay(previousInstant, instant);
+    return isSameDay ? null : format.formatFullDate(instant);
+  }
+
+  return {
+    notices: listNoticeMessages(input, format),
+    rows: events.map((event, index) => ({
+      ...event,
+      time: event.instant === null ? null : format.formatTime(event.instant),
+      dayHeading: getDayHeading(event, events[index - 1]),
+    })),
   };
-  const events: TimelineEvent[] = [
-    {
-      instant: details.incidentAt,
-      label: getIncidentTimeLabel(note),
-      value: note.isIncidentTimeEntered ? subjective.mechanism : '',
-    },
-    {
-      instant: subjective.onsetAt,
-      label: strings.fields.onsetAt,
-      value: subjective.chiefComplaint,
-    },
-    ...note.vitalSets.map((vitalSet) => ({
-      instant: vitalSet.takenAt,
-      label: timeline.vitals,
-      value: describeVitalSet(vitalSet, notation),
-    })),
-    ...note.interventions.map((intervention) => ({
-      instant: intervention.at,
-      ...createInterventionField(timeline.intervention, intervention),
-    })),
-    handover,
-    { instant: note.completedAt, label: timeline.completed },
-  ];
-  const getMinute = ({ instant }: TimelineEvent): number => getMinuteIndex(instant ?? 0);
-  const timedEvents = events
-    .map((event, index) => ({ event, index }))
-    .filter(({ event }) => event.instant !== null)
-    // The index breaks ties, because the sort of Hermes is not guaranteed to be stable.
-    .sort(
-      (first, second) =>
-        getMinute(first.event) - getMinute(second.event) || first.index - second.index,
-    )
-    .map(({ event }) => event);
-  return handover.instant === null && hasContent(handover.value)
-    ? [...timedEvents, handover]
-    : timedEvents;
 }

@@ -1,16 +1,16 @@
-import type { HandoffInput } from '../../src/reports/handoffModel';
-import { getAsciiNotation } from '../../src/formatting/formatVitals';
+import type { ReportInput } from '../../src/reports/reportInput';
+import { getAsciiNotation } from '../../src/formatting/vitalsNotation';
 import { DEFAULT_NOW } from '../fakes/fakeClock';
 import { buildNote, type NoteOverrides } from './note';
 
-/** The input of shared text: ASCII notation in °C, with no unsaved work. */
+/** The input of shared text: ASCII notation in °C, with no failed save. */
 export function buildHandoffInput(
   noteOverrides: NoteOverrides = {},
-  overrides: Partial<HandoffInput> = {},
-): HandoffInput {
+  overrides: Partial<ReportInput> = {},
+): ReportInput {
   return {
     note: buildNote(noteOverrides),
-    unsavedWork: { pendingEntries: [], hasFailedSave: false },
+    hasFailedSave: false,
     notation: getAsciiNotation('C'),
     now: DEFAULT_NOW,
     ...overrides,

@@ -1,0 +1,43 @@
+import type { ReportInput } from './reportInput';
+import { EXAM_REGIONS } from '../domain/exam';
+import type { Note } from '../domain/note';
+import { getRegionHistory } from '../domain/regionHistory';
+import { getEntryTime, listAllEntries } from '../domain/timedEntry';
+import type { EntryFormat } from '../formatting/describeEntry';
+import { createTimeFormat, type TimeFormat } from '../formatting/formatTime';
+
+/** How the full note and the timeline print values. Dates are relative to the incident's day. */
+export interface ReportFormat extends EntryFormat, TimeFormat {
+  /** The date that `formatInstant` prints before the time, or null if it prints none. */
+  formatDateIfNeeded(instant: number): string | null;
+}
+
+function listCareTimes(note: Note): number[] {
+  return [
+    note.subjective.onsetAt,
+    note.evacuation.outcomeAt,
+    ...listAllEntries(note).map(getEntryTime),
+    ...note.interventions.flatMap(({ stoppedAt, responseAt }) => [stoppedAt, responseAt]),
+    ...EXAM_REGIONS.map((region) => getRegionHistory(note, region)?.notedAt ?? null),
+  ].filter((instant) => instant !== null);
+}
+
+/** If care spans days, every time has its date. Otherwise only a time on another day has one. */
+export function createReportFormat({ note, notation }: ReportInput): ReportFormat {
+  const { incidentAt } = note.details;
+  const timeFormat = createTimeFormat(note.utcOffsetMinutes, incidentAt);
+  const isOtherDay = (instant: number): boolean => !timeFormat.isSameDay(instant, incidentAt);
+  const spansDays = listCareTimes(note).some(isOtherDay);
+
+  function formatDateIfNeeded(instant: number): string | null {
+    return spansDays || isOtherDay(instant) ? timeFormat.formatShortDate(instant) : null;
+  }
+
+  function formatInstant(instant: number): string {
+    const date = formatDateIfNeeded(instant);
+    const time = timeFormat.formatTime(instant);
+    return date ? `${date} ${time}` : time;
+  }
+
+  return { ...timeFormat, notation, formatDateIfNeeded, formatInstant };
+}
