@@ -5,11 +5,15 @@ import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-cont
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
+import { NoticeLineLimitContext } from './Notice';
 import { PinnedNoticeContext } from './PinnedNoticeContext';
 import { TopLayerContext } from './TopLayerContext';
+import { useLayout } from './useLayout';
 import { strings } from '../i18n/en';
 
 const MIN_BOTTOM_PADDING = 12;
+/** Above the keyboard of a short phone, a taller notice would cover the focused input. */
+const SHORT_NOTICE_LINE_COUNT = 2;
 
 interface FooterProps {
   /** On a sheet, the footer takes the sheet's color and has no top line. */
@@ -19,9 +23,13 @@ interface FooterProps {
   children?: ReactNode;
 }
 
-function PinnedNotice(): ReactNode {
+function PinnedNotice({ isKeyboardVisible }: { isKeyboardVisible: boolean }): ReactElement | null {
   const notice = useContext(PinnedNoticeContext);
-  return useContext(TopLayerContext) ? notice : null;
+  const isTopLayer = useContext(TopLayerContext);
+  const { isShort } = useLayout();
+  if (!isTopLayer) return null;
+  const lineLimit = isShort && isKeyboardVisible ? SHORT_NOTICE_LINE_COUNT : undefined;
+  return <NoticeLineLimitContext value={lineLimit}>{notice}</NoticeLineLimitContext>;
 }
 
 /** The pinned notice and actions. It stays above an open keyboard, with a button that hides it. */
@@ -43,7 +51,7 @@ export function Footer({ isOnSheet, onHeightChange, children }: FooterProps): Re
       >
         {/* The gap after this empty view is top padding that exists only when something follows. */}
         <View />
-        <PinnedNotice />
+        <PinnedNotice isKeyboardVisible={isKeyboardVisible} />
         {hasActions && (
           <View className="flex-row items-end gap-2">
             <View className="flex-1 gap-2">{children}</View>

@@ -30,7 +30,9 @@ export function KeypadCell({
   isInvalid,
   onPress,
 }: KeypadCellProps): ReactElement {
-  const { isNarrow } = useLayout();
+  const { isNarrow, isLargeText } = useLayout();
+  // At a large text size, the grid has fewer and wider columns.
+  const isCompact = isNarrow && !isLargeText;
   const isHighlighted = isTextSelected && text !== '';
   const emphasisClass = isInvalid
     ? 'border-danger bg-dangerSubtle'
@@ -38,7 +40,7 @@ export function KeypadCell({
   // The padding offsets the difference in border width, so that the text does not shift.
   const borderClass =
     isActive || isInvalid ? `border-2 ${emphasisClass}` : 'border border-outline p-px';
-  const fullSizeVariant = isNarrow ? 'value' : 'title';
+  const fullSizeVariant = isCompact ? 'value' : 'title';
   return (
     <Touchable
       aria-label={text === '' ? label : `${label}, ${text}`}
@@ -47,13 +49,13 @@ export function KeypadCell({
       className={`grow rounded-control ${borderClass}`}
       onPress={onPress}
     >
-      <View className={isNarrow ? 'px-0.5 py-0.5' : 'px-1.5 py-1.5'}>
-        <Text color="textSecondary" className={isNarrow ? 'pl-0.5' : 'pl-1'}>
+      <View className={isCompact ? 'px-0.5 py-0.5' : 'px-1.5 py-1.5'}>
+        <Text color="textSecondary" className={isCompact ? 'pl-0.5' : 'pl-1'}>
           {label}
         </Text>
         <View className="min-h-9 flex-row items-center">
           <View
-            className={`shrink rounded-lg ${isNarrow ? 'px-0.5' : 'px-1'} ${isHighlighted ? 'bg-accent' : ''}`}
+            className={`shrink rounded-lg ${isCompact ? 'px-0.5' : 'px-1'} ${isHighlighted ? 'bg-accent' : ''}`}
           >
             <Text
               variant={text.length > MAX_FULL_SIZE_LENGTH ? 'label' : fullSizeVariant}

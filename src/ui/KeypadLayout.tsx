@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
+import { PinnedRegion } from './PinnedRegion';
 import { Text } from './Text';
 
 /** The value area shrinks first, down to one row of cells. Only then does the message shrink. */
@@ -35,12 +36,18 @@ export function KeypadLayout({
       >
         {children}
       </ScrollView>
-      {message ? (
-        <ScrollView persistentScrollbar style={MESSAGE_AREA_STYLE} contentContainerClassName="px-4">
-          {message}
-        </ScrollView>
-      ) : null}
-      {keypad}
+      <PinnedRegion>
+        {message ? (
+          <ScrollView
+            persistentScrollbar
+            style={MESSAGE_AREA_STYLE}
+            contentContainerClassName="px-4"
+          >
+            {message}
+          </ScrollView>
+        ) : null}
+        {keypad}
+      </PinnedRegion>
     </View>
   );
 }

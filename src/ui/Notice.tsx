@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
@@ -11,6 +11,9 @@ import type { Action } from './useAction';
 import { useAnnouncement } from './useAnnouncement';
 import { useLayout } from './useLayout';
 import { strings } from '../i18n/en';
+
+/** The `numberOfLines` of a message. It is undefined, and so unlimited, by default. */
+export const NoticeLineLimitContext = createContext<number | undefined>(undefined);
 
 interface NoticeProps {
   message: string;
@@ -23,6 +26,7 @@ interface NoticeProps {
 export function Notice({ message, isError = false, icon, action }: NoticeProps): ReactElement {
   const color = isError ? 'danger' : 'accent';
   const { isLargeText, isNarrow } = useLayout();
+  const lineLimit = useContext(NoticeLineLimitContext);
   useAnnouncement(isError ? message : null);
   return (
     <View
@@ -30,7 +34,13 @@ export function Notice({ message, isError = false, icon, action }: NoticeProps):
     >
       <View className="shrink grow flex-row items-center gap-2 py-1">
         {!isNarrow && <Icon icon={icon ?? (isError ? CircleAlert : Info)} color={color} />}
-        <Text role={isError ? 'alert' : undefined} variant="label" color={color} className="shrink">
+        <Text
+          role={isError ? 'alert' : undefined}
+          variant="label"
+          color={color}
+          numberOfLines={lineLimit}
+          className="shrink"
+        >
           {message}
         </Text>
       </View>

@@ -2,6 +2,7 @@ import { createContext, useState, type ReactElement, type ReactNode } from 'reac
 import { View } from 'react-native';
 
 import { Footer } from './Footer';
+import { PinnedRegion } from './PinnedRegion';
 
 /** The height of a footer with one row of buttons. */
 const MIN_FOOTER_HEIGHT = 88;
@@ -31,7 +32,7 @@ export function PageLayout({ header, footer, isOnSheet, children }: PageLayoutPr
   return (
     <>
       <View>
-        {header}
+        <PinnedRegion>{header}</PinnedRegion>
         {isScrolled && (
           <View testID="header-hairline" className="absolute inset-x-0 bottom-0 h-px bg-divider" />
         )}
@@ -39,12 +40,14 @@ export function PageLayout({ header, footer, isOnSheet, children }: PageLayoutPr
       <View className={isOnSheet ? 'shrink grow' : 'flex-1'}>
         <PageContext value={{ footerHeight, setIsScrolled }}>{children}</PageContext>
       </View>
-      <Footer
-        isOnSheet={isOnSheet}
-        onHeightChange={(height) => setFooterHeight(Math.max(MIN_FOOTER_HEIGHT, height))}
-      >
-        {footer}
-      </Footer>
+      <PinnedRegion>
+        <Footer
+          isOnSheet={isOnSheet}
+          onHeightChange={(height) => setFooterHeight(Math.max(MIN_FOOTER_HEIGHT, height))}
+        >
+          {footer}
+        </Footer>
+      </PinnedRegion>
     </>
   );
 }
