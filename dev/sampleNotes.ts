@@ -16,39 +16,39 @@ async function recordPatient(
   const startedAt = setMinute(0);
   const { id } = await repository.createNote({ providerName: 'M.O., WEMT' });
   const incidentAt = startedAt - patient.incidentMinutesBeforeStart * millisecondsInMinute;
-  await repository.updateFields(id, 'details', { ...patient.details, incidentAt });
-  await repository.updateFields(id, 'subjective', patient.subjective);
+  await repository.editNote(id, { type: 'setFields', patch: { ...patient.details, incidentAt } });
+  await repository.editNote(id, { type: 'setFields', patch: patient.subjective });
 
   for (const { minute, ...values } of patient.vitalSets) {
-    await repository.saveVitalSet(id, {
+    await repository.editNote(id, { type: 'saveEntry', entry: {
       ...createBlankVitalSet(createId(), setMinute(minute)),
       ...values,
-    });
+    } });
   }
   for (const { minute, description, response } of patient.interventions) {
-    await repository.saveIntervention(id, {
+    await repository.editNote(id, { type: 'saveEntry', entry: {
       id: createId(),
       at: setMinute(minute),
       description,
       response,
-    });
+    } });
   }
   for (const [region, text] of Object.entries(patient.findings)) {
-    await repository.updateExamFinding(id, region as ExamRegion, { state: 'Findings', text });
+    await repository.editNote(id, { type: 'setFinding', region as ExamRegion, patch: { state: 'Findings', text } });
   }
   const regions = EXAM_REGIONS.filter((region) => !patient.unexaminedRegions.includes(region));
-  await repository.changeExamStates(id, { regions, from: 'NotExamined', to: 'NoFindings' });
+  await repository.editNote(id, { type: 'changeExamStates',  regions, from: 'NotExamined', to: 'NoFindings'  });
   for (const text of patient.problems)
-    await repository.saveDifferential(id, { id: createId(), text });
-  await repository.updateFields(id, 'assessment', { anticipated: patient.anticipated });
-  await repository.updateFields(id, 'plan', { monitoring: patient.monitoring });
-  await repository.updateFields(id, 'evacuation', patient.evacuation);
+    await repository.editNote(id, { type: 'saveDifferential', differential: { id: createId(), text } });
+  await repository.editNote(id, { type: 'setFields', patch: { anticipated: patient.anticipated } });
+  await repository.editNote(id, { type: 'setFields', patch: { monitoring: patient.monitoring } });
+  await repository.editNote(id, { type: 'setFields', patch: patient.evacuation });
 
   if (patient.completionMinute === undefined) return;
-  await repository.updateFields(id, 'evacuation', {
+  await repository.editNote(id, { type: 'setFields', patch: {
     handoverAt: setMinute(patient.completionMinute),
-  });
-  await repository.completeNote(id);
+  } });
+  await repository.editNote(id, { type: 'completeNote' });
 }
 
 /** Returns a storage that fills its database with the sample notes if it opens empty. */

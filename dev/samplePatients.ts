@@ -1,5 +1,5 @@
 import type { ExamRegion } from '../src/domain/exam';
-import type { Details, Evacuation, Subjective } from '../src/domain/note';
+import type { Details, Evacuation, Subjective } from '../src/domain/fields';
 import type { VitalSet } from '../src/domain/vitalSet';
 
 /** A fictional note. Each `minute` counts from the start of the note. */

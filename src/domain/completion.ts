@@ -1,5 +1,5 @@
-import { listRegionsInState, type ExamRegion } from './exam';
 import type { Differential } from './differential';
+import { listRegionsInState, type ExamRegion } from './exam';
 import type { Note } from './note';
 import { hasContent } from './text';
 

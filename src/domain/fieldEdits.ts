@@ -2,12 +2,12 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { deleteEntry, saveEntry } from './entryEdits';
 import type { ExamFinding, ExamRegion } from './exam';
+import { createFactKey } from './fact';
 import { createFieldGroups, getFields, type Fields } from './fields';
 import type { Note } from './note';
 import type { EditContext } from './noteEdit';
 import { listRegionEntries } from './regionHistory';
 import { getReportedFacts } from './reportCheckpoint';
-import { createFactKey } from './fact';
 import { hasContent } from './text';
 import { findLatestEntry, type EntryOfKind } from './timedEntry';
 

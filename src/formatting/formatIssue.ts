@@ -10,7 +10,11 @@ import { strings } from '../i18n/en';
 
 const { validation, metrics } = strings;
 
-export function describeNumberIssue(name: string, code: NumberIssueCode, range: NumberRange): string {
+export function describeNumberIssue(
+  name: string,
+  code: NumberIssueCode,
+  range: NumberRange,
+): string {
   switch (code) {
     case 'outOfRange':
       return validation.outOfRange(name, String(range.min), String(range.max));
@@ -31,7 +35,11 @@ function describeCellIssue(field: string, code: NumberIssueCode, entry: PendingV
   const { tempUnit, glucoseUnit } = entry;
   if (field === 'tempC' && code === 'outOfRange') return describeTemperatureRange(tempUnit);
   if (field === 'glucose' && glucoseUnit)
-    return describeNumberIssue(validation.glucoseName(glucoseUnit), code, QUANTITY_RANGES[glucoseUnit]);
+    return describeNumberIssue(
+      validation.glucoseName(glucoseUnit),
+      code,
+      QUANTITY_RANGES[glucoseUnit],
+    );
   const sign = KEYED_SIGN_NAMES.find((name) => name === field);
   if (!sign) return strings.common.saveFailed;
   return describeNumberIssue(metrics.names[sign], code, getEntryRange(sign, tempUnit));

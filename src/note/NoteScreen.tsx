@@ -1,11 +1,11 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement, ReactNode } from 'react';
 
-import { useNoteId } from '../stores/NoteContext';
 import { usePatientHeader } from './useNoteFormat';
 import { SECTIONS, type Section } from '../domain/completion';
 import { strings } from '../i18n/en';
 import { replaceWithNotePage, returnToOverview } from '../shell/navigation';
+import { useNoteId } from '../stores/NoteContext';
 import { BackButton } from '../ui/BackButton';
 import { Button, IconButton } from '../ui/Button';
 import { Header } from '../ui/Header';
@@ -22,17 +22,38 @@ interface NoteScreenProps {
 }
 
 export function HandoffButton({ onPress }: { onPress(): void }): ReactElement {
-  return <IconButton label={strings.overview.handoff} icon={FileText} variant="tinted" onPress={onPress} />;
+  return (
+    <IconButton
+      label={strings.overview.handoff}
+      icon={FileText}
+      variant="tinted"
+      onPress={onPress}
+    />
+  );
 }
 
 /** A screen inside a note: it names the patient, and Back returns to the overview. */
-export function NoteScreen({ title, tabs, isHandoff, footer, children }: NoteScreenProps): ReactElement {
+export function NoteScreen({
+  title,
+  tabs,
+  isHandoff,
+  footer,
+  children,
+}: NoteScreenProps): ReactElement {
   const noteId = useNoteId();
   const backButton = <BackButton onPress={() => returnToOverview(noteId)} />;
   const handoffButton = <HandoffButton onPress={() => replaceWithNotePage(noteId, 'handoff')} />;
   return (
     <Screen
-      header={<Header {...usePatientHeader()} title={title} tabs={tabs} leading={backButton} trailing={!isHandoff && handoffButton} />}
+      header={
+        <Header
+          {...usePatientHeader()}
+          title={title}
+          tabs={tabs}
+          leading={backButton}
+          trailing={!isHandoff && handoffButton}
+        />
+      }
       footer={footer}
     >
       {children}

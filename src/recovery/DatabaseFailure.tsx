@@ -6,11 +6,11 @@ import { strings } from '../i18n/en';
 import { useCommands, useDatabase } from '../stores/StoresContext';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { useCommand } from '../ui/CommandRunner';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Text } from '../ui/Text';
-import { useCommand } from '../ui/CommandRunner';
 
 interface DatabaseFailureProps {
   title: string;
@@ -31,7 +31,9 @@ export function DatabaseFailure({
   const { recovery } = strings;
   const files = useDatabase((state) => state.files);
   const { switchFile } = useCommands();
-  const continueInFile = useCommand((fileNumber: number) => switchFile(fileNumber).then(onFileSwitched));
+  const continueInFile = useCommand((fileNumber: number) =>
+    switchFile(fileNumber).then(onFileSwitched),
+  );
   const retryOpening = useCommand(onRetry);
   const fileNumbers = files?.fileNumbers ?? [];
   const otherFileNumbers = fileNumbers.filter(
@@ -41,13 +43,7 @@ export function DatabaseFailure({
   return (
     <Screen
       header={header}
-      footer={
-        <Button
-          label={strings.common.tryAgain}
-          variant="accent"
-          onPress={retryOpening}
-        />
-      }
+      footer={<Button label={strings.common.tryAgain} variant="accent" onPress={retryOpening} />}
     >
       <ScrollContent>
         <EmptyState isError icon={DatabaseX} title={title} body={recovery.reasons[reason]}>

@@ -14,7 +14,12 @@ export function FileRecoveryScreen(): ReactElement {
   return (
     <PinnedNoticeContext value={null}>
       <DatabaseFailure
-        header={<Header title={strings.recovery.useAnotherFile} leading={<BackButton onPress={returnToPreviousScreen} />} />}
+        header={
+          <Header
+            title={strings.recovery.useAnotherFile}
+            leading={<BackButton onPress={returnToPreviousScreen} />}
+          />
+        }
         title={strings.recovery.writeFailedTitle}
         reason="corrupt"
         onRetry={() => retrySaving().then(returnToPreviousScreen)}

@@ -70,7 +70,13 @@ export function NoteNotFoundScreen(): ReactElement {
   );
 }
 
-export function NoteReadFailureScreen({ reason, onRetry }: { reason: StorageErrorReason; onRetry(): void }): ReactElement {
+export function NoteReadFailureScreen({
+  reason,
+  onRetry,
+}: {
+  reason: StorageErrorReason;
+  onRetry(): void;
+}): ReactElement {
   return (
     <RecoveryScreen
       icon={TriangleAlert}

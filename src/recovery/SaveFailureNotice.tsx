@@ -23,7 +23,9 @@ export function SaveFailureNotice(): ReactElement | null {
   return (
     <Notice
       isError
-      message={hasKnownCause ? recovery.withCause(message, recovery.writeFailureCauses[reason]) : message}
+      message={
+        hasKnownCause ? recovery.withCause(message, recovery.writeFailureCauses[reason]) : message
+      }
       action={
         reason === 'corrupt'
           ? { label: recovery.useAnotherFile, onPress: openFileRecovery }

@@ -6,7 +6,13 @@ import { NoteContext, useIsNoteLoaded } from '../stores/NoteContext';
 import { useCommands } from '../stores/StoresContext';
 
 /** Keeps one note in memory, and renders `children` with it. */
-export function NoteLoader({ noteId, children }: { noteId: string; children: ReactNode }): ReactNode {
+export function NoteLoader({
+  noteId,
+  children,
+}: {
+  noteId: string;
+  children: ReactNode;
+}): ReactNode {
   const { retainNote, loadNote } = useCommands();
   const isLoaded = useIsNoteLoaded(noteId);
   const [failure, setFailure] = useState<StorageErrorReason | 'missing' | null>(null);

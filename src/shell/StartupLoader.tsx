@@ -6,7 +6,12 @@ import { useAppLifecycle } from './useAppLifecycle';
 import { strings } from '../i18n/en';
 import { DatabaseFailure } from '../recovery/DatabaseFailure';
 import { SaveFailureNotice } from '../recovery/SaveFailureNotice';
-import { useAreSettingsLoaded, useCommands, useDatabase, useSetting } from '../stores/StoresContext';
+import {
+  useAreSettingsLoaded,
+  useCommands,
+  useDatabase,
+  useSetting,
+} from '../stores/StoresContext';
 import { BusyOverlay } from '../ui/BusyOverlay';
 import { CommandRunner } from '../ui/CommandRunner';
 import { FONT_FILES } from '../ui/fonts';

@@ -55,7 +55,10 @@ export function createAppCommands(
 
     async enterBackground() {
       await leaveForeground();
-      await databaseStore.getState().repository?.rebuildFile().catch(() => undefined);
+      await databaseStore
+        .getState()
+        .repository?.rebuildFile()
+        .catch(() => undefined);
     },
 
     async switchFile(fileNumber) {

@@ -1,6 +1,6 @@
-import type { StateStores } from './stateStores';
 import { createNoteWriter, type NoteWriter } from './noteWriter';
 import { applyStagedEdits } from './openNotesStore';
+import type { StateStores } from './stateStores';
 import type { Note } from '../domain/note';
 import type { NoteRepository } from '../domain/repository';
 import type { Services } from '../services/services';

@@ -85,7 +85,8 @@ export function createNoteListStore(
         if (isWatched) void get().reloadNotes();
       },
 
-      showNewestNotes: () => set({ filter: NO_FILTER, scrollResetCount: get().scrollResetCount + 1 }),
+      showNewestNotes: () =>
+        set({ filter: NO_FILTER, scrollResetCount: get().scrollResetCount + 1 }),
 
       resetList() {
         set({ filter: NO_FILTER, result: null, failureReason: null });

@@ -144,9 +144,10 @@ it('9. shares the SOAP text with the vitals table', async () => {
 it('10. deletes a note with all of its child rows', async () => {
   const app = await renderNote({
     async seed(repository, noteId) {
-      for (const hr of [80, 88, 96]) await repository.saveVitalSet(noteId, buildVitalSet({ hr }));
-      await repository.saveIntervention(noteId, buildIntervention());
-      await repository.saveIntervention(noteId, buildIntervention());
+      for (const hr of [80, 88, 96])
+        await repository.editNote(noteId, { type: 'saveEntry', entry: buildVitalSet({ hr }) });
+      await repository.editNote(noteId, { type: 'saveEntry', entry: buildIntervention() });
+      await repository.editNote(noteId, { type: 'saveEntry', entry: buildIntervention() });
     },
   });
 

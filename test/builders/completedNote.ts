@@ -7,5 +7,5 @@ export async function fillAndCompleteNote(
   noteId: string,
 ): Promise<Note> {
   await fillRequiredFields(repository, noteId);
-  return repository.completeNote(noteId);
+  return repository.editNote(noteId, { type: 'completeNote' });
 }

@@ -8,7 +8,7 @@ export async function createLabeledNotes(
   const noteIds = [];
   for (const patientLabel of patientLabels) {
     const { id } = await repository.createNote({ providerName: '' });
-    await repository.updateFields(id, 'details', { patientLabel });
+    await repository.editNote(id, { type: 'setFields', patch: { patientLabel } });
     noteIds.push(id);
   }
   return noteIds;

@@ -1,5 +1,6 @@
 import { EXAM_REGIONS, type Exam, type ExamState } from '../../src/domain/exam';
-import type { FieldGroupName, FieldGroups, Note } from '../../src/domain/note';
+import type { FieldGroupName, FieldGroups } from '../../src/domain/fields';
+import type { Note } from '../../src/domain/note';
 import { DEFAULT_NOW, DEFAULT_UTC_OFFSET_MINUTES } from '../fakes/fakeClock';
 
 export type NoteOverrides = Partial<Omit<Note, FieldGroupName | 'exam'>> & {

@@ -1,4 +1,4 @@
-import type { Intervention } from '../../src/domain/note';
+import type { Intervention } from '../../src/domain/intervention';
 import type { NoteRepository } from '../../src/domain/repository';
 import type { VitalSet } from '../../src/domain/vitalSet';
 import { buildIntervention, buildVitalSet } from './entries';
@@ -8,7 +8,7 @@ type NoteSeed = (repository: NoteRepository, noteId: string) => Promise<void>;
 export function seedVitalSets(...overridesList: Partial<VitalSet>[]): NoteSeed {
   return async (repository, noteId) => {
     for (const overrides of overridesList) {
-      await repository.saveVitalSet(noteId, buildVitalSet(overrides));
+      await repository.editNote(noteId, { type: 'saveEntry', entry: buildVitalSet(overrides) });
     }
   };
 }
@@ -16,7 +16,7 @@ export function seedVitalSets(...overridesList: Partial<VitalSet>[]): NoteSeed {
 export function seedInterventions(...overridesList: Partial<Intervention>[]): NoteSeed {
   return async (repository, noteId) => {
     for (const overrides of overridesList) {
-      await repository.saveIntervention(noteId, buildIntervention(overrides));
+      await repository.editNote(noteId, { type: 'saveEntry', entry: buildIntervention(overrides) });
     }
   };
 }

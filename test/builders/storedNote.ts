@@ -8,15 +8,22 @@ export async function fillRequiredFields(
   repository: NoteRepository,
   noteId: string,
 ): Promise<Note> {
-  const { createdAt } = await repository.updateFields(noteId, 'subjective', {
-    chiefComplaint: 'Left ankle pain',
-    mechanism: 'Fell 2 m on scree',
+  const { createdAt } = await repository.editNote(noteId, {
+    type: 'setFields',
+    patch: {
+      chiefComplaint: 'Left ankle pain',
+      mechanism: 'Fell 2 m on scree',
+    },
   });
-  await repository.saveVitalSet(noteId, buildVitalSet({ takenAt: createdAt, hr: 80 }));
-  await repository.changeExamStates(noteId, {
+  await repository.editNote(noteId, {
+    type: 'saveEntry',
+    entry: buildVitalSet({ takenAt: createdAt, hr: 80 }),
+  });
+  await repository.editNote(noteId, {
+    type: 'changeExamStates',
     regions: [...EXAM_REGIONS],
     from: 'NotExamined',
     to: 'NoFindings',
   });
-  return repository.updateFields(noteId, 'evacuation', { urgency: 'NonUrgent' });
+  return repository.editNote(noteId, { type: 'setFields', patch: { urgency: 'NonUrgent' } });
 }

@@ -79,8 +79,14 @@ describe.each([
   ])('%s deletes only the pending entry with the same id', async (method, parameter) => {
     const { repository, note } = await saveEntries(buildEntry('a'));
     const otherPendingEntry = buildPendingEntry(buildEntry('b'));
-    await repository.savePendingEntry(note.id, buildPendingEntry(buildEntry('a')));
-    await repository.savePendingEntry(note.id, otherPendingEntry);
+    await repository.editNote(note.id, {
+      type: 'savePendingEntry',
+      pendingEntry: buildPendingEntry(buildEntry('a')),
+    });
+    await repository.editNote(note.id, {
+      type: 'savePendingEntry',
+      pendingEntry: otherPendingEntry,
+    });
 
     const { pendingEntries } = await repository[method](note.id, parameter);
 
@@ -96,14 +102,19 @@ it('stores every value of a vital set', async () => {
   const metrics = { hr: 0, rr: 16, spo2: 97, sbp: 120, dbp: 80, tempC: 37.94, avpu: 'V' };
   const vitalSet = buildVitalSet({ ...observations, ...metrics, skin: 'Hives', note: 'Seated' });
 
-  expect((await repository.saveVitalSet(note.id, vitalSet)).vitalSets).toEqual([vitalSet]);
+  expect(
+    (await repository.editNote(note.id, { type: 'saveEntry', entry: vitalSet })).vitalSets,
+  ).toEqual([vitalSet]);
 });
 
 describe('differentials', () => {
   async function saveDifferentials(ids) {
     const fixture = await openRepositoryWithNote();
     for (const id of ids)
-      await fixture.repository.saveDifferential(fixture.note.id, { id, text: id });
+      await fixture.repository.editNote(fixture.note.id, {
+        type: 'saveDifferential',
+        differential: { id, text: id },
+      });
     return fixture;
   }
 
@@ -117,17 +128,24 @@ describe('differentials', () => {
   ])('after moving %s to index %d are ordered %s', async (id, toIndex, expectedOrder) => {
     const { repository, note } = await saveDifferentials('abc');
 
-    const { differentials } = await repository.moveDifferential(note.id, id, toIndex);
+    const { differentials } = await repository.editNote(note.id, {
+      type: 'moveDifferential',
+      differentialId: id,
+      toIndex,
+    });
 
     expect(listIds(differentials)).toEqual([...expectedOrder]);
   });
 
   it('are appended at the end after earlier ones are deleted', async () => {
     const { repository, note } = await saveDifferentials('bcd');
-    await repository.deleteDifferential(note.id, 'b');
-    await repository.deleteDifferential(note.id, 'c');
+    await repository.editNote(note.id, { type: 'deleteDifferential', differentialId: 'b' });
+    await repository.editNote(note.id, { type: 'deleteDifferential', differentialId: 'c' });
 
-    const { differentials } = await repository.saveDifferential(note.id, { id: 'a', text: '' });
+    const { differentials } = await repository.editNote(note.id, {
+      type: 'saveDifferential',
+      differential: { id: 'a', text: '' },
+    });
 
     expect(listIds(differentials)).toEqual(['d', 'a']);
   });
@@ -135,7 +153,10 @@ describe('differentials', () => {
   it('keep their index when one is edited', async () => {
     const { repository, note } = await saveDifferentials('ab');
 
-    const { differentials } = await repository.saveDifferential(note.id, { id: 'a', text: 'New' });
+    const { differentials } = await repository.editNote(note.id, {
+      type: 'saveDifferential',
+      differential: { id: 'a', text: 'New' },
+    });
 
     expect(differentials).toEqual([
       { id: 'a', text: 'New' },
@@ -150,7 +171,7 @@ describe('pending entries', () => {
   it('survive a force-quit with invalid text, and leave the record unchanged', async () => {
     const { services, repository, clock, note } = await openRepositoryWithNote();
     clock.advanceMinutes(5);
-    await repository.savePendingEntry(note.id, entry);
+    await repository.editNote(note.id, { type: 'savePendingEntry', pendingEntry: entry });
 
     const reopenedRepository = await services.relaunch().getRepository();
 
@@ -161,19 +182,21 @@ describe('pending entries', () => {
     const { repository, note } = await openRepositoryWithNote();
     const secondEntry = buildPendingVitalSet();
     const editedEntry = { ...entry, typedText: { hr: '96' } };
-    await repository.savePendingEntry(note.id, entry);
-    await repository.savePendingEntry(note.id, secondEntry);
+    await repository.editNote(note.id, { type: 'savePendingEntry', pendingEntry: entry });
+    await repository.editNote(note.id, { type: 'savePendingEntry', pendingEntry: secondEntry });
 
-    expect(await repository.savePendingEntry(note.id, editedEntry)).toEqual({
+    expect(
+      await repository.editNote(note.id, { type: 'savePendingEntry', pendingEntry: editedEntry }),
+    ).toEqual({
       pendingEntries: [editedEntry, secondEntry],
     });
   });
 
   it('are discarded without a change to the record', async () => {
     const { repository, note } = await openRepositoryWithNote();
-    await repository.savePendingEntry(note.id, entry);
+    await repository.editNote(note.id, { type: 'savePendingEntry', pendingEntry: entry });
 
-    await repository.deletePendingEntry(note.id, entry.record.id);
+    await repository.editNote(note.id, { type: 'deletePendingEntry', entryId: entry.record.id });
 
     expect(await repository.getNote(note.id)).toEqual(note);
   });
@@ -181,7 +204,9 @@ describe('pending entries', () => {
   it('are rejected for an unknown note', async () => {
     const { repository } = await openRepositoryWithNote();
 
-    await expect(repository.savePendingEntry('unknown', entry)).rejects.toMatchObject({
+    await expect(
+      repository.editNote('unknown', { type: 'savePendingEntry', pendingEntry: entry }),
+    ).rejects.toMatchObject({
       name: 'StorageError',
     });
   });

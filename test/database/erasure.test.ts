@@ -23,17 +23,39 @@ function findMarkedIndexes(directory) {
 /** Writes `text` to every table that holds text, cut to the limit of each field. */
 async function writeText(repository, noteId, text) {
   const shortText = text.slice(0, 200);
-  await repository.updateFields(noteId, 'details', { patientLabel: text.slice(0, 40) });
-  await repository.updateFields(noteId, 'subjective', { chiefComplaint: shortText, notes: text });
-  await repository.updateFields(noteId, 'assessment', { anticipated: shortText });
-  await repository.updateFields(noteId, 'plan', { monitoring: shortText });
-  await repository.updateFields(noteId, 'evacuation', { reasons: shortText });
-  await repository.updateExamFinding(noteId, 'head', { text: shortText });
-  await repository.saveDifferential(noteId, { id: noteId, text: shortText });
-  await repository.saveVitalSet(noteId, buildVitalSet({ note: shortText }));
-  await repository.saveIntervention(noteId, buildIntervention({ description: shortText }));
+  await repository.editNote(noteId, {
+    type: 'setFields',
+    patch: { patientLabel: text.slice(0, 40) },
+  });
+  await repository.editNote(noteId, {
+    type: 'setFields',
+    patch: { chiefComplaint: shortText, notes: text },
+  });
+  await repository.editNote(noteId, { type: 'setFields', patch: { anticipated: shortText } });
+  await repository.editNote(noteId, { type: 'setFields', patch: { monitoring: shortText } });
+  await repository.editNote(noteId, { type: 'setFields', patch: { reasons: shortText } });
+  await repository.editNote(noteId, {
+    type: 'setFinding',
+    region: 'head',
+    patch: { text: shortText },
+  });
+  await repository.editNote(noteId, {
+    type: 'saveDifferential',
+    differential: { id: noteId, text: shortText },
+  });
+  await repository.editNote(noteId, {
+    type: 'saveEntry',
+    entry: buildVitalSet({ note: shortText }),
+  });
+  await repository.editNote(noteId, {
+    type: 'saveEntry',
+    entry: buildIntervention({ description: shortText }),
+  });
   const record = buildIntervention({ id: noteId, description: shortText });
-  await repository.savePendingEntry(noteId, { kind: 'intervention', record });
+  await repository.editNote(noteId, {
+    type: 'savePendingEntry',
+    pendingEntry: { kind: 'intervention', record },
+  });
 }
 
 /** Overwrites the text of each note at several lengths, so that rows move between B-tree pages. */

@@ -11,11 +11,19 @@ const PATIENT_TEXT = 'Penicillin';
 const ALL_WRITES = [
   ...SAMPLE_EDITS,
   ['createNote', (repository) => repository.createNote({ providerName: '' })],
-  ['completeNote', (repository, noteId) => repository.completeNote(noteId)],
+  ['completeNote', (repository, noteId) => repository.editNote(noteId, { type: 'completeNote' })],
   ['deleteNote', (repository, noteId) => repository.deleteNote(noteId)],
   ['deleteAllNotes', (repository) => repository.deleteAllNotes()],
-  ['savePendingEntry', (repository, id) => repository.savePendingEntry(id, buildPendingVitalSet())],
-  ['deletePendingEntry', (repository, noteId) => repository.deletePendingEntry(noteId, 'set')],
+  [
+    'savePendingEntry',
+    (repository, id) =>
+      repository.editNote(id, { type: 'savePendingEntry', pendingEntry: buildPendingVitalSet() }),
+  ],
+  [
+    'deletePendingEntry',
+    (repository, noteId) =>
+      repository.editNote(noteId, { type: 'deletePendingEntry', entryId: 'set' }),
+  ],
 ];
 
 async function countTransactionStatements(applyWrite) {
@@ -70,7 +78,7 @@ describe('the queue', () => {
     driver.setWriteDelay(20);
 
     const [updatedNote, readNote] = await Promise.all([
-      repository.updateFields(note.id, 'plan', { monitoring: 'Hourly' }),
+      repository.editNote(note.id, { type: 'setFields', patch: { monitoring: 'Hourly' } }),
       repository.getNote(note.id),
     ]);
 
@@ -82,8 +90,8 @@ describe('the queue', () => {
     failStatementAt(driver, 2);
 
     await Promise.allSettled([
-      repository.updateFields(note.id, 'subjective', { allergies: 'Bees' }),
-      repository.updateFields(note.id, 'subjective', { events: 'Fall' }),
+      repository.editNote(note.id, { type: 'setFields', patch: { allergies: 'Bees' } }),
+      repository.editNote(note.id, { type: 'setFields', patch: { events: 'Fall' } }),
     ]);
 
     expect((await repository.getNote(note.id)).subjective).toMatchObject({
@@ -98,12 +106,12 @@ describe('the queue', () => {
       if (sql === 'COMMIT' || sql === 'ROLLBACK') throw new Error(`Injected ${sql} failure`);
     });
     await expect(
-      repository.updateFields(note.id, 'plan', { monitoring: 'Lost' }),
+      repository.editNote(note.id, { type: 'setFields', patch: { monitoring: 'Lost' } }),
     ).rejects.toThrow();
     driver.setStatementHook(null);
 
     const saveAssessment = () =>
-      repository.updateFields(note.id, 'assessment', { anticipated: 'Swelling' });
+      repository.editNote(note.id, { type: 'setFields', patch: { anticipated: 'Swelling' } });
     await saveAssessment().catch(saveAssessment);
 
     expect(await repository.getNote(note.id)).toMatchObject({
@@ -121,7 +129,10 @@ describe('a full disk', () => {
     const database = fixture.driver.getDatabase();
     database.pragma(`max_page_count = ${database.pragma('page_count', { simple: true })}`);
     const saveLongText = () =>
-      fixture.repository.updateFields(fixture.note.id, 'subjective', { notes: LONG_TEXT });
+      fixture.repository.editNote(fixture.note.id, {
+        type: 'setFields',
+        patch: { notes: LONG_TEXT },
+      });
     return { ...fixture, database, saveLongText };
   }
 
@@ -164,7 +175,10 @@ describe('errors', () => {
     const { repository, driver, note } = await openRepositoryWithNote();
     failStatementAt(driver, 1);
 
-    const result = repository.updateFields(note.id, 'subjective', { allergies: PATIENT_TEXT });
+    const result = repository.editNote(note.id, {
+      type: 'setFields',
+      patch: { allergies: PATIENT_TEXT },
+    });
 
     await expectErrorWithoutPatientText(result, 'StorageError');
   });
@@ -182,7 +196,7 @@ describe('errors', () => {
     const { repository, note } = await openRepositoryWithNote();
 
     const patientLabel = PATIENT_TEXT.repeat(5);
-    const result = repository.updateFields(note.id, 'details', { patientLabel });
+    const result = repository.editNote(note.id, { type: 'setFields', patch: { patientLabel } });
 
     await expectErrorWithoutPatientText(result, 'ValidationError');
   });
@@ -199,7 +213,7 @@ describe('errors', () => {
     failStatementAt(driver, 1);
 
     await expect(
-      repository.updateFields(note.id, 'subjective', { notes: 'disk is full' }),
+      repository.editNote(note.id, { type: 'setFields', patch: { notes: 'disk is full' } }),
     ).rejects.toMatchObject({ reason: 'unknown' });
   });
 });

@@ -36,7 +36,7 @@ describe('updateFields', () => {
   )('stores every field of %s', async (group, values) => {
     const { repository, note } = await openRepositoryWithNote();
 
-    await repository.updateFields(note.id, group, values);
+    await repository.editNote(note.id, { type: 'setFields', patch: values });
 
     expect((await repository.getNote(note.id))[group]).toEqual(values);
   });
@@ -45,8 +45,8 @@ describe('updateFields', () => {
     const { repository, note } = await openRepositoryWithNote();
 
     await Promise.all([
-      repository.updateFields(note.id, 'subjective', { allergies: 'Bees' }),
-      repository.updateFields(note.id, 'subjective', { medications: 'Insulin' }),
+      repository.editNote(note.id, { type: 'setFields', patch: { allergies: 'Bees' } }),
+      repository.editNote(note.id, { type: 'setFields', patch: { medications: 'Insulin' } }),
     ]);
 
     expect((await repository.getNote(note.id)).subjective).toMatchObject({
@@ -60,7 +60,10 @@ describe('updateFields', () => {
     async (notes) => {
       const { repository, note } = await openRepositoryWithNote();
 
-      const { subjective } = await repository.updateFields(note.id, 'subjective', { notes });
+      const { subjective } = await repository.editNote(note.id, {
+        type: 'setFields',
+        patch: { notes },
+      });
 
       expect(subjective.notes).toBe(notes);
     },
@@ -68,9 +71,12 @@ describe('updateFields', () => {
 
   it('clears a quantity to SQL NULL', async () => {
     const { repository, driver, note } = await openRepositoryWithNote();
-    await repository.updateFields(note.id, 'details', { age: { value: 34, unit: 'years' } });
+    await repository.editNote(note.id, {
+      type: 'setFields',
+      patch: { age: { value: 34, unit: 'years' } },
+    });
 
-    await repository.updateFields(note.id, 'details', { age: null });
+    await repository.editNote(note.id, { type: 'setFields', patch: { age: null } });
 
     expect(driver.getDatabase().prepare('SELECT age FROM notes').pluck().get()).toBeNull();
   });
@@ -82,7 +88,7 @@ describe('updateFields', () => {
   ])('after %j sets isIncidentTimeEntered to %s', async (patch, expected) => {
     const { repository, note } = await openRepositoryWithNote();
 
-    const updatedNote = await repository.updateFields(note.id, 'details', patch);
+    const updatedNote = await repository.editNote(note.id, { type: 'setFields', patch });
 
     expect(updatedNote.isIncidentTimeEntered).toBe(expected);
   });
@@ -91,9 +97,17 @@ describe('updateFields', () => {
 describe('exam', () => {
   it('keeps the text of a region that leaves the Findings state', async () => {
     const { repository, note } = await openRepositoryWithNote();
-    await repository.updateExamFinding(note.id, 'head', { state: 'Findings', text: 'Cut' });
+    await repository.editNote(note.id, {
+      type: 'setFinding',
+      region: 'head',
+      patch: { state: 'Findings', text: 'Cut' },
+    });
 
-    const { exam } = await repository.updateExamFinding(note.id, 'head', { state: 'NoFindings' });
+    const { exam } = await repository.editNote(note.id, {
+      type: 'setFinding',
+      region: 'head',
+      patch: { state: 'NoFindings' },
+    });
 
     expect(exam).toEqual({ ...note.exam, head: { state: 'NoFindings', text: 'Cut' } });
   });
@@ -101,11 +115,11 @@ describe('exam', () => {
   it('changes only the regions that are in the from state', async () => {
     const { repository, note } = await openRepositoryWithNote();
     const finding = { state: 'Findings', text: 'Bruised' };
-    await repository.updateExamFinding(note.id, 'chest', finding);
-    await repository.updateExamFinding(note.id, 'leftArm', finding);
+    await repository.editNote(note.id, { type: 'setFinding', region: 'chest', patch: finding });
+    await repository.editNote(note.id, { type: 'setFinding', region: 'leftArm', patch: finding });
 
     const change = { regions: [...EXAM_REGIONS], from: 'NotExamined', to: 'NoFindings' };
-    const { exam } = await repository.changeExamStates(note.id, change);
+    const { exam } = await repository.editNote(note.id, { type: 'changeExamStates', ...change });
 
     expect(exam).toEqual({ ...buildExam('NoFindings'), chest: finding, leftArm: finding });
   });
@@ -115,6 +129,8 @@ describe('exam', () => {
 
     const change = { regions: [], from: 'NotExamined', to: 'NoFindings' };
 
-    expect(await repository.changeExamStates(note.id, change)).toEqual(note);
+    expect(await repository.editNote(note.id, { type: 'changeExamStates', ...change })).toEqual(
+      note,
+    );
   });
 });

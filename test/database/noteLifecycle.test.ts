@@ -26,7 +26,10 @@ describe('createNote', () => {
   it('copies the incident time, offset and location of the same incident, and nothing else', async () => {
     const { repository, clock, note } = await openRepositoryWithFullNote();
     const incident = { incidentAt: DEFAULT_NOW - 3_600_000, locationText: 'North col' };
-    await repository.updateFields(note.id, 'details', { ...incident, patientLabel: 'J.R.' });
+    await repository.editNote(note.id, {
+      type: 'setFields',
+      patch: { ...incident, patientLabel: 'J.R.' },
+    });
     clock.advanceMinutes(10);
     clock.setUtcOffsetMinutes(-480);
 
@@ -109,7 +112,7 @@ describe('completeNote', () => {
   it('refuses a note with missing requirements, which stays a draft', async () => {
     const { repository, note } = await openRepositoryWithNote();
 
-    await expect(repository.completeNote(note.id)).rejects.toMatchObject({
+    await expect(repository.editNote(note.id, { type: 'completeNote' })).rejects.toMatchObject({
       code: 'missingRequirements',
     });
 
@@ -121,7 +124,7 @@ describe('completeNote', () => {
     await fillRequiredFields(repository, note.id);
     clock.advanceMinutes(20);
 
-    await repository.completeNote(note.id);
+    await repository.editNote(note.id, { type: 'completeNote' });
 
     expect(await repository.getNote(note.id)).toMatchObject({
       status: 'Complete',
@@ -133,10 +136,10 @@ describe('completeNote', () => {
 
   it('keeps the first completion time when it is called again', async () => {
     const { repository, clock, note } = await openRepositoryWithFullNote();
-    const completedNote = await repository.completeNote(note.id);
+    const completedNote = await repository.editNote(note.id, { type: 'completeNote' });
     clock.advanceMinutes(20);
 
-    expect(await repository.completeNote(note.id)).toEqual(completedNote);
+    expect(await repository.editNote(note.id, { type: 'completeNote' })).toEqual(completedNote);
   });
 });
 

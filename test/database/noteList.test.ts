@@ -26,10 +26,13 @@ describe('listNotes', () => {
   it('returns the values of a list row', async () => {
     const { repository, note } = await openRepositoryWithNote();
     const details = { patientLabel: 'J.R.', age: { value: 34, unit: 'years' } };
-    await repository.updateFields(note.id, 'details', details);
+    await repository.editNote(note.id, { type: 'setFields', patch: details });
     await fillRequiredFields(repository, note.id);
-    await repository.saveVitalSet(note.id, buildVitalSet({ hr: 70, takenAt: DEFAULT_NOW - 1 }));
-    await repository.completeNote(note.id);
+    await repository.editNote(note.id, {
+      type: 'saveEntry',
+      entry: buildVitalSet({ hr: 70, takenAt: DEFAULT_NOW - 1 }),
+    });
+    await repository.editNote(note.id, { type: 'completeNote' });
 
     expect(await repository.listNotes(ALL_NOTES)).toEqual([
       {
@@ -48,9 +51,12 @@ describe('listNotes', () => {
 
   it('takes lastVitalsAt neither from a pending entry nor from another note', async () => {
     const { repository, note } = await openRepositoryWithNote();
-    await repository.saveVitalSet(note.id, buildVitalSet({ hr: 70 }));
+    await repository.editNote(note.id, { type: 'saveEntry', entry: buildVitalSet({ hr: 70 }) });
     const newerNote = await repository.createNote({ providerName: '' });
-    await repository.savePendingEntry(newerNote.id, buildPendingVitalSet());
+    await repository.editNote(newerNote.id, {
+      type: 'savePendingEntry',
+      pendingEntry: buildPendingVitalSet(),
+    });
 
     const summaries = await repository.listNotes(ALL_NOTES);
 
@@ -92,7 +98,7 @@ describe('listNotes', () => {
   ])('filters by %j', async (query, expectedNumbers) => {
     const { repository, note } = await openRepositoryWithNote();
     await fillRequiredFields(repository, note.id);
-    await repository.completeNote(note.id);
+    await repository.editNote(note.id, { type: 'completeNote' });
     await repository.createNote({ providerName: '' });
 
     expect(await listPatientNumbers(repository, query)).toEqual(expectedNumbers);
@@ -114,11 +120,11 @@ describe('search', () => {
     ['  ', [5, 4, 3, 2, 1]],
   ])('for %j finds the patient numbers %j', async (searchText, expectedNumbers) => {
     const { repository, note } = await openRepositoryWithNote();
-    await repository.updateFields(note.id, 'details', { patientLabel: 'JOSÉ' });
+    await repository.editNote(note.id, { type: 'setFields', patch: { patientLabel: 'JOSÉ' } });
     await fillRequiredFields(repository, note.id);
     for (const patientLabel of ['O’Neil', '50%', 'a_b', '']) {
       const { id } = await repository.createNote({ providerName: '' });
-      await repository.updateFields(id, 'details', { patientLabel });
+      await repository.editNote(id, { type: 'setFields', patch: { patientLabel } });
     }
 
     expect(await listPatientNumbers(repository, { searchText })).toEqual(expectedNumbers);
@@ -126,8 +132,11 @@ describe('search', () => {
 
   it('does not find a complaint that was replaced', async () => {
     const { repository, note } = await openRepositoryWithNote();
-    await repository.updateFields(note.id, 'subjective', { chiefComplaint: 'Headache' });
-    await repository.updateFields(note.id, 'subjective', { chiefComplaint: 'Nausea' });
+    await repository.editNote(note.id, {
+      type: 'setFields',
+      patch: { chiefComplaint: 'Headache' },
+    });
+    await repository.editNote(note.id, { type: 'setFields', patch: { chiefComplaint: 'Nausea' } });
 
     expect(await listPatientNumbers(repository, { searchText: 'headache' })).toEqual([]);
   });

@@ -105,7 +105,7 @@ describe('openRepository', () => {
     driver.setWriteDelay(20);
 
     const [updatedNote, nextRepository] = await Promise.all([
-      repository.updateFields(note.id, 'plan', { monitoring: 'Hourly' }),
+      repository.editNote(note.id, { type: 'setFields', patch: { monitoring: 'Hourly' } }),
       services.noteStorage.openRepository(),
     ]);
 

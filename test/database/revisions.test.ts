@@ -36,7 +36,7 @@ describe.each(SAMPLE_EDITS)('%s (edit %#)', (_method, applyEdit) => {
 
   it('leaves a complete note Complete, and edited after completion', async () => {
     const { repository, clock, note } = await openRepositoryWithFullNote();
-    const { completedAt } = await repository.completeNote(note.id);
+    const { completedAt } = await repository.editNote(note.id, { type: 'completeNote' });
     clock.advanceMinutes(5);
 
     await applyEdit(repository, note.id);
@@ -62,18 +62,21 @@ it.each([
   ['no value', {}],
 ])('does not treat a patch with %s as an edit after completion', async (_name, patch) => {
   const { repository, clock, note } = await openRepositoryWithFullNote();
-  const completedNote = await repository.completeNote(note.id);
+  const completedNote = await repository.editNote(note.id, { type: 'completeNote' });
   clock.advanceMinutes(5);
 
-  expect(await repository.updateFields(note.id, 'subjective', patch)).toEqual(completedNote);
+  expect(await repository.editNote(note.id, { type: 'setFields', patch })).toEqual(completedNote);
 });
 
 it('saves a correction as a later revision after the clock is set back', async () => {
   const { repository, clock, note } = await openRepositoryWithFullNote();
-  const completedNote = await repository.completeNote(note.id);
+  const completedNote = await repository.editNote(note.id, { type: 'completeNote' });
   clock.advanceMinutes(-60);
 
-  await repository.saveVitalSet(note.id, { ...note.vitalSets[0], hr: 88 });
+  await repository.editNote(note.id, {
+    type: 'saveEntry',
+    entry: { ...note.vitalSets[0], hr: 88 },
+  });
 
   expect(await repository.getNote(note.id)).toMatchObject({
     vitalSets: [{ hr: 88 }, { hr: 96 }],

@@ -8,14 +8,29 @@ export async function openRepositoryWithFullNote() {
   const { repository } = fixture;
   const noteId = fixture.note.id;
   await fillRequiredFields(repository, noteId);
-  await repository.saveVitalSet(noteId, buildVitalSet({ id: 'set', hr: 96 }));
-  await repository.saveIntervention(noteId, buildIntervention({ id: 'intervention' }));
-  await repository.saveDifferential(noteId, { id: 'first', text: 'Sprain' });
-  await repository.saveDifferential(noteId, { id: 'second', text: 'Fracture' });
-  await repository.savePendingEntry(
-    noteId,
-    buildPendingVitalSet({ record: buildVitalSet({ id: 'set' }), typedText: { hr: '9' } }),
-  );
+  await repository.editNote(noteId, {
+    type: 'saveEntry',
+    entry: buildVitalSet({ id: 'set', hr: 96 }),
+  });
+  await repository.editNote(noteId, {
+    type: 'saveEntry',
+    entry: buildIntervention({ id: 'intervention' }),
+  });
+  await repository.editNote(noteId, {
+    type: 'saveDifferential',
+    differential: { id: 'first', text: 'Sprain' },
+  });
+  await repository.editNote(noteId, {
+    type: 'saveDifferential',
+    differential: { id: 'second', text: 'Fracture' },
+  });
+  await repository.editNote(noteId, {
+    type: 'savePendingEntry',
+    pendingEntry: buildPendingVitalSet({
+      record: buildVitalSet({ id: 'set' }),
+      typedText: { hr: '9' },
+    }),
+  });
   return { ...fixture, note: await repository.getNote(noteId) };
 }
 

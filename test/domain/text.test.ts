@@ -1,4 +1,5 @@
-import { hasContent, normalizeSearchText, straightenQuotes } from '../../src/domain/text';
+import { hasContent, straightenQuotes } from '../../src/domain/text';
+import { normalizeSearchText } from '../../src/domain/search';
 
 describe('normalizeSearchText', () => {
   it.each([

@@ -1,4 +1,4 @@
-import { getEntryTime, setEntryTime } from '../../src/domain/pendingEntry';
+import { getEntryTime, setEntryTime } from '../../src/domain/timedEntry';
 import {
   getDayIndex,
   getElapsedMinutes,

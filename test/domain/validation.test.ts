@@ -2,10 +2,10 @@ import {
   validateExamFinding,
   validateFields,
   validateIntervention,
-  validateText,
   validateVitalSet,
-  ValidationError,
 } from '../../src/domain/validation';
+import { validateText } from '../../src/domain/valueValidation';
+import { ValidationError } from '../../src/domain/validationError';
 import { OBSERVATION_NAMES } from '../../src/domain/vitalSet';
 import { buildIntervention, buildVitalSet } from '../builders/entries';
 import { DEFAULT_NOW } from '../fakes/fakeClock';

@@ -1,5 +1,5 @@
 import { parseKeypadNumber } from '../../src/domain/number';
-import { ValidationError } from '../../src/domain/validation';
+import { ValidationError } from '../../src/domain/validationError';
 import { getCellText, parseVitalSetEntry, setCellText } from '../../src/domain/vitalSetEntry';
 import { buildPendingVitalSet, buildVitalSet } from '../builders/entries';
 

@@ -1,13 +1,9 @@
 import { listReadings, summarizeReadings } from '../../src/domain/trend';
 import { OBSERVATION_OPTIONS } from '../../src/domain/vitalSet';
-import {
-  describeTrend,
-  describeVitalSet,
-  formatBloodPressure,
-  getAsciiNotation,
-  getMetricLabel,
-  getScreenNotation,
-} from '../../src/formatting/formatVitals';
+import { describeTrend, getMetricLabel } from '../../src/formatting/formatTrend';
+import { describeVitalSet } from '../../src/formatting/formatVitals';
+import { formatBloodPressure } from '../../src/formatting/formatSigns';
+import { getAsciiNotation, getScreenNotation } from '../../src/formatting/vitalsNotation';
 import { buildVitalSet } from '../builders/entries';
 
 const ALL_METRICS = { avpu: 'A', hr: 104, rr: 20, sbp: 118, dbp: 78, spo2: 96, tempC: 37 };

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { Differential } from '../../domain/note';
+import type { Differential } from '../../domain/differential';
 import { useStores } from '../../stores/StoresContext';
 import { createChangeKey, useAutosave, type AutosavedValue } from '../fields/useAutosave';
 import { useNote, useNoteId } from '../../stores/NoteContext';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { QuantityField } from './QuantityField';
-import { AGE_UNITS, SEXES, WEIGHT_UNITS } from '../../domain/note';
+import { AGE_UNITS, WEIGHT_UNITS } from '../../domain/quantity';
+import { SEXES } from '../../domain/fields';
 import { strings } from '../../i18n/en';
 import { returnToOverview } from '../../shell/navigation';
 import { Button } from '../../ui/Button';

@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { QUANTITY_RANGES } from '../../domain/limits';
-import type { AgeUnit, Quantity, WeightUnit } from '../../domain/note';
+import { QUANTITY_RANGES } from '../../domain/quantity';
+import type { AgeUnit, Quantity, WeightUnit } from '../../domain/quantity';
 import { findNumberIssue, parseKeypadNumber } from '../../domain/number';
 import { describeNumberIssue } from '../../formatting/formatIssue';
 import { formatQuantity } from '../../formatting/formatPatient';

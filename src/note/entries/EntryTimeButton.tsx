@@ -23,7 +23,9 @@ export function EntryTimeButton({ instant, onSet }: EntryTimeButtonProps): React
       label={label}
       time={formatTime(instant)}
       date={isSameDay(instant, now) ? null : formatShortDate(instant)}
-      onPress={() => openSheet(<TimeSheet isTimeOfCare label={label} instant={instant} onSet={onSet} />)}
+      onPress={() =>
+        openSheet(<TimeSheet isTimeOfCare label={label} instant={instant} onSet={onSet} />)
+      }
     />
   );
 }

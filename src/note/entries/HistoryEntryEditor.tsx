@@ -61,7 +61,11 @@ function getEntryText(record: HistoryEntry): EntryText | null {
 }
 
 /** Edits an entry that consists of a time and at most one text. */
-export function HistoryEntryEditor({ initialEntry }: { initialEntry: PendingHistoryEntry }): ReactElement {
+export function HistoryEntryEditor({
+  initialEntry,
+}: {
+  initialEntry: PendingHistoryEntry;
+}): ReactElement {
   const { openSheet, closeSheet } = useSheets();
   const [entry, setEntry] = useState(initialEntry);
   const [issue, setIssue] = useState<ValidationError | null>(null);
@@ -80,7 +84,9 @@ export function HistoryEntryEditor({ initialEntry }: { initialEntry: PendingHist
       {...usePatientHeader()}
       isFullHeight={entryText !== null}
       title={description.label}
-      trailing={<EntryTimeButton instant={record.at} onSet={(at) => setRecord(setEntryTime(record, at))} />}
+      trailing={
+        <EntryTimeButton instant={record.at} onSet={(at) => setRecord(setEntryTime(record, at))} />
+      }
       footer={
         <>
           {issue && <Notice isError message={describeEntryIssue(issue, entry)} />}
@@ -108,7 +114,9 @@ export function HistoryEntryEditor({ initialEntry }: { initialEntry: PendingHist
             label={strings.entries.delete}
             variant="dangerOutline"
             icon={Trash}
-            onPress={() => openSheet(<DeleteEntrySheet entry={initialEntry.record} onDeleted={closeSheet} />)}
+            onPress={() =>
+              openSheet(<DeleteEntrySheet entry={initialEntry.record} onDeleted={closeSheet} />)
+            }
           />
         )}
       </ScrollContent>

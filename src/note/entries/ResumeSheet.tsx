@@ -37,7 +37,8 @@ export function ResumeSheet<Entry extends PendingEntry>({
   const isEdit = useNote((note) => findEntry(note, entry.record.id) !== undefined);
   const time = useNoteTimeFormat().formatRecentTime(getEntryTime(entry.record));
   const { title, text } = describePendingEntry(entry);
-  const openEditor = (editedEntry: Entry): void => replaceSheet(<Editor initialEntry={editedEntry} />);
+  const openEditor = (editedEntry: Entry): void =>
+    replaceSheet(<Editor initialEntry={editedEntry} />);
 
   const discardEntry = useCommand(async () => {
     await editNote({ type: 'deletePendingEntry', entryId: entry.record.id });

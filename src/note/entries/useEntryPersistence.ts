@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { hasUnsavedContent, type PendingEntry } from '../../domain/pendingEntry';
 import { findEntry, type TimedEntry } from '../../domain/timedEntry';
@@ -31,12 +31,15 @@ export function useEntryPersistence(
   const entryId = entry.record.id;
   const isStored = useNote((note) => findEntry(note, entryId) !== undefined);
 
-  useEffect(() => {
+  const stagePendingEntry = useEffectEvent((pendingEntry: PendingEntry) => {
     const note = getNote();
-    if (hasUnsavedContent(note, entry)) stageEdit({ type: 'savePendingEntry', pendingEntry: entry });
-    else if (note.pendingEntries.some(({ record }) => record.id === entry.record.id))
-      stageEdit({ type: 'deletePendingEntry', entryId: entry.record.id });
-  }, [entry, getNote, stageEdit]);
+    if (hasUnsavedContent(note, pendingEntry))
+      stageEdit({ type: 'savePendingEntry', pendingEntry });
+    else if (note.pendingEntries.some(({ record }) => record.id === entryId))
+      stageEdit({ type: 'deletePendingEntry', entryId });
+  });
+
+  useEffect(() => stagePendingEntry(entry), [entry]);
 
   async function writeEntry(): Promise<void> {
     await editNote({ type: 'saveEntry', entry: parseEntry(entry), openedAt: entry.openedAt });

@@ -20,7 +20,9 @@ function getSubject(record: TimedEntry): string {
   return isRegionEntry(record) ? `${record.kind} ${record.region}` : record.kind;
 }
 
-export function useEntrySheets<Entry extends PendingEntry>(Editor: EntryEditor<Entry>): EntrySheets<Entry> {
+export function useEntrySheets<Entry extends PendingEntry>(
+  Editor: EntryEditor<Entry>,
+): EntrySheets<Entry> {
   const { clock, createId } = useServices();
   const { openSheet } = useSheets();
   const { getNote } = useNoteCommands();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { EVACUATION_MODES, URGENCIES } from '../../domain/note';
+import { EVACUATION_MODES, URGENCIES } from '../../domain/fields';
 import { strings } from '../../i18n/en';
 import { createChoices } from '../../ui/ChoiceGroup';
 import { RuledHeading } from '../../ui/Field';
@@ -45,12 +45,7 @@ function ModeField(): ReactElement {
 }
 
 function HandoverTimeField(): ReactElement {
-  return (
-    <OptionalTimeField
-      label={strings.fields.handoverAt}
-      field={useNoteField('handoverAt')}
-    />
-  );
+  return <OptionalTimeField label={strings.fields.handoverAt} field={useNoteField('handoverAt')} />;
 }
 
 export function EvacuationScreen(): ReactElement {

@@ -121,10 +121,9 @@ export function ExamScreen(): ReactElement {
       <ScrollContent gap={8}>
         <ExamSummary />
         {EXAM_REGIONS.slice(0, VISIBLE_REGION_COUNT).map(renderRegionCard)}
-        
-          {EXAM_REGIONS.slice(VISIBLE_REGION_COUNT).map(renderRegionCard)}
-          <TrailingNextButton />
-        
+
+        {EXAM_REGIONS.slice(VISIBLE_REGION_COUNT).map(renderRegionCard)}
+        <TrailingNextButton />
       </ScrollContent>
     </NoteScreen>
   );

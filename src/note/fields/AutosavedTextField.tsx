@@ -14,7 +14,10 @@ interface AutosavedTextFieldProps extends Omit<TextFieldProps, 'onChangeText' | 
 }
 
 /** Saves while the provider types, on blur and on unmount. `value` must come from `useNote`. */
-export function AutosavedTextField({ createEdit, ...props }: AutosavedTextFieldProps): ReactElement {
+export function AutosavedTextField({
+  createEdit,
+  ...props
+}: AutosavedTextFieldProps): ReactElement {
   const { createId } = useServices();
   const { stageTextEdit, flushEdits } = useNoteCommands();
   /** Null outside a visit, which lasts from the first keystroke until the field loses focus. */
@@ -41,7 +44,9 @@ export function AutosavedTextField({ createEdit, ...props }: AutosavedTextFieldP
   return <TextField {...props} onChangeText={stageText} onBlur={endVisit} />;
 }
 
-interface NoteTextFieldProps extends Partial<Omit<AutosavedTextFieldProps, 'value' | 'createEdit'>> {
+interface NoteTextFieldProps extends Partial<
+  Omit<AutosavedTextFieldProps, 'value' | 'createEdit'>
+> {
   name: FieldName & TextFieldName;
 }
 

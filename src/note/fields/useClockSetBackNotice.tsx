@@ -4,8 +4,8 @@ import type { Note } from '../../domain/note';
 import { isInLaterMinute } from '../../domain/time';
 import { strings } from '../../i18n/en';
 import { useServices } from '../../services/ServicesContext';
-import { Notice } from '../../ui/Notice';
 import { useNote } from '../../stores/NoteContext';
+import { Notice } from '../../ui/Notice';
 import { useNoteTimeFormat } from '../useNoteFormat';
 
 function getNewestEntryTime({ createdAt, vitalSets, interventions }: Note): number {

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { listReadings, summarizeReadings } from '../../domain/trend';
-import type { Metric } from '../../domain/vitalSet';
+import type { Metric } from '../../domain/metrics';
 import { formatTimeAgo } from '../../formatting/formatTime';
 import {
   describeTrend,
   formatReading,
   formatTrendArrow,
   getMetricLabel,
-  listTrendCaptions,
-} from '../../formatting/formatVitals';
+} from '../../formatting/formatTrend';
+import { listTrendCaptions } from '../../formatting/formatVitals';
 import { strings } from '../../i18n/en';
 import { openNotePage } from '../../shell/navigation';
 import { useNow, useSetting } from '../../stores/StoresContext';

@@ -159,10 +159,9 @@ export function OverviewScreen(): ReactElement {
           onPress={() => openNotePage(noteId, 'handoff')}
         />
         {isDraft && <MarkCompleteButton />}
-        
-          <AnotherPatientButton />
-          <DeleteNoteButton />
-        
+
+        <AnotherPatientButton />
+        <DeleteNoteButton />
       </ScrollContent>
     </Screen>
   );

@@ -3,9 +3,9 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 
 import { TEXT_LIMITS } from '../../domain/limits';
-import type { Intervention } from '../../domain/note';
+import type { Intervention } from '../../domain/intervention';
 import type { PendingIntervention } from '../../domain/pendingEntry';
-import type { ValidationError } from '../../domain/validation';
+import type { ValidationError } from '../../domain/validationError';
 import { describeEntryIssue } from '../../formatting/formatIssue';
 import { strings } from '../../i18n/en';
 import { useSetting } from '../../stores/StoresContext';

@@ -4,7 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Intervention } from '../../domain/note';
+import type { Intervention } from '../../domain/intervention';
 import { hasContent } from '../../domain/text';
 import { formatLabeledText } from '../../formatting/formatText';
 import { strings } from '../../i18n/en';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { TEXT_LIMITS } from '../../domain/limits';
 import { hasContent } from '../../domain/text';
-import { PAIN_SCORES } from '../../domain/vitalSet';
+import { PAIN_SCORES } from '../../domain/fields';
 import { strings } from '../../i18n/en';
 import { Button } from '../../ui/Button';
 import { RuledHeading } from '../../ui/Field';
@@ -17,12 +17,7 @@ import { NextSectionButton, NoteScreen } from '../NoteScreen';
 const PAIN_CHOICES = PAIN_SCORES.map((score) => ({ value: score as number, label: String(score) }));
 
 function OnsetField(): ReactElement {
-  return (
-    <OptionalTimeField
-      label={strings.fields.onsetAt}
-      field={useNoteField('onsetAt')}
-    />
-  );
+  return <OptionalTimeField label={strings.fields.onsetAt} field={useNoteField('onsetAt')} />;
 }
 
 function PainField(): ReactElement {
@@ -74,14 +69,13 @@ export function SubjectiveScreen(): ReactElement {
         <PainField />
         <RuledHeading>{strings.subjective.sampleHistory}</RuledHeading>
         <NoteTextField name="symptoms" />
-        
-          <HistoryField name="allergies" />
-          <HistoryField name="medications" />
-          <HistoryField name="history" />
-          <NoteTextField name="lastIntake" />
-          <NoteTextField name="events" />
-          <NoteTextField name="notes" />
-        
+
+        <HistoryField name="allergies" />
+        <HistoryField name="medications" />
+        <HistoryField name="history" />
+        <NoteTextField name="lastIntake" />
+        <NoteTextField name="events" />
+        <NoteTextField name="notes" />
       </ScrollContent>
     </NoteScreen>
   );

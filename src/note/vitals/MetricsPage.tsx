@@ -9,14 +9,10 @@ import { useActiveCellInView } from './useActiveCellInView';
 import type { VitalSetEditorAction, VitalSetEditorState } from './vitalSetEditorState';
 import type { TempUnit } from '../../domain/temperature';
 import { listReadings } from '../../domain/trend';
-import {
-  AVPU_LEVELS,
-  NUMERIC_METRICS,
-  type AvpuLevel,
-  type NumericMetric,
-} from '../../domain/vitalSet';
+import { AVPU_LEVELS, type AvpuLevel } from '../../domain/vitalSet';
+import { NUMERIC_METRICS, type NumericMetric } from '../../domain/metrics';
 import { getCellText } from '../../domain/vitalSetEntry';
-import { formatReading, getMetricLabel, getMetricUnit } from '../../formatting/formatVitals';
+import { formatReading, getMetricLabel, getMetricUnit } from '../../formatting/formatTrend';
 import { strings } from '../../i18n/en';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { Grid } from '../../ui/Grid';

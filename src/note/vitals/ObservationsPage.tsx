@@ -8,7 +8,7 @@ import {
   type ObservationValue,
   type VitalSet,
 } from '../../domain/vitalSet';
-import { getObservationLabel } from '../../formatting/formatVitals';
+import { getObservationLabel } from '../../formatting/formatSigns';
 import { strings } from '../../i18n/en';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { Field } from '../../ui/Field';
@@ -99,9 +99,8 @@ export function ObservationsPage({
       <Text color="textSecondary">{strings.vitals.observationsHint}</Text>
       {OBSERVATION_NAMES.filter(isSkinObservation).map(renderField)}
       <SetTextField name="skin" value={record.skin} onChange={onChange} />
-      
-        {OBSERVATION_NAMES.filter((name) => !isSkinObservation(name)).map(renderField)}
-      
+
+      {OBSERVATION_NAMES.filter((name) => !isSkinObservation(name)).map(renderField)}
     </ScrollContent>
   );
 }

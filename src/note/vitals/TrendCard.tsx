@@ -3,14 +3,15 @@ import { View } from 'react-native';
 
 import { TrendChart } from './TrendChart';
 import { listReadings, summarizeReadings } from '../../domain/trend';
-import type { Metric, VitalSet } from '../../domain/vitalSet';
+import type { Metric } from '../../domain/metrics';
+import type { VitalSet } from '../../domain/vitalSet';
 import {
   describeTrend,
   formatReading,
   formatTrendArrow,
   getMetricUnit,
-  listTrendCaptions,
-} from '../../formatting/formatVitals';
+} from '../../formatting/formatTrend';
+import { listTrendCaptions } from '../../formatting/formatVitals';
 import { strings } from '../../i18n/en';
 import { useSetting } from '../../stores/StoresContext';
 import { Card } from '../../ui/Card';

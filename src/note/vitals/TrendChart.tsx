@@ -10,8 +10,9 @@ import {
 } from './chartLayout';
 import { convertFromCelsius } from '../../domain/temperature';
 import type { Reading } from '../../domain/trend';
-import { getAvpuLevel, type Metric } from '../../domain/vitalSet';
-import { formatReading } from '../../formatting/formatVitals';
+import { getAvpuLevel } from '../../domain/vitalSet';
+import { type Metric } from '../../domain/metrics';
+import { formatReading } from '../../formatting/formatTrend';
 import { strings } from '../../i18n/en';
 import { useNow, useSetting } from '../../stores/StoresContext';
 import { Text } from '../../ui/Text';

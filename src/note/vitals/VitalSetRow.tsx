@@ -7,10 +7,10 @@ import type { VitalSet } from '../../domain/vitalSet';
 import {
   describeObservations,
   describeVitalSet,
-  getScreenNotation,
   listTableCells,
   listTableHeadings,
 } from '../../formatting/formatVitals';
+import { getScreenNotation } from '../../formatting/vitalsNotation';
 import { strings } from '../../i18n/en';
 import { useSetting } from '../../stores/StoresContext';
 import { IconButton } from '../../ui/Button';

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 
 import { TrendCard } from './TrendCard';
 import { VitalSetRow } from './VitalSetRow';
-import { METRICS, type VitalSet } from '../../domain/vitalSet';
+import { METRICS } from '../../domain/metrics';
+import { type VitalSet } from '../../domain/vitalSet';
 import { strings } from '../../i18n/en';
 import { Button } from '../../ui/Button';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';

@@ -1,6 +1,7 @@
 import { getElapsedMinutes } from '../../domain/time';
 import type { Reading } from '../../domain/trend';
-import { AVPU_LEVELS, type Metric } from '../../domain/vitalSet';
+import { AVPU_LEVELS } from '../../domain/vitalSet';
+import { type Metric } from '../../domain/metrics';
 
 /** About one point per 4 pt of a phone's plot. gifted-charts mounts several views for each. */
 const MAX_POINT_COUNT = 60;

@@ -1,6 +1,7 @@
 import type { PendingVitalSet } from '../../domain/pendingEntry';
-import type { ValidationError } from '../../domain/validation';
-import { NUMERIC_METRICS, type NumericMetric, type VitalSet } from '../../domain/vitalSet';
+import type { ValidationError } from '../../domain/validationError';
+import { NUMERIC_METRICS, type NumericMetric } from '../../domain/metrics';
+import { type VitalSet } from '../../domain/vitalSet';
 import { getCellText, setCellText } from '../../domain/vitalSetEntry';
 import { applyKeypadKey, type KeypadKey } from '../../ui/Keypad';
 

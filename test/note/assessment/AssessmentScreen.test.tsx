@@ -7,7 +7,11 @@ async function renderAssessment(...texts) {
   const { readNote } = await renderNote({
     page: 'assessment',
     async seed(repository, noteId) {
-      for (const text of texts) await repository.saveDifferential(noteId, { id: text, text });
+      for (const text of texts)
+        await repository.editNote(noteId, {
+          type: 'saveDifferential',
+          differential: { id: text, text },
+        });
     },
   });
   return { readTexts: async () => (await readNote()).differentials.map(({ text }) => text) };

@@ -54,7 +54,7 @@ describe('the handover', () => {
     const { readNote } = await renderNote({
       page: 'evacuation',
       seed: (repository, noteId) =>
-        repository.updateFields(noteId, 'evacuation', { handoverAt: DEFAULT_NOW }),
+        repository.editNote(noteId, { type: 'setFields', patch: { handoverAt: DEFAULT_NOW } }),
     });
 
     await press('Handover time, Today 14:00');

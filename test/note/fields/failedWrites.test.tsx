@@ -10,8 +10,14 @@ import { openVitalSets } from '../../support/flows';
 import { renderNote } from '../../support/renderApp';
 
 async function seedTwoProblems(repository, noteId) {
-  await repository.saveDifferential(noteId, { id: 'first', text: 'Sprain' });
-  await repository.saveDifferential(noteId, { id: 'second', text: 'Fracture' });
+  await repository.editNote(noteId, {
+    type: 'saveDifferential',
+    differential: { id: 'first', text: 'Sprain' },
+  });
+  await repository.editNote(noteId, {
+    type: 'saveDifferential',
+    differential: { id: 'second', text: 'Fracture' },
+  });
 }
 
 /** `prepare` runs while writes succeed, and `write` while they fail. */
@@ -94,7 +100,10 @@ const WRITE_PATHS = [
   {
     name: 'discarding a pending vital set',
     seed: (repository, noteId) =>
-      repository.savePendingEntry(noteId, buildPendingVitalSet({ typedText: { hr: '96' } })),
+      repository.editNote(noteId, {
+        type: 'savePendingEntry',
+        pendingEntry: buildPendingVitalSet({ typedText: { hr: '96' } }),
+      }),
     prepare: () => press('Resume'),
     write: () => press('Discard'),
     expectedNote: { pendingEntries: [] },

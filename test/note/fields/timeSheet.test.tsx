@@ -10,7 +10,7 @@ async function openOnsetSheet(adjustClock?) {
   const app = await renderNote({
     page: 'subjective',
     async seed(repository, noteId, { clock }) {
-      await repository.updateFields(noteId, 'subjective', { onsetAt: STORED_ONSET });
+      await repository.editNote(noteId, { type: 'setFields', patch: { onsetAt: STORED_ONSET } });
       adjustClock?.(clock);
     },
   });

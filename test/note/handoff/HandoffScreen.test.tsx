@@ -105,7 +105,8 @@ describe('Share as text', () => {
 describe('Share as short messages', () => {
   async function openShortMessages(locationText = 'North col') {
     const app = await renderHandoff({
-      seed: (repository, noteId) => repository.updateFields(noteId, 'details', { locationText }),
+      seed: (repository, noteId) =>
+        repository.editNote(noteId, { type: 'setFields', patch: { locationText } }),
     });
     await press('Radio', 'tab');
     await press('Share as short messages');

@@ -71,21 +71,34 @@ async function storeMarkers(repository, noteId) {
 
   const blankNote = await repository.getNote(noteId);
   for (const group of FIELD_GROUPS) {
-    await repository.updateFields(noteId, group, markFields(group, blankNote[group]));
+    await repository.editNote(noteId, {
+      type: 'setFields',
+      patch: markFields(group, blankNote[group]),
+    });
   }
   for (const region of EXAM_REGIONS) {
     const { state, ...finding } = blankNote.exam[region];
-    await repository.updateExamFinding(noteId, region, {
-      state: 'Findings',
-      ...markFields(region, finding),
+    await repository.editNote(noteId, {
+      type: 'setFinding',
+      region,
+      patch: {
+        state: 'Findings',
+        ...markFields(region, finding),
+      },
     });
   }
-  await repository.saveVitalSet(noteId, markFields('vitalSet', buildVitalSet()));
-  await repository.saveDifferential(noteId, markFields('differential', { id: 'first', text: '' }));
-  await repository.saveIntervention(
-    noteId,
-    markFields('intervention', buildIntervention({ description: '' })),
-  );
+  await repository.editNote(noteId, {
+    type: 'saveEntry',
+    entry: markFields('vitalSet', buildVitalSet()),
+  });
+  await repository.editNote(noteId, {
+    type: 'saveDifferential',
+    differential: markFields('differential', { id: 'first', text: '' }),
+  });
+  await repository.editNote(noteId, {
+    type: 'saveEntry',
+    entry: markFields('intervention', buildIntervention({ description: '' })),
+  });
   return expectedTexts;
 }
 

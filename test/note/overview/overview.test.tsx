@@ -157,7 +157,10 @@ describe('another patient of the same incident', () => {
     const app = await renderNote({
       async seed(repository, noteId) {
         await fillRequiredFields(repository, noteId);
-        await repository.updateFields(noteId, 'details', { locationText: 'North col' });
+        await repository.editNote(noteId, {
+          type: 'setFields',
+          patch: { locationText: 'North col' },
+        });
       },
     });
     await app.advanceMinutes(10);
