@@ -16,6 +16,7 @@ describe('createTimeFormat on 10 January 2027 at UTC-07:00', () => {
     ['formatShortDate', '2027-01-01T00:00', '1 Jan'],
     ['formatShortDate', '2026-12-31T23:59', '31 Dec 2026'],
     ['formatFullDate', '2027-01-10T23:59', 'Sun 10 Jan 2027'],
+    ['formatFullDateAndTime', '2027-01-10T23:59', 'Sun 10 Jan 2027, 23:59'],
     ['formatDay', '2027-01-10T00:00', 'Today'],
     ['formatDay', '2027-01-10T23:59', 'Today'],
     ['formatDay', '2027-01-09T23:59', 'Yesterday'],
@@ -71,7 +72,7 @@ it.each([
 });
 
 it.each([
-  [-5, 'just now'],
+  [-5, '5 min ahead of the clock'],
   [0, 'just now'],
   [1, '1 min ago'],
 ])('formats an instant %d minutes before now as "%s"', (minutes, expectedText) => {

@@ -1,13 +1,7 @@
-import { listReadings, summarizeReadings } from '../../src/domain/trend';
 import { OBSERVATION_OPTIONS } from '../../src/domain/vitalSet';
-import {
-  describeTrend,
-  describeVitalSet,
-  formatBloodPressure,
-  getAsciiNotation,
-  getMetricLabel,
-  getScreenNotation,
-} from '../../src/formatting/formatVitals';
+import { formatBloodPressure } from '../../src/formatting/formatSigns';
+import { describeVitalSet, listSignPhrases } from '../../src/formatting/formatVitals';
+import { getAsciiNotation, getScreenNotation } from '../../src/formatting/vitalsNotation';
 import { buildVitalSet } from '../builders/entries';
 
 const ALL_METRICS = { avpu: 'A', hr: 104, rr: 20, sbp: 118, dbp: 78, spo2: 96, tempC: 37 };
@@ -35,6 +29,10 @@ describe('describeVitalSet', () => {
     [{ dbp: 0 }, 'Diastolic 0.'],
     [{ orientation: 0, painScore: 0 }, 'A+Ox0. Pain 0/10.'],
     [{ pulseStrength: 'Weak', pulseRhythm: 'Irregular' }, 'Pulse weak, irregular.'],
+    [{ breathingEffort: 'Labored', breathingDepth: 'Shallow' }, 'Breathing labored, shallow.'],
+    [{ gcs: 13, glucose: { value: 4.2, unit: 'mmol/L' } }, 'GCS 13. Glucose 4.2 mmol/L.'],
+    [{ hr: 30, outOfRangeTempC: 23.5 }, 'HR 30, Temp 23.5 °C (outside the charted range).'],
+    [{ skin: 'Hives' }, 'Skin Hives.'],
     [{ pupils: 'Perrl' }, 'Pupils PERRL.'],
     [{ skinColor: 'Pale', skinMoisture: 'Moist', skin: 'Hives' }, 'Skin pale, moist; Hives.'],
     [{ hr: 80, skin: ' ', note: '\n' }, 'HR 80.'],
@@ -67,23 +65,8 @@ it.each([
   expect(formatBloodPressure(buildVitalSet(values))).toBe(expectedText);
 });
 
-it.each([
-  ['hr', 'HR'],
-  ['spo2', 'SpO₂ %'],
-  ['tempC', 'Temp °F'],
-])('labels %s as "%s" in °F mode', (metric, expectedLabel) => {
-  expect(getMetricLabel(metric, 'F')).toBe(expectedLabel);
-});
+it('does not pair a pressure with one that was not requested', () => {
+  const vitalSet = buildVitalSet({ sbp: 118, dbp: 78 });
 
-it.each([
-  ['hr', [], 'Heart rate, not recorded'],
-  ['hr', [0], 'Heart rate 0'],
-  ['hr', [96, 104], 'Heart rate 104, up from 96'],
-  ['tempC', [37, 35.2], 'Temperature 95.4, previously 98.6'],
-  ['avpu', ['A', 'V'], 'Responsiveness V, down from A'],
-  ['avpu', ['U', 'P'], 'Responsiveness P, up from U'],
-])('describes the trend of %s %j in °F mode', (metric, values, expectedText) => {
-  const vitalSets = values.map((value) => buildVitalSet({ [metric]: value }));
-  const summary = summarizeReadings(listReadings(vitalSets, metric));
-  expect(describeTrend(metric, summary, 'F')).toBe(expectedText);
+  expect(listSignPhrases(vitalSet, getScreenNotation('C'), ['dbp'])).toEqual(['Diastolic 78']);
 });
