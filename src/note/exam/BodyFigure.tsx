@@ -31,6 +31,7 @@ function ShapeInState({ shape, state }: { shape: RegionShape; state: ExamState }
   const paint = {
     NotExamined: { fill: 'none', stroke: colors.outline, strokeDasharray: '3 3' },
     NoFindings: { fill: colors.divider, stroke: colors.textSecondary },
+    UnableToExamine: { fill: 'none', stroke: colors.textSecondary },
     Findings: { fill: colors.accent, stroke: colors.accent },
   }[state];
   return (

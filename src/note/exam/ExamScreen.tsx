@@ -15,14 +15,13 @@ import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
-import { FailureNotice, Notice } from '../../ui/Notice';
+import { Notice } from '../../ui/Notice';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
-import { useAction } from '../../ui/useAction';
+import { useCommand } from '../../ui/CommandRunner';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useNote, useNoteGetter } from '../../stores/NoteContext';
+import { useNote, useNoteCommands } from '../../stores/NoteContext';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
-import { useNoteCommands } from '../useNoteCommands';
 
 /** The most region cards that a phone shows without scrolling. */
 const VISIBLE_REGION_COUNT = 4;
@@ -49,8 +48,7 @@ function ExamSummary(): ReactElement {
 
 function ExamFooter(): ReactElement {
   const { playHaptic } = useServices();
-  const { writeNote, flushNote } = useNoteCommands();
-  const getNote = useNoteGetter();
+  const { editNote, getNote } = useNoteCommands();
   const hasUnexaminedRegions = useHasUnexaminedRegions();
   const [markedRegions, setMarkedRegions] = useState<ExamRegion[]>([]);
   const markedMessage =
@@ -59,36 +57,30 @@ function ExamFooter(): ReactElement {
       : null;
   useAnnouncement(markedMessage);
 
-  const marking = useAction(async () => {
-    await flushNote();
+  const marking = useCommand(async () => {
     const regions = listRegionsInState(getNote().exam, 'NotExamined');
-    await writeNote((repository, noteId) =>
-      repository.changeExamStates(noteId, { regions, from: 'NotExamined', to: 'NoFindings' }),
-    );
+    await editNote({ type: 'changeExamStates', regions, from: 'NotExamined', to: 'NoFindings' });
     playHaptic('confirm');
     setMarkedRegions(regions);
   });
 
-  const undoing = useAction(async () => {
-    await writeNote((repository, noteId) =>
-      repository.changeExamStates(noteId, {
-        regions: markedRegions,
-        from: 'NoFindings',
-        to: 'NotExamined',
-      }),
-    );
+  const undoing = useCommand(async () => {
+    await editNote({
+      type: 'changeExamStates',
+      regions: markedRegions,
+      from: 'NoFindings',
+      to: 'NotExamined',
+    });
     setMarkedRegions([]);
   });
 
   return (
     <>
-      <FailureNotice {...marking} />
-      <FailureNotice {...undoing} />
       {markedMessage && (
         <Notice
           icon={CheckCheck}
           message={markedMessage}
-          action={{ label: strings.exam.undo, onPress: undoing.run }}
+          action={{ label: strings.exam.undo, onPress: undoing }}
         />
       )}
       {hasUnexaminedRegions ? (
@@ -96,7 +88,7 @@ function ExamFooter(): ReactElement {
           label={strings.exam.markRest}
           variant="primary"
           icon={CheckCheck}
-          onPress={marking.run}
+          onPress={marking}
         />
       ) : (
         <NextSectionButton section="exam" />

@@ -8,19 +8,17 @@ import type { PendingIntervention } from '../../domain/pendingEntry';
 import type { ValidationError } from '../../domain/validationError';
 import { describeEntryIssue } from '../../formatting/formatIssue';
 import { strings } from '../../i18n/en';
-import { useSetting } from '../../stores/StoresContext';
 import { Button } from '../../ui/Button';
-import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
-import { FailureNotice, Notice } from '../../ui/Notice';
+import { Notice } from '../../ui/Notice';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Sheet } from '../../ui/Sheet';
 import { useSheets } from '../../ui/SheetHost';
 import { TextField } from '../../ui/TextField';
 import { useEntryPersistence } from '../entries/useEntryPersistence';
-import { useEntryRemoval } from '../entries/useEntryRemoval';
+import { DeleteEntrySheet } from '../entries/DeleteEntrySheet';
 import { TimeField } from '../fields/TimeField';
 import { useClockSetBackNotice } from '../fields/useClockSetBackNotice';
-import { useNoteTimeFormat, usePatientHeader } from '../useNoteFormat';
+import { usePatientHeader } from '../useNoteFormat';
 
 export function InterventionEditor({
   initialEntry,
@@ -31,10 +29,7 @@ export function InterventionEditor({
   const [entry, setEntry] = useState(initialEntry);
   const [issue, setIssue] = useState<ValidationError | null>(null);
   const persistence = useEntryPersistence(entry, setIssue);
-  const deleteIntervention = useEntryRemoval('deleteIntervention');
   const { openSheet, closeSheet } = useSheets();
-  const { formatRecentTime } = useNoteTimeFormat();
-  const tempUnit = useSetting('tempUnit');
   const clockNotice = useClockSetBackNotice();
   const { record } = entry;
 
@@ -45,11 +40,10 @@ export function InterventionEditor({
 
   function confirmDeletion(): void {
     openSheet(
-      <ConfirmationSheet
-        title={plan.deleteTitle(formatRecentTime(initialEntry.record.at))}
-        body={strings.common.cannotUndo}
+      <DeleteEntrySheet
+        entry={initialEntry.record}
         confirmLabel={plan.delete}
-        onConfirm={() => deleteIntervention(record.id).then(closeSheet)}
+        onDeleted={closeSheet}
       />,
     );
   }
@@ -61,13 +55,12 @@ export function InterventionEditor({
       title={persistence.isStored ? plan.edit : plan.add}
       footer={
         <>
-          {issue && <Notice isError message={describeEntryIssue(issue, tempUnit)} />}
-          <FailureNotice {...persistence} />
+          {issue && <Notice isError message={describeEntryIssue(issue, entry)} />}
           <Button
             label={strings.common.save}
             variant="accent"
             icon={Check}
-            onPress={persistence.save}
+            onPress={persistence.saveEntry}
           />
         </>
       }

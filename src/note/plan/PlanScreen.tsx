@@ -15,7 +15,8 @@ import { ListContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 import { EntryCard } from '../entries/EntryCard';
 import { PendingEntryNotices } from '../entries/PendingEntryNotices';
-import { useEntrySheets } from '../entries/useEntrySheets';
+import { InterventionEditor } from './InterventionEditor';
+import { useInterventionSheets } from './useInterventionSheets';
 import { NoteTextField } from '../fields/AutosavedTextField';
 import { useNote } from '../../stores/NoteContext';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
@@ -29,7 +30,7 @@ const InterventionRow = memo(function InterventionRow({
   intervention,
   previousInstant,
 }: InterventionRowProps): ReactElement {
-  const { editIntervention, repeatIntervention } = useEntrySheets();
+  const { editIntervention, repeatIntervention } = useInterventionSheets();
   const { at, description, response } = intervention;
   return (
     <EntryCard
@@ -63,7 +64,11 @@ const InterventionRow = memo(function InterventionRow({
 function PlanFooterFields(): ReactElement {
   return (
     <View className="gap-4">
-      <Button label={strings.plan.add} icon={Plus} onPress={useEntrySheets().addIntervention} />
+      <Button
+        label={strings.plan.add}
+        icon={Plus}
+        onPress={useInterventionSheets().addIntervention}
+      />
       <NoteTextField name="monitoring" />
     </View>
   );
@@ -82,7 +87,7 @@ export function PlanScreen(): ReactElement {
         )}
         ListHeaderComponent={
           <View className="gap-2">
-            <PendingEntryNotices kind="intervention" />
+            <PendingEntryNotices Editor={InterventionEditor} kinds={['intervention']} />
             <GroupHeading>{strings.plan.interventions}</GroupHeading>
           </View>
         }
