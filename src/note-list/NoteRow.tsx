@@ -17,8 +17,8 @@ import {
 } from '../formatting/formatTime';
 import { strings } from '../i18n/en';
 import { DeleteNoteSheet } from '../note/DeleteNoteSheet';
-import { useHasFailedSave } from '../note/useHasFailedSave';
 import { openNote } from '../shell/navigation';
+import { useHasFailedSave } from '../stores/NoteContext';
 import { useDeviceUtcOffset, useNow } from '../stores/StoresContext';
 import { CardButton } from '../ui/Card';
 import { Icon } from '../ui/Icon';

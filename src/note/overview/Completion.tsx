@@ -3,32 +3,30 @@ import type { ReactElement } from 'react';
 
 import { MissingRequirementList } from './MissingRequirementList';
 import { listMissingRequirements } from '../../domain/completion';
-import { describeUnsavedWork } from '../../formatting/formatUnsavedWork';
+import { isEditedAfterCompletion } from '../../domain/note';
 import { strings } from '../../i18n/en';
 import { useServices } from '../../services/ServicesContext';
 import { openNotePage } from '../../shell/navigation';
+import { useNote, useNoteCommands, useNoteId } from '../../stores/NoteContext';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { FailureNotice, Notice } from '../../ui/Notice';
+import { useCommand } from '../../ui/CommandRunner';
+import { Notice } from '../../ui/Notice';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Sheet } from '../../ui/Sheet';
 import { useSheets } from '../../ui/SheetHost';
 import { Text } from '../../ui/Text';
-import { useAction } from '../../ui/useAction';
-import { useNote, useNoteGetter, useNoteId } from '../../stores/NoteContext';
 import { useNoteTimeFormat, usePatientHeader } from '../useNoteFormat';
-import { useNoteCommands } from '../useNoteCommands';
-import { useUnsavedWork, useUnsavedWorkGetter } from '../useUnsavedWork';
 
 const { completion, overview } = strings;
 
 /** Returns a function that marks the note Complete and opens its handoff. */
 function useCompleteNote(): () => Promise<void> {
   const { playHaptic } = useServices();
-  const { writeNote } = useNoteCommands();
+  const { editNote } = useNoteCommands();
   const noteId = useNoteId();
   return async () => {
-    await writeNote((repository) => repository.completeNote(noteId));
+    await editNote({ type: 'completeNote' });
     playHaptic('confirm');
     openNotePage(noteId, 'handoff');
   };
@@ -38,8 +36,10 @@ function useCompleteNote(): () => Promise<void> {
 function CompletionSheet(): ReactElement {
   const { closeSheet } = useSheets();
   const requirements = listMissingRequirements(useNote((note) => note));
-  const unsavedMessages = describeUnsavedWork(useUnsavedWork());
-  const completing = useAction(useCompleteNote());
+  const unsavedMessages = useNote((note) => note.pendingEntries).map(
+    ({ record }) => strings.entryText.pendingTitles[record.kind],
+  );
+  const completing = useCommand(useCompleteNote());
   const isBlocked = requirements.length > 0;
 
   return (
@@ -49,8 +49,7 @@ function CompletionSheet(): ReactElement {
       title={isBlocked ? completion.missingTitle : completion.unsavedTitle}
       footer={
         <>
-          <FailureNotice {...completing} />
-          {!isBlocked && <Button label={completion.completeAnyway} onPress={completing.run} />}
+          {!isBlocked && <Button label={completion.completeAnyway} onPress={completing} />}
           <Button label={strings.common.close} variant="primary" onPress={closeSheet} />
         </>
       }
@@ -68,24 +67,19 @@ function CompletionSheet(): ReactElement {
 
 export function MarkCompleteButton(): ReactElement {
   const { openSheet } = useSheets();
-  const { flushNote } = useNoteCommands();
-  const getNote = useNoteGetter();
-  const getUnsavedWork = useUnsavedWorkGetter();
+  const { getNote } = useNoteCommands();
   const completeNote = useCompleteNote();
 
-  const completing = useAction(async () => {
-    await flushNote();
+  const completing = useCommand(async () => {
     const isReady =
-      listMissingRequirements(getNote()).length === 0 &&
-      describeUnsavedWork(getUnsavedWork()).length === 0;
+      listMissingRequirements(getNote()).length === 0 && getNote().pendingEntries.length === 0;
     if (isReady) await completeNote();
     else openSheet(<CompletionSheet />);
   });
 
   return (
     <>
-      <Button label={overview.markComplete} icon={Check} onPress={completing.run} />
-      <FailureNotice {...completing} />
+      <Button label={overview.markComplete} icon={Check} onPress={completing} />
     </>
   );
 }
@@ -97,7 +91,8 @@ export function CompletionStatus(): ReactElement | null {
   if (note.completedAt === null) return null;
   const requirements = listMissingRequirements(note);
   const lines = [overview.completedAt(formatRecentTime(note.completedAt))];
-  if (note.isEditedAfterCompletion) lines.push(overview.editedAt(formatRecentTime(note.updatedAt)));
+  if (isEditedAfterCompletion(note))
+    lines.push(overview.editedAt(formatRecentTime(note.updatedAt)));
 
   return (
     <>

@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { listReadings, summarizeReadings } from '../../domain/trend';
 import type { Metric } from '../../domain/metrics';
+import { summarizeMetric } from '../../domain/trend';
 import { formatTimeAgo } from '../../formatting/formatTime';
 import {
   describeTrend,
+  formatPreviousReading,
   formatReading,
   formatTrendArrow,
   getMetricLabel,
 } from '../../formatting/formatTrend';
-import { listTrendCaptions } from '../../formatting/formatVitals';
 import { strings } from '../../i18n/en';
 import { openNotePage } from '../../shell/navigation';
+import { useNote, useNoteId } from '../../stores/NoteContext';
 import { useNow, useSetting } from '../../stores/StoresContext';
 import { CardButton } from '../../ui/Card';
 import { Grid } from '../../ui/Grid';
 import { Text } from '../../ui/Text';
-import { useNote, useNoteId } from '../../stores/NoteContext';
 import { useNoteTimeFormat } from '../useNoteFormat';
 
 /** Systolic and diastolic are adjacent, on a row of their own where four columns fit. */
@@ -34,16 +34,12 @@ export function LatestVitalsCard(): ReactElement | null {
 
   const title = strings.overview.latestVitals(formatRecentTime(latestSet.takenAt));
   const timeAgo = formatTimeAgo(latestSet.takenAt, now);
-  const cells = DISPLAY_ORDER.map((metric) => {
-    const summary = summarizeReadings(listReadings(vitalSets, metric));
-    const ownTime =
-      summary.latest && latestSet[metric] === null
-        ? formatRecentTime(summary.latest.takenAt)
-        : null;
-    return { metric, summary, ownTime };
-  });
-  const spokenTrends = cells.map(({ metric, summary, ownTime }) =>
-    describeTrend(metric, summary, tempUnit, ownTime),
+  const cells = DISPLAY_ORDER.map((metric) => ({
+    metric,
+    summary: summarizeMetric(vitalSets, metric),
+  }));
+  const spokenTrends = cells.map(({ metric, summary }) =>
+    describeTrend(metric, summary, tempUnit, formatRecentTime),
   );
 
   return (
@@ -59,7 +55,7 @@ export function LatestVitalsCard(): ReactElement | null {
         <Text color="textSecondary">{timeAgo}</Text>
       </View>
       <Grid isDense maxColumnCount={4} minColumnWidth={82} inset={26}>
-        {cells.map(({ metric, summary, ownTime }) => (
+        {cells.map(({ metric, summary }) => (
           <View key={metric}>
             <Text color="textSecondary">{getMetricLabel(metric, tempUnit)}</Text>
             <View className="flex-row items-center gap-0.5">
@@ -74,11 +70,7 @@ export function LatestVitalsCard(): ReactElement | null {
                 {formatTrendArrow(summary)}
               </Text>
             </View>
-            {listTrendCaptions(metric, summary, tempUnit, ownTime).map((caption) => (
-              <Text key={caption} color="textSecondary">
-                {caption}
-              </Text>
-            ))}
+            <Text color="textSecondary">{formatPreviousReading(metric, summary, tempUnit)}</Text>
           </View>
         ))}
       </Grid>

@@ -6,8 +6,8 @@ import { EXAM_REGIONS } from '../../domain/exam';
 import { formatNameList } from '../../formatting/formatText';
 import { strings } from '../../i18n/en';
 import { openNotePage } from '../../shell/navigation';
-import { DividedList, LinkRow } from '../../ui/Card';
 import { useNoteId } from '../../stores/NoteContext';
+import { DividedList, LinkRow } from '../../ui/Card';
 
 function describeRequirement(requirement: MissingRequirement): string {
   switch (requirement.section) {

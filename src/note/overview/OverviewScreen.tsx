@@ -15,34 +15,29 @@ import { SectionTile } from './SectionTile';
 import { SECTIONS } from '../../domain/completion';
 import { formatElapsed } from '../../formatting/formatTime';
 import { strings } from '../../i18n/en';
-import { SettingsFailureNotice } from '../../settings/SettingsFailureNotice';
 import { openNotePage, replaceWithNote, returnToNoteList } from '../../shell/navigation';
-import { useNow, useSetting, useStores } from '../../stores/StoresContext';
+import { useNote, useNoteId } from '../../stores/NoteContext';
+import { useNow, useSetting, useCommands } from '../../stores/StoresContext';
 import { BackButton } from '../../ui/BackButton';
 import { Button, IconButton } from '../../ui/Button';
 import { CardButton } from '../../ui/Card';
+import { useCommand } from '../../ui/CommandRunner';
 import { ButtonPair, Grid } from '../../ui/Grid';
 import { Header } from '../../ui/Header';
 import { Icon } from '../../ui/Icon';
-import { FailureNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { useSheets } from '../../ui/SheetHost';
 import { Text } from '../../ui/Text';
-import { useAction } from '../../ui/useAction';
 import { DeleteNoteSheet } from '../DeleteNoteSheet';
-import { PendingEntryNotices } from '../entries/PendingEntryNotices';
-import { useEntrySheets } from '../entries/useEntrySheets';
-import { FailedSaveNotice } from '../FailedSaveNotice';
-import { useNote, useNoteId } from '../../stores/NoteContext';
+import { useInterventionSheets } from '../plan/useInterventionSheets';
 import { useNoteTimeFormat, usePatientHeader } from '../useNoteFormat';
-import { useCreateNote } from '../useCreateNote';
-import { useNoteCommands } from '../useNoteCommands';
+import { useVitalSetSheets } from '../vitals/useVitalSetSheets';
 
 const { overview } = strings;
 
 function OverviewHeader(): ReactElement {
-  const { settingsStore } = useStores();
+  const { updateSettings } = useCommands();
   const { label: patientTitle, caption } = usePatientHeader();
   const now = useNow();
   const statusLine = useNote(
@@ -60,7 +55,7 @@ function OverviewHeader(): ReactElement {
         <IconButton
           label={overview.switchThemeLabels[otherTheme]}
           icon={otherTheme === 'Light' ? Sun : Moon}
-          onPress={() => settingsStore.getState().updateSettings({ theme: otherTheme })}
+          onPress={() => updateSettings({ theme: otherTheme })}
         />
       }
     />
@@ -89,18 +84,9 @@ function DetailsCard(): ReactElement {
 
 function AnotherPatientButton(): ReactElement {
   const noteId = useNoteId();
-  const { flushNote } = useNoteCommands();
-  const createNote = useCreateNote();
-  const creating = useAction(async () => {
-    await flushNote();
-    replaceWithNote(await createNote(noteId));
-  });
-  return (
-    <>
-      <Button label={overview.anotherPatient} icon={UserPlus} onPress={creating.run} />
-      <FailureNotice {...creating} />
-    </>
-  );
+  const { createNote } = useCommands();
+  const addPatient = useCommand(async () => replaceWithNote(await createNote(noteId)));
+  return <Button label={overview.anotherPatient} icon={UserPlus} onPress={addPatient} />;
 }
 
 function DeleteNoteButton(): ReactElement {
@@ -122,7 +108,8 @@ function DeleteNoteButton(): ReactElement {
 }
 
 function EntryButtons(): ReactElement {
-  const { addVitalSet, addIntervention } = useEntrySheets();
+  const { addVitalSet } = useVitalSetSheets();
+  const { addIntervention } = useInterventionSheets();
   return (
     <ButtonPair>
       <Button label={overview.addVitals} variant="accent" icon={HeartPulse} onPress={addVitalSet} />
@@ -142,9 +129,6 @@ export function OverviewScreen(): ReactElement {
   return (
     <Screen header={<OverviewHeader />} footer={<EntryButtons />}>
       <ScrollContent gap={8}>
-        <SettingsFailureNotice />
-        <FailedSaveNotice />
-        <PendingEntryNotices />
         {!isDraft && <CompletionStatus />}
         <DetailsCard />
         <LatestVitalsCard />

@@ -9,10 +9,10 @@ import type { Note } from '../../domain/note';
 import { hasContent } from '../../domain/text';
 import { strings } from '../../i18n/en';
 import { openNotePage } from '../../shell/navigation';
+import { useNote, useNoteId } from '../../stores/NoteContext';
 import { CardButton } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { useNote, useNoteId } from '../../stores/NoteContext';
 
 const { overview } = strings;
 
