@@ -1,0 +1,148 @@
+import { formatCount } from '../formatCount';
+
+const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
+
+function formatOrdinal(position: number): string {
+  const isTeen = Math.floor(position / 10) % 10 === 1;
+  return `${position}${isTeen ? 'th' : (ORDINAL_SUFFIXES[position % 10] ?? 'th')}`;
+}
+
+/** The wording of a report that is read aloud. */
+export const SPOKEN_WORDING = {
+  patient: (patientNumber: number) => `Patient ${patientNumber}`,
+  incidentPosition: (position: number, total: number) => `${position} of ${total}`,
+  provider: (name: string) => `From ${name}`,
+  update: 'Update',
+  nothingNew: (time: string) => `Nothing new since ${time}`,
+  notRecorded: (names: string) => `Not recorded: ${names}`,
+  notice: 'Notice',
+  patientHeading: 'Patient',
+  historyHeading: 'History',
+
+  subjectAt: (subject: string, time: string) => `${subject} at ${time}`,
+  textAt: (text: string, time: string) => `${text} at ${time}`,
+  since: (text: string, time: string) => `${text} since ${time}`,
+  was: (text: string, previousText: string) => `${text} (was ${previousText})`,
+  earlier: (subject: string) => `${subject} (earlier)`,
+
+  correctionHeading: 'Corrections',
+  correction: (subject: string) => subject,
+  corrected: (text: string, replacedText: string) => `${text} (was: ${replacedText})`,
+  withdrawn: 'Withdrawn',
+
+  fields: {
+    providerName: 'Provider',
+    locationText: 'Location',
+    outcome: 'Outcome',
+    outcomeAt: 'Outcome time',
+    urgency: 'Urgency',
+    mode: 'Mode',
+    destination: 'Destination',
+    conditions: 'Terrain, weather, resources',
+    age: 'Age',
+    sex: 'Sex',
+    weight: 'Weight',
+    chiefComplaint: 'Complaint',
+    mechanism: 'Mechanism',
+    incidentAt: 'Incident time',
+    onsetAt: 'Onset',
+    allergies: 'Allergies',
+    medications: 'Own medications',
+    history: 'Pertinent history',
+    symptoms: 'Symptoms',
+    painScore: 'Initial pain',
+    events: 'Events',
+    anticipated: 'Anticipated problems',
+    reasons: "Provider's reasons",
+  },
+  noteStarted: 'Recording started',
+  incidentLocation: 'Incident location',
+  firstProvider: 'First provider',
+  moved: 'Moved',
+  movedTo: (time: string) => `Moved at ${time} to`,
+  newProvider: 'New provider',
+  evacuation: 'Evacuation',
+  noUrgency: 'Urgency none',
+  modes: {
+    WalkOut: 'walk out',
+    CarryOut: 'carry-out',
+    Vehicle: 'by vehicle',
+    Air: 'by air',
+    Boat: 'by boat',
+    Undecided: 'mode undecided',
+  },
+  sexes: { Female: 'Female', Male: 'Male', Other: 'Sex other' },
+  sexesAfterAge: { Female: ', female', Male: ', male', Other: ', sex other' },
+  age: (fullAge: string, _shortAge: string) => fullAge,
+
+  problemsHeading: 'Problems',
+  problemSubject: (position: number) => `Problem ${position}`,
+  problem: (position: number, text: string) => `${position}. ${text}`,
+  withdrawnProblem: 'Problem',
+
+  ongoingHeading: 'Ongoing',
+  ongoing: (text: string, time: string, duration: string) => `${text}, since ${time} (${duration})`,
+
+  vitals: 'Vitals',
+  signsAt: (time: string) => `Signs at ${time}`,
+  earlierSignsAt: (time: string) => `Earlier signs at ${time}`,
+  firstSet: 'First set',
+  earlierNote: 'Earlier note',
+  moreNotes: (count: number) => `${formatCount(count, 'more earlier note')} in the full note`,
+  changedFrom: (text: string, previousText: string) => `${text} from ${previousText}`,
+  changedFromPhrase: (text: string, previousText: string) => `${text} (from ${previousText})`,
+  takenAt: (time: string) => `taken at ${time}`,
+
+  regionAbbreviations: {} as Record<string, string>,
+  firstFinding: (region: string) => `${region}, first`,
+  examHeading: 'Exam',
+  regionCount: (count: number) => formatCount(count, 'region'),
+
+  careAt: (category: string, time: string) => `${category} at ${time}`,
+  timeSpan: (start: string, end: string) => `${start} to ${end}`,
+  stillOngoing: (start: string) => `${start}, ongoing`,
+  stopped: 'Stopped',
+  started: (text: string, time: string) => `${text}, started ${time}`,
+  responseTo: (response: string, text: string, time: string) =>
+    `${response} (after ${text} at ${time})`,
+  latestRepeat: (text: string, position: number) => `${text}, ${formatOrdinal(position)} time`,
+  earlierRepeat: (text: string, position: number, total: number) =>
+    `${text} (${formatOrdinal(position)} of ${total})`,
+  fluidTotals: 'Fluid totals',
+
+  patientCount: (count: number) => formatCount(count, 'patient'),
+};
+
+export type RadioWording = typeof SPOKEN_WORDING;
+
+/** The wording of short messages. They have no headings, so each fact names itself. */
+export const COMPACT_WORDING: RadioWording = {
+  ...SPOKEN_WORDING,
+  patient: (patientNumber) => `Pt${patientNumber}`,
+  incidentPosition: (position, total) => `Patient ${position} of ${total} in this incident`,
+  subjectAt: (subject, time) => `${subject} ${time}`,
+  correction: (subject) => `Correction, ${subject}`,
+  fields: {
+    ...SPOKEN_WORDING.fields,
+    destination: 'Dest',
+    chiefComplaint: 'CC',
+    conditions: 'Conditions',
+    incidentAt: 'Incident',
+    medications: 'Own meds',
+    history: 'History',
+    anticipated: 'Anticipated',
+    reasons: 'Reasons',
+  },
+  modes: { ...SPOKEN_WORDING.modes, Undecided: 'mode TBD' },
+  evacuation: 'Evac',
+  sexesAfterAge: { Female: ' F', Male: ' M', Other: ', sex other' },
+  age: (_fullAge, shortAge) => shortAge,
+  problem: (position, text) => `Problem ${position}: ${text}`,
+  ongoing: (text, time, duration) => `Ongoing since ${time} (${duration}): ${text}`,
+  signsAt: (time) => time,
+  earlierSignsAt: (time) => `Earlier ${time}`,
+  moreNotes: (count) => `${formatCount(count, 'earlier note')} not sent`,
+  regionAbbreviations: { leftArm: 'L arm', rightArm: 'R arm', leftLeg: 'L leg', rightLeg: 'R leg' },
+  careAt: (_category, time) => time,
+  latestRepeat: (text, position) => `${text} (${formatOrdinal(position)})`,
+};

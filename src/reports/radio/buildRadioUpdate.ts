@@ -1,0 +1,89 @@
+import { listNoticeStatements } from './buildRadioReport';
+import { listOngoingStatements } from './careStatements';
+import { listCareUpdates } from './careUpdates';
+import { listFieldAdditions, listFieldCorrections } from './fieldUpdates';
+import { listFindingUpdates } from './findingUpdates';
+import { listBylineStatements, listOutcomeStatements } from './leadStatements';
+import {
+  createEvacuationUpdate,
+  listLocationUpdates,
+  listMoveAndProviderUpdates,
+} from './leadUpdates';
+import { listProblemUpdates } from './problemStatements';
+import type { FieldPart } from './radioFields';
+import { listSignUpdates } from './signUpdates';
+import {
+  createRadioContext,
+  type RadioContext,
+  type RadioReport,
+  type Statement,
+} from './statement';
+import { groupUnreportedChanges, type UnreportedChanges } from './unreportedChanges';
+import { strings } from '../../i18n/en';
+import type { RadioWording } from '../../i18n/en/radioWording';
+import type { ReportInput } from '../reportInput';
+
+/** Whether there is a change that an update reads. A change to an omitted field is none. */
+function hasChanges(changes: UnreportedChanges): boolean {
+  return Object.values(changes).some(({ size }) => size > 0);
+}
+
+function listBodyStatements(changes: UnreportedChanges, context: RadioContext): Statement[] {
+  const listFieldUpdates = (part: FieldPart): Statement[] => [
+    ...listFieldAdditions(part, changes, context),
+    ...listFieldCorrections(part, changes, context),
+  ];
+  return [
+    ...listFieldCorrections('lead', changes, context),
+    ...listFieldCorrections('request', changes, context),
+    ...listMoveAndProviderUpdates(changes, context),
+    ...listFieldUpdates('identity'),
+    ...listFieldUpdates('incident'),
+    ...[...changes.problems.values()].flatMap(({ before }) =>
+      listProblemUpdates(before ?? [], context),
+    ),
+    ...listOngoingStatements(context),
+    ...listSignUpdates(changes.vitalSets, context),
+    ...listFindingUpdates(changes, context),
+    ...listCareUpdates(changes.interventions, context),
+    ...listFieldUpdates('history'),
+  ];
+}
+
+/** What changed since the reports of `note.reportCheckpoints`, the last of which was at `reportedAt`. */
+export function buildRadioUpdate(
+  input: ReportInput,
+  reportedAt: number,
+  wording: RadioWording,
+): RadioReport {
+  const context = createRadioContext(input, wording);
+  const changes = groupUnreportedChanges(input.note);
+  const sender = wording.patient(input.note.patientNumber);
+  const time = context.formatInstant(input.now);
+  const isProviderKnown = changes.providerChanges.size === 0 && !changes.fields.has('providerName');
+  const nothingNew: Statement = {
+    heading: wording.update,
+    label: '',
+    text: wording.nothingNew(context.formatInstant(reportedAt)),
+  };
+  return {
+    title: strings.radio.updateTitle(sender, time),
+    sender,
+    time,
+    isUpdate: true,
+    byline: listBylineStatements(context).map((statement) =>
+      isProviderKnown ? { ...statement, briefText: '' } : statement,
+    ),
+    lead: [
+      ...listLocationUpdates(changes, context),
+      ...listOutcomeStatements(context),
+      createEvacuationUpdate(changes, context),
+      ...listFieldAdditions('request', changes, context),
+    ],
+    body: [
+      ...listBodyStatements(changes, context),
+      ...(hasChanges(changes) ? [] : [nothingNew]),
+      ...listNoticeStatements(context),
+    ],
+  };
+}

@@ -1,0 +1,73 @@
+import { formatAgeAndSex, formatOutcome, formatUrgency } from './leadStatements';
+import { formatField } from './radioFields';
+import {
+  createRadioContext,
+  flattenText,
+  prependLabel,
+  type RadioContext,
+  type RadioReport,
+  type Statement,
+} from './statement';
+import { listFilledDifferentials } from '../../domain/completion';
+import { getCurrentLocation } from '../../domain/currentState';
+import type { Note } from '../../domain/note';
+import { hasContent } from '../../domain/text';
+import { joinSentences } from '../../formatting/formatText';
+import { strings } from '../../i18n/en';
+import type { RadioWording } from '../../i18n/en/radioWording';
+import type { ReportInput } from '../reportInput';
+
+/** Null while the patient is at `sceneLocation`. */
+function formatOwnLocation(sceneLocation: string, context: RadioContext): string | null {
+  const { note, wording, formatInstant } = context;
+  const { value, since } = getCurrentLocation(note);
+  if (!hasContent(value) || (since === null && value === sceneLocation)) return null;
+  const label =
+    since === null ? wording.fields.locationText : wording.movedTo(formatInstant(since));
+  return prependLabel(label, value);
+}
+
+function createPatientStatement(sceneLocation: string, context: RadioContext): Statement {
+  const { note, wording } = context;
+  const { urgency } = note.evacuation;
+  const parts = [
+    formatAgeAndSex(context),
+    formatOutcome(context),
+    urgency
+      ? formatUrgency(urgency, context)
+      : wording.notRecorded(wording.fields.urgency.toLowerCase()),
+    listFilledDifferentials(note)[0]?.text ?? formatField('chiefComplaint', context),
+    formatOwnLocation(sceneLocation, context),
+  ];
+  return {
+    label: wording.patient(note.patientNumber),
+    text: joinSentences(parts.map((part) => part && flattenText(part))),
+  };
+}
+
+/** One line for each patient of the incident: `input.note` and `otherNotes`, by patient number. */
+export function buildSceneReport(
+  input: ReportInput,
+  otherNotes: Note[],
+  wording: RadioWording,
+): RadioReport {
+  const context = createRadioContext(input, wording);
+  const notes = [input.note, ...otherNotes].sort(
+    (first, second) => first.patientNumber - second.patientNumber,
+  );
+  const location = notes.map(({ details }) => details.locationText).find(hasContent) ?? '';
+  const time = context.formatInstant(input.now);
+  const subject = wording.fields.locationText;
+  return {
+    title: strings.radio.sceneTitle(time),
+    sender: strings.messages.scene,
+    time,
+    isUpdate: false,
+    byline: [],
+    lead: [
+      { label: '', subject, text: location || wording.notRecorded(subject.toLowerCase()) },
+      { label: '', text: wording.patientCount(notes.length) },
+    ],
+    body: notes.map((note) => createPatientStatement(location, { ...context, note })),
+  };
+}

@@ -1,0 +1,148 @@
+import { flattenText, type RadioContext, type Statement } from './statement';
+import { getOngoingEndTime } from '../../domain/currentState';
+import {
+  isFluid,
+  listRunningInterventions,
+  type Intervention,
+  type InterventionCategory,
+} from '../../domain/intervention';
+import { groupByDescription, sumFluids } from '../../domain/interventionSummary';
+import { hasContent } from '../../domain/text';
+import { sortByRecency } from '../../domain/timedEntry';
+import {
+  formatFluidTotals,
+  formatInterventionText,
+  formatResponse,
+  getCategoryLabel,
+} from '../../formatting/formatIntervention';
+import { joinSentences } from '../../formatting/formatText';
+import { formatElapsed } from '../../formatting/formatTime';
+
+type CarePart = 'care' | 'event' | 'fluid';
+
+const CARE_PARTS: Record<InterventionCategory, CarePart> = {
+  Treatment: 'care',
+  Medication: 'care',
+  Event: 'event',
+  FluidIn: 'fluid',
+  FluidOut: 'fluid',
+};
+
+function getCarePart({ category }: Intervention): CarePart {
+  return category === null ? 'care' : CARE_PARTS[category];
+}
+
+export function isRunning(intervention: Intervention): boolean {
+  return listRunningInterventions([intervention]).length > 0;
+}
+
+export function formatCareText(intervention: Intervention): string {
+  return flattenText(formatInterventionText(intervention));
+}
+
+/** "13:11", "13:11 to 14:00" or "13:11, ongoing" */
+export function formatCareTime(intervention: Intervention, context: RadioContext): string {
+  const { wording, formatInstant } = context;
+  const start = formatInstant(intervention.at);
+  if (intervention.stoppedAt !== null)
+    return wording.timeSpan(start, formatInstant(intervention.stoppedAt));
+  return isRunning(intervention) ? wording.stillOngoing(start) : start;
+}
+
+/** "Medication at 14:10" */
+export function formatCareSubject(intervention: Intervention, context: RadioContext): string {
+  const time = context.formatInstant(intervention.at);
+  return context.wording.subjectAt(getCategoryLabel(intervention), time);
+}
+
+/** `text` under the category of `intervention` and `times`, followed by the response of `responder`. */
+export function createCareStatement(
+  intervention: Intervention,
+  { times, text, responder }: { times: string; text: string; responder?: Intervention },
+  context: RadioContext,
+): Statement {
+  const { wording, formatInstant } = context;
+  const formatLabel = getCarePart(intervention) === 'care' ? wording.careAt : wording.subjectAt;
+  const response =
+    responder &&
+    formatResponse({ ...responder, response: flattenText(responder.response) }, formatInstant);
+  return {
+    label: formatLabel(getCategoryLabel(intervention), times),
+    subject: formatCareSubject(intervention, context),
+    text: response ? `${joinSentences([text])} ${response}` : text,
+  };
+}
+
+/** The entry of `group` whose response was noted last. */
+export function findLatestResponder(group: Intervention[]): Intervention | undefined {
+  const getResponseTime = ({ at, responseAt }: Intervention): number => responseAt ?? at;
+  return group
+    .filter(({ response }) => hasContent(response))
+    .reduce<Intervention | undefined>(
+      (latest, entry) =>
+        latest && getResponseTime(latest) > getResponseTime(entry) ? latest : entry,
+      undefined,
+    );
+}
+
+export function listOngoingStatements(context: RadioContext): Statement[] {
+  const { note, now, wording, formatInstant } = context;
+  const endTime = getOngoingEndTime(note.evacuation, now);
+  return listRunningInterventions(note.interventions).map((intervention) => {
+    const time = formatInstant(intervention.at);
+    const duration = formatElapsed(intervention.at, endTime);
+    const description = formatCareText(intervention);
+    const text = isFluid(intervention)
+      ? `${getCategoryLabel(intervention)}, ${description}`
+      : description;
+    return {
+      heading: wording.ongoingHeading,
+      label: '',
+      subject: wording.since(wording.ongoingHeading, time),
+      text: wording.ongoing(text, time, duration),
+    };
+  });
+}
+
+/** "in 1500 mL, out 250 mL", since the first fluid entry. */
+export function listFluidTotalStatements(context: RadioContext): Statement[] {
+  const { note, wording, formatInstant } = context;
+  const firstFluid = note.interventions.find(isFluid);
+  if (!firstFluid) return [];
+  const label = wording.since(wording.fluidTotals, formatInstant(firstFluid.at));
+  const text = formatFluidTotals(sumFluids(note.interventions));
+  return [{ label, subject: wording.fluidTotals, text }];
+}
+
+function listGroupStatements(group: Intervention[], context: RadioContext): Statement[] {
+  const latestEntry = group.at(-1);
+  const responder = findLatestResponder(group);
+  // The ongoing part has already read these entries, other than a response.
+  if (!latestEntry || (!responder && group.every(isRunning))) return [];
+  // Fluids are read as totals, so each description needs only its latest entry.
+  const timedEntries = isFluid(latestEntry)
+    ? group.filter((entry) => entry === latestEntry || entry.isOngoing)
+    : group;
+  const times = timedEntries.map((entry) => formatCareTime(entry, context)).join(', ');
+  const description = formatCareText(latestEntry);
+  const text =
+    timedEntries.length < group.length
+      ? context.wording.latestRepeat(description, group.length)
+      : description;
+  return [createCareStatement(latestEntry, { times, text, responder }, context)];
+}
+
+/** The treatments, medications, events and fluids of a whole report. */
+export function listCareStatements(context: RadioContext): Statement[] {
+  const interventions = sortByRecency(context.note.interventions);
+  const listPart = (part: CarePart): Statement[] =>
+    groupByDescription(interventions.filter((entry) => getCarePart(entry) === part)).flatMap(
+      (group) => listGroupStatements(group, context),
+    );
+  return [
+    ...listPart('care'),
+    ...listPart('event'),
+    ...listPart('fluid'),
+    ...listFluidTotalStatements(context),
+  ];
+}

@@ -1,0 +1,47 @@
+import { formatStatementText, prependLabel, type RadioReport, type Statement } from './statement';
+import { joinSentences } from '../../formatting/formatText';
+import { strings } from '../../i18n/en';
+
+export interface ScriptSection {
+  heading: string;
+  lines: string[];
+}
+
+/** A report as the screen shows it, to be read aloud. */
+export interface RadioScript {
+  title: string;
+  /** "2 of 3. From J. Doe." Empty for a single patient without a provider. */
+  byline: string;
+  leadLines: string[];
+  sections: ScriptSection[];
+}
+
+function formatSentence(label: string, statement: Statement): string {
+  const text = prependLabel(label, formatStatementText(statement, strings.radio.spoken));
+  return joinSentences([text]);
+}
+
+/** Statements under one shared heading take a line each. Those under one label form a paragraph. */
+function listSections(statements: Statement[]): ScriptSection[] {
+  const sections: ScriptSection[] = [];
+  for (const statement of statements) {
+    const heading = statement.heading ?? statement.label;
+    const sentence = formatSentence(statement.heading ? statement.label : '', statement);
+    const section = sections.at(-1);
+    if (section?.heading !== heading) sections.push({ heading, lines: [sentence] });
+    else if (statement.heading) section.lines.push(sentence);
+    else section.lines.push(`${section.lines.pop()} ${sentence}`);
+  }
+  return sections;
+}
+
+/** `report` is in the spoken wording. */
+export function formatRadioScript({ title, byline, lead, body }: RadioReport): RadioScript {
+  const formatLine = (statement: Statement): string => formatSentence(statement.label, statement);
+  return {
+    title,
+    byline: byline.map(formatLine).join(' '),
+    leadLines: lead.map(formatLine),
+    sections: listSections(body),
+  };
+}

@@ -1,0 +1,66 @@
+import { convertToGsm, fitsInMessage } from './gsmText';
+import { packMessages, type MessageFact } from './packMessages';
+import {
+  flattenText,
+  formatStatementText,
+  prependLabel,
+  type RadioReport,
+  type Statement,
+} from './statement';
+import { strings } from '../../i18n/en';
+
+const { messages } = strings;
+const wording = strings.radio.compact;
+
+/** A correction that needs several messages becomes two facts, so that no part has both values. */
+function listMessageFacts(statement: Statement, prefix: string): MessageFact[] {
+  const { label, subject = label, text, replacedText, isMovable } = statement;
+  const fact = {
+    label,
+    subject,
+    isMovable,
+    text: convertToGsm(formatStatementText(statement, wording)),
+  };
+  if (replacedText === undefined || fitsInMessage(`${prefix} ${prependLabel(label, fact.text)}`))
+    return [fact];
+  const replacedLabel = messages.replacedSubject(subject);
+  return [
+    { label, subject: messages.correctedSubject(subject), text: convertToGsm(flattenText(text)) },
+    { label: replacedLabel, subject: replacedLabel, text: convertToGsm(flattenText(replacedText)) },
+  ];
+}
+
+function formatMessages({ sender, time }: RadioReport, statements: Statement[]): string[] {
+  // The prefix grows with the number of digits in the total, which in turn depends on the prefix.
+  for (let maxTotal = 9; ; maxTotal = maxTotal * 10 + 9) {
+    const longestPrefix = messages.prefix(sender, time, maxTotal, maxTotal);
+    const facts = statements.flatMap((statement) => listMessageFacts(statement, longestPrefix));
+    const bodies = packMessages(facts, longestPrefix);
+    if (bodies.length > maxTotal) continue;
+    return bodies.map(
+      (body, index) => `${messages.prefix(sender, time, index + 1, bodies.length)} ${body}`,
+    );
+  }
+}
+
+/**
+ * The messages of `report`, which is in the compact wording and the ASCII notation. An update omits
+ * what the receiver already has, such as previous values, if that saves a message.
+ */
+export function buildShortMessages(report: RadioReport): string[] {
+  const inReadingOrder = [...report.lead, ...report.body, ...report.byline];
+  const statements = [
+    ...inReadingOrder.filter(({ isKey }) => isKey),
+    ...inReadingOrder.filter(({ isKey }) => !isKey),
+  ];
+  if (!report.isUpdate) return formatMessages(report, statements);
+
+  const fullMessages = formatMessages(report, [{ label: '', text: wording.update }, ...statements]);
+  const briefMessages = formatMessages(
+    report,
+    statements
+      .map((statement) => ({ ...statement, text: statement.briefText ?? statement.text }))
+      .filter(({ text }) => text !== ''),
+  );
+  return briefMessages.length < fullMessages.length ? briefMessages : fullMessages;
+}
