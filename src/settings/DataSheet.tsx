@@ -1,25 +1,23 @@
 import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { strings } from '../i18n/en';
-import { useStores } from '../stores/StoresContext';
+import { useCommands, useDatabase } from '../stores/StoresContext';
 import { DividedList, StatementRow } from '../ui/Card';
 import { ChoiceGroup } from '../ui/ChoiceGroup';
+import { useCommand } from '../ui/CommandRunner';
 import { Field } from '../ui/Field';
-import { FailureNotice } from '../ui/Notice';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { useAction } from '../ui/useAction';
 
 const labels = strings.settings;
 
 /** Renders nothing unless the provider has continued from a file that failed to open. */
 function FileChoices(): ReactElement | null {
-  const { files, switchFile } = useStore(useStores().databaseStore);
-  const fileSwitch = useAction(switchFile);
+  const files = useDatabase((state) => state.files);
+  const switchFile = useCommand(useCommands().switchFile);
   if (!files || files.fileNumbers.length < 2) return null;
 
   return (
@@ -32,9 +30,8 @@ function FileChoices(): ReactElement | null {
           label: labels.fileName(fileNumber),
         }))}
         selectedValue={files.activeFileNumber}
-        onSelect={fileSwitch.run}
+        onSelect={switchFile}
       />
-      <FailureNotice {...fileSwitch} />
     </Field>
   );
 }

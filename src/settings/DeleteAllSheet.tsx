@@ -3,27 +3,25 @@ import { useState, type ReactElement } from 'react';
 
 import { strings } from '../i18n/en';
 import { returnToNoteList } from '../shell/navigation';
-import { useStores } from '../stores/StoresContext';
+import { useCommands } from '../stores/StoresContext';
 import { Button } from '../ui/Button';
-import { FailureNotice, Notice } from '../ui/Notice';
+import { useCommand } from '../ui/CommandRunner';
+import { Notice } from '../ui/Notice';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import { useAction } from '../ui/useAction';
 
 const labels = strings.settings;
 
 export function DeleteAllSheet(): ReactElement {
-  const { databaseStore, autosaveStore, noteListStore } = useStores();
+  const { deleteAllNotes } = useCommands();
   const [typedText, setTypedText] = useState('');
   const [isMismatch, setIsMismatch] = useState(false);
 
-  const deleting = useAction(async () => {
+  const confirmDeletion = useCommand(async () => {
     if (typedText.trim().toUpperCase() !== labels.confirmationWord) return setIsMismatch(true);
-    await databaseStore.getState().deleteAllNotes();
-    autosaveStore.getState().discardChanges();
-    noteListStore.getState().resetList();
+    await deleteAllNotes();
     returnToNoteList();
   });
 
@@ -32,16 +30,7 @@ export function DeleteAllSheet(): ReactElement {
       isFullHeight
       title={labels.deleteAllTitle}
       footer={
-        <>
-          <FailureNotice {...deleting} />
-          <Button
-            label={labels.deleteAll}
-            variant="danger"
-            icon={Trash}
-            isBusy={deleting.isBusy}
-            onPress={deleting.run}
-          />
-        </>
+        <Button label={labels.deleteAll} variant="danger" icon={Trash} onPress={confirmDeletion} />
       }
     >
       <ScrollContent>

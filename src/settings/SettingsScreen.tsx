@@ -5,18 +5,16 @@ import Sun from 'lucide-react-native/icons/sun';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { DataSheet } from './DataSheet';
 import { DeleteAllSheet } from './DeleteAllSheet';
-import { SettingsFailureNotice } from './SettingsFailureNotice';
 import { DisclaimerStatements } from '../disclaimer/DisclaimerStatements';
 import { TEXT_LIMITS } from '../domain/limits';
 import { THEMES } from '../domain/settings';
 import { TEMP_UNITS } from '../domain/temperature';
 import { strings } from '../i18n/en';
 import { returnToNoteList } from '../shell/navigation';
-import { useStores } from '../stores/StoresContext';
+import { useCommands, useSetting } from '../stores/StoresContext';
 import { BackButton } from '../ui/BackButton';
 import { Card, DividedList, LinkRow } from '../ui/Card';
 import { ChoiceGroup, createChoices } from '../ui/ChoiceGroup';
@@ -38,11 +36,11 @@ const TEMP_UNIT_CHOICES = createChoices(TEMP_UNITS, strings.metrics.tempUnits);
 
 /** Null until it is read, and if the read fails. */
 function useNoteCount(): number | null {
-  const repository = useStore(useStores().databaseStore, (state) => state.repository);
+  const { countNotes } = useCommands();
   const [noteCount, setNoteCount] = useState<number | null>(null);
   useEffect(() => {
-    repository?.countNotes().then(setNoteCount, () => setNoteCount(null));
-  }, [repository]);
+    countNotes().then(setNoteCount, () => setNoteCount(null));
+  }, [countNotes]);
   return noteCount;
 }
 
@@ -57,14 +55,18 @@ function DisclaimerSheet(): ReactElement {
 }
 
 export function SettingsScreen(): ReactElement {
-  const { settings, updateSettings, hasSaveFailed } = useStore(useStores().settingsStore);
+  const { updateSettings } = useCommands();
+  const settings = {
+    theme: useSetting('theme'),
+    tempUnit: useSetting('tempUnit'),
+    defaultProvider: useSetting('defaultProvider'),
+  };
   const { openSheet } = useSheets();
   const noteCount = useNoteCount();
 
   return (
     <Screen
       header={<Header title={labels.title} leading={<BackButton onPress={returnToNoteList} />} />}
-      footer={hasSaveFailed && <SettingsFailureNotice />}
     >
       <ScrollContent>
         <Field label={labels.theme}>

@@ -1,0 +1,45 @@
+import { useEffect, useRef } from 'react';
+
+import { useCommand, useCommandControls } from './CommandRunner';
+import { strings } from '../i18n/en';
+import { useServices } from '../services/ServicesContext';
+
+/**
+ * Returns an event handler that runs `buildText` as a command and opens the share sheet with the
+ * result. A failure of either is shown in the pinned notice, whose Retry builds the text again.
+ * Nothing reports success, because the app cannot know whether the text was sent.
+ */
+export function useShare<Parameters extends unknown[] = []>(
+  buildText: (...parameters: Parameters) => Promise<string> | string,
+): (...parameters: Parameters) => void {
+  const { shareText } = useServices();
+  const { setFailure } = useCommandControls();
+  const message = strings.handoff.shareFailed;
+  const lastShare = useRef({ isCurrent: false, hasFailed: false });
+
+  useEffect(
+    () => () => {
+      lastShare.current.isCurrent = false;
+      if (lastShare.current.hasFailed) setFailure(null);
+    },
+    [setFailure],
+  );
+
+  const runShare = useCommand(async (parameters: Parameters, retry: () => void) => {
+    const share = { isCurrent: true, hasFailed: false };
+    lastShare.current.isCurrent = false;
+    lastShare.current = share;
+    // On iOS the promise of shareText may never settle, so the command does not await it.
+    shareText(await buildText(...parameters)).catch((error: unknown) => {
+      if (!share.isCurrent) return;
+      share.hasFailed = true;
+      setFailure({ error, message, retry });
+    });
+  }, message);
+
+  function startSharing(...parameters: Parameters): void {
+    runShare(parameters, () => startSharing(...parameters));
+  }
+
+  return startSharing;
+}
