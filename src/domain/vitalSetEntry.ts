@@ -13,6 +13,15 @@ import { ValidationError } from './validationError';
 import { validateNumber, validateQuantity } from './valueValidation';
 import type { VitalSet } from './vitalSet';
 
+export function createPendingVitalSet(
+  record: VitalSet,
+  openedAt: number,
+  tempUnit: TempUnit,
+): PendingVitalSet {
+  const glucoseUnit = record.glucose?.unit ?? null;
+  return { kind: 'vitalSet', openedAt, record, typedText: {}, tempUnit, glucoseUnit };
+}
+
 function convertRange({ min, max }: NumberRange, tempUnit: TempUnit): NumberRange {
   return {
     min: convertFromCelsius(min, tempUnit),

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useCountdown } from './useCountdown';
-import { METRIC_RANGES } from '../../domain/limits';
+import { KEYED_SIGNS } from '../../domain/metrics';
 import { findNumberIssue } from '../../domain/number';
 import { describeNumberIssue } from '../../formatting/formatIssue';
 import { strings } from '../../i18n/en';
@@ -105,7 +105,7 @@ function RunningCount({
 
   function acceptRate(): void {
     if (digits === '') return setErrorMessage(count.countMissing);
-    const range = METRIC_RANGES[metric];
+    const range = KEYED_SIGNS[metric].range;
     const issueCode = findNumberIssue(rate, range);
     if (issueCode)
       return setErrorMessage(describeNumberIssue(strings.metrics.names[metric], issueCode, range));

@@ -24,7 +24,6 @@ const COLUMN_LAYOUTS: Partial<
 > = {
   pulseStrength: { maxColumnCount: 2, minColumnWidth: 110 },
   pupils: { maxColumnCount: 2, minColumnWidth: 110 },
-  painScore: { maxColumnCount: 4, minColumnWidth: 36 },
   skinTemperature: { maxColumnCount: 4, minColumnWidth: 70 },
 };
 
@@ -42,7 +41,7 @@ const ObservationField = memo(function ObservationField({
   const label = strings.observations.names[name];
   const choices = OBSERVATION_OPTIONS[name].map((option) => ({
     value: option,
-    label: getObservationLabel(name, option),
+    label: getObservationLabel(option),
   }));
   return (
     <Field label={label}>

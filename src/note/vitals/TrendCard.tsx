@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TrendChart } from './TrendChart';
-import { listReadings, summarizeReadings } from '../../domain/trend';
+import { listReadings, summarizeMetric } from '../../domain/trend';
 import type { Metric } from '../../domain/metrics';
 import type { VitalSet } from '../../domain/vitalSet';
 import {
@@ -11,7 +11,6 @@ import {
   formatTrendArrow,
   getMetricUnit,
 } from '../../formatting/formatTrend';
-import { listTrendCaptions } from '../../formatting/formatVitals';
 import { strings } from '../../i18n/en';
 import { useSetting } from '../../stores/StoresContext';
 import { Card } from '../../ui/Card';
@@ -28,20 +27,16 @@ export const TrendCard = memo(function TrendCard({
   const tempUnit = useSetting('tempUnit');
   const { formatRecentTime } = useNoteTimeFormat();
   const readings = listReadings(vitalSets, metric);
-  const summary = summarizeReadings(readings);
+  const summary = summarizeMetric(vitalSets, metric);
   const { latest } = summary;
-  const isInLatestSet = vitalSets.at(-1)?.[metric] !== null;
-  const ownTime = latest && !isInLatestSet ? formatRecentTime(latest.takenAt) : null;
-  const captions = latest
-    ? [getMetricUnit(metric, tempUnit), ...listTrendCaptions(metric, summary, tempUnit, ownTime)]
-    : [strings.vitals.noReadings];
+  const captions = latest ? [getMetricUnit(metric, tempUnit)] : [strings.vitals.noReadings];
 
   return (
     <Card className="gap-2 px-4 py-3">
       <View
         accessible
         role="group"
-        aria-label={describeTrend(metric, summary, tempUnit, ownTime)}
+        aria-label={describeTrend(metric, summary, tempUnit, formatRecentTime)}
         className="flex-row items-center gap-2"
       >
         <View className="flex-1">

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
 import { useReducer, type ReactElement } from 'react';
 
 import { MetricsPage } from './MetricsPage';
@@ -9,37 +8,15 @@ import type { PendingVitalSet } from '../../domain/pendingEntry';
 import type { VitalSet } from '../../domain/vitalSet';
 import { describeEntryIssue } from '../../formatting/formatIssue';
 import { strings } from '../../i18n/en';
-import { Button, InlineButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { ButtonPair } from '../../ui/Grid';
-import { FailureNotice, Notice } from '../../ui/Notice';
+import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
-import { useSheets } from '../../ui/SheetHost';
 import { useLayout } from '../../ui/useLayout';
 import { useEntryPersistence } from '../entries/useEntryPersistence';
-import { TimeSheet } from '../fields/TimeSheet';
+import { EntryTimeButton } from '../entries/EntryTimeButton';
 import { useClockSetBackNotice } from '../fields/useClockSetBackNotice';
-import { useNoteTimeFormat, usePatientHeader } from '../useNoteFormat';
-
-function TimeButton({
-  instant,
-  onSet,
-}: {
-  instant: number;
-  onSet(instant: number): void;
-}): ReactElement {
-  const { openSheet } = useSheets();
-  const time = useNoteTimeFormat().formatRecentTime(instant);
-  const label = strings.time.title;
-  return (
-    <InlineButton
-      // A date goes on its own line, to leave room for the sheet's title.
-      label={time.replace(/ (?=\S+$)/, '\n')}
-      accessibleName={`${label}, ${time}`}
-      icon={Clock}
-      onPress={() => openSheet(<TimeSheet label={label} instant={instant} onSet={onSet} />)}
-    />
-  );
-}
+import { usePatientHeader } from '../useNoteFormat';
 
 export function VitalSetEditor({ initialEntry }: { initialEntry: PendingVitalSet }): ReactElement {
   const { vitals } = strings;
@@ -53,7 +30,10 @@ export function VitalSetEditor({ initialEntry }: { initialEntry: PendingVitalSet
     dispatch({ type: 'updateRecord', patch });
 
   const timeButton = (
-    <TimeButton instant={entry.record.takenAt} onSet={(takenAt) => updateRecord({ takenAt })} />
+    <EntryTimeButton
+      instant={entry.record.takenAt}
+      onSet={(takenAt) => updateRecord({ takenAt })}
+    />
   );
   const pageButton = (
     <Button
@@ -61,10 +41,7 @@ export function VitalSetEditor({ initialEntry }: { initialEntry: PendingVitalSet
       onPress={() => dispatch({ type: 'togglePage' })}
     />
   );
-  const failureNotice = persistence.hasFailed && <FailureNotice {...persistence} />;
-  const issueNotice = issue && (
-    <Notice isError message={describeEntryIssue(issue, entry.tempUnit)} />
-  );
+  const issueNotice = issue && <Notice isError message={describeEntryIssue(issue, entry)} />;
   const clockNotice = useClockSetBackNotice();
   // On a short phone the notice covers the labels of the cells, so it ends at the first edit.
   const hasClockNotice = !isShort || entry === initialEntry;
@@ -79,14 +56,13 @@ export function VitalSetEditor({ initialEntry }: { initialEntry: PendingVitalSet
       trailing={!isNarrow && timeButton}
       footer={
         <>
-          {page === 'observations' && failureNotice}
           <ButtonPair>
             {isPageButtonPinned && pageButton}
             <Button
               label={vitals.saveSet}
               variant="accent"
               icon={Check}
-              onPress={persistence.save}
+              onPress={persistence.saveEntry}
             />
           </ButtonPair>
         </>
@@ -96,7 +72,7 @@ export function VitalSetEditor({ initialEntry }: { initialEntry: PendingVitalSet
         <MetricsPage
           state={state}
           dispatch={dispatch}
-          message={issueNotice || failureNotice || (hasClockNotice && clockNotice)}
+          message={issueNotice || (hasClockNotice && clockNotice)}
         >
           {isNarrow && timeButton}
           {!isPageButtonPinned && pageButton}

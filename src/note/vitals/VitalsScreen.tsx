@@ -4,16 +4,17 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TrendCard } from './TrendCard';
+import { useVitalSetSheets } from './useVitalSetSheets';
+import { VitalSetEditor } from './VitalSetEditor';
 import { VitalSetRow } from './VitalSetRow';
 import { METRICS } from '../../domain/metrics';
 import { type VitalSet } from '../../domain/vitalSet';
 import { strings } from '../../i18n/en';
 import { Button } from '../../ui/Button';
-import { ChoiceGroup } from '../../ui/ChoiceGroup';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListContent, ScrollContent } from '../../ui/ScrollContent';
 import { PendingEntryNotices } from '../entries/PendingEntryNotices';
-import { useEntrySheets } from '../entries/useEntrySheets';
 import { useNote } from '../../stores/NoteContext';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
 
@@ -65,15 +66,14 @@ function SetList({
 export function VitalsScreen(): ReactElement {
   const { vitals } = strings;
   const vitalSets = useNote((note) => note.vitalSets);
-  const { addVitalSet } = useEntrySheets();
+  const { addVitalSet } = useVitalSetSheets();
   const [tab, setTab] = useState<VitalsTab>('trends');
   const List = tab === 'trends' ? TrendList : SetList;
 
   const listHeader = (
     <View className="gap-2">
-      <PendingEntryNotices kind="vitalSet" />
-      <ChoiceGroup<VitalsTab>
-        kind="tab"
+      <PendingEntryNotices Editor={VitalSetEditor} kinds={['vitalSet']} />
+      <SegmentedControl<VitalsTab>
         label={vitals.view}
         choices={[
           { value: 'trends', label: vitals.trendsTab },
@@ -94,7 +94,7 @@ export function VitalsScreen(): ReactElement {
         <List vitalSets={vitalSets} header={listHeader} />
       ) : (
         <ScrollContent gap={8}>
-          <PendingEntryNotices kind="vitalSet" />
+          <PendingEntryNotices Editor={VitalSetEditor} kinds={['vitalSet']} />
           <EmptyState icon={HeartPulse} title={vitals.emptyTitle} body={vitals.emptyBody} />
           {NEXT_BUTTON}
         </ScrollContent>
