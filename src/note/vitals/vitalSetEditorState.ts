@@ -28,7 +28,7 @@ export function createEditorState(entry: PendingVitalSet): VitalSetEditorState {
   return {
     entry,
     page: 'keypad',
-    activeMetric: NUMERIC_METRICS[0],
+    activeMetric: 'hr',
     announcedMetric: null,
     issue: null,
   };
@@ -49,8 +49,7 @@ export function reduceEditorState(
     case 'selectMetric':
       return { ...state, activeMetric: action.metric, announcedMetric: null };
     case 'selectNextMetric': {
-      const nextMetric =
-        NUMERIC_METRICS[NUMERIC_METRICS.indexOf(activeMetric) + 1] ?? NUMERIC_METRICS[0];
+      const nextMetric = NUMERIC_METRICS[NUMERIC_METRICS.indexOf(activeMetric) + 1] ?? activeMetric;
       return { ...state, activeMetric: nextMetric, announcedMetric: nextMetric };
     }
     case 'updateRecord':
