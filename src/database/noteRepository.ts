@@ -87,6 +87,8 @@ export function createNoteRepository(
     editNote: (noteId, ...edits) =>
       session.runWriteTask(async (database) => {
         const storedNote = await requireNote(database, noteId);
+        // If COMMIT fails, the next edit reads what the file holds.
+        cacheNote(null);
         const editedNote = edits.reduce((note, edit) => {
           const context = edit.context ?? { editedAt: clock.getNow(), visitId: createId() };
           validateEdit(note, edit, context.editedAt);

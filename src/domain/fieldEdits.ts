@@ -35,9 +35,16 @@ function recordChange(note: Note, change: EvacuationChange): Note {
   return saveEntry(note, merged, change.at);
 }
 
+/** The type of a patch allows undefined, which must not clear a value. */
+function omitUndefined<Values>(patch: Partial<Values>): Partial<Values> {
+  return Object.fromEntries(
+    Object.entries(patch).filter(([, value]) => value !== undefined),
+  ) as Partial<Values>;
+}
+
 export function setFields(note: Note, patch: Partial<Fields>, context: EditContext): Note {
   const before = getFields(note);
-  const after = { ...before, ...patch };
+  const after = { ...before, ...omitUndefined(patch) };
   const times = { at: context.editedAt, sortAt: context.editedAt };
   const changes: EvacuationChange[] = [
     {
@@ -75,7 +82,11 @@ export function setFinding(
     stored.state !== 'Findings' &&
     !hasContent(stored.text) &&
     listRegionEntries(note.historyEntries, region).length === 0;
-  const finding = { ...stored, ...(isFirstFinding ? { notedAt: now } : {}), ...patch };
+  const finding = {
+    ...stored,
+    ...(isFirstFinding ? { notedAt: now } : {}),
+    ...omitUndefined(patch),
+  };
   const unableReason = finding.state === 'UnableToExamine' ? finding.unableReason : '';
   return { ...note, exam: { ...note.exam, [region]: { ...finding, unableReason } } };
 }

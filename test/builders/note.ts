@@ -1,70 +1,38 @@
-import { EXAM_REGIONS, type Exam, type ExamState } from '../../src/domain/exam';
-import type { FieldGroupName, FieldGroups } from '../../src/domain/fields';
-import type { Note } from '../../src/domain/note';
+import {
+  BLANK_FINDING,
+  createExam,
+  type Exam,
+  type ExamFinding,
+  type ExamRegion,
+  type ExamState,
+} from '../../src/domain/exam';
+import { FIELD_GROUP_NAMES, type FieldGroupName, type FieldGroups } from '../../src/domain/fields';
+import { createBlankNote, type Note } from '../../src/domain/note';
 import { DEFAULT_NOW, DEFAULT_UTC_OFFSET_MINUTES } from '../fakes/fakeClock';
 
 export type NoteOverrides = Partial<Omit<Note, FieldGroupName | 'exam'>> & {
   [Group in FieldGroupName]?: Partial<FieldGroups[Group]>;
-} & { exam?: Partial<Exam> };
+} & { exam?: Partial<Record<ExamRegion, Partial<ExamFinding>>> };
 
 export function buildExam(state: ExamState): Exam {
-  return Object.fromEntries(EXAM_REGIONS.map((region) => [region, { state, text: '' }])) as Exam;
+  return createExam(() => ({ ...BLANK_FINDING, state }));
 }
 
-/** A newly created draft. Overrides of a field group or of `exam` are merged into its defaults. */
+/** A newly created draft. Overrides of a field group or of a region are merged into its defaults. */
 export function buildNote(overrides: NoteOverrides = {}): Note {
-  return {
+  const note = createBlankNote({
     id: 'note-1',
     patientNumber: 1,
-    status: 'Draft',
+    incidentId: null,
     createdAt: DEFAULT_NOW,
-    updatedAt: DEFAULT_NOW,
-    completedAt: null,
     utcOffsetMinutes: DEFAULT_UTC_OFFSET_MINUTES,
-    isIncidentTimeEntered: false,
-    isEditedAfterCompletion: false,
-    vitalSets: [],
-    differentials: [],
-    interventions: [],
-    pendingEntries: [],
+  });
+  return {
+    ...note,
     ...overrides,
-    details: {
-      patientLabel: '',
-      age: null,
-      sex: null,
-      weight: null,
-      emergencyContact: '',
-      incidentAt: DEFAULT_NOW,
-      locationText: '',
-      providerName: '',
-      ...overrides.details,
-    },
-    subjective: {
-      chiefComplaint: '',
-      mechanism: '',
-      onsetAt: null,
-      symptoms: '',
-      allergies: '',
-      medications: '',
-      history: '',
-      lastIntake: '',
-      events: '',
-      painScore: null,
-      notes: '',
-      ...overrides.subjective,
-    },
-    exam: { ...buildExam('NotExamined'), ...overrides.exam },
-    assessment: { anticipated: '', ...overrides.assessment },
-    plan: { monitoring: '', ...overrides.plan },
-    evacuation: {
-      urgency: null,
-      mode: 'Undecided',
-      reasons: '',
-      conditions: '',
-      destination: '',
-      handoverTo: '',
-      handoverAt: null,
-      ...overrides.evacuation,
-    },
+    ...Object.fromEntries(
+      FIELD_GROUP_NAMES.map((group) => [group, { ...note[group], ...overrides[group] }]),
+    ),
+    exam: createExam((region) => ({ ...BLANK_FINDING, ...overrides.exam?.[region] })),
   };
 }
