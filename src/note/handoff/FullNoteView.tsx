@@ -1,18 +1,16 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { FieldList } from './FieldView';
+import { HandoffBlockView } from './HandoffBlockView';
 import { useHandoffInput } from './useHandoffInput';
-import { useSetsPerTable, VitalsTable } from './VitalsTable';
-import { getScreenNotation } from '../../formatting/formatVitals';
-import { strings } from '../../i18n/en';
+import { useSetsPerTable } from './VitalsTable';
+import { getScreenNotation } from '../../formatting/vitalsNotation';
 import { buildFullNote } from '../../reports/fullNote';
 import type { HandoffBlock } from '../../reports/handoffModel';
-import { Card } from '../../ui/Card';
-import { Notice } from '../../ui/Notice';
 import { ListContent } from '../../ui/ScrollContent';
-import { Text } from '../../ui/Text';
-import { BodyFigure } from '../exam/BodyFigure';
+
+/** Enough blocks to fill the first screen. */
+const INITIAL_BLOCK_COUNT = 6;
 
 function splitVitalsTables(blocks: HandoffBlock[], setsPerTable: number): HandoffBlock[] {
   return blocks.flatMap((block): HandoffBlock[] => {
@@ -24,67 +22,27 @@ function splitVitalsTables(blocks: HandoffBlock[], setsPerTable: number): Handof
   });
 }
 
-function SectionHeading({ letter, title }: { letter: string | null; title: string }): ReactElement {
-  return (
-    <View className="mt-2 flex-row items-center gap-3">
-      {letter && (
-        <View
-          aria-hidden
-          className="min-h-10 min-w-10 items-center justify-center rounded-full bg-accentSubtle"
-        >
-          <Text variant="heading" color="accent">
-            {letter}
-          </Text>
-        </View>
-      )}
-      <Text role="heading" variant="heading" className="shrink">
-        {title}
-      </Text>
-      <View className="h-px flex-1 bg-divider" />
-    </View>
-  );
-}
-
-const BlockView = memo(function BlockView({ block }: { block: HandoffBlock }): ReactElement {
-  switch (block.kind) {
-    case 'notice':
-      return <Notice message={block.message} />;
-    case 'heading':
-      return <SectionHeading letter={block.letter} title={block.title} />;
-    case 'gap':
-      return (
-        <Text variant="handoff" color="textSecondary">
-          {strings.handoff.nothingRecorded}
-        </Text>
-      );
-    case 'fields':
-      return <FieldList fields={block.fields} />;
-    case 'vitals':
-      return <VitalsTable headings={block.headings} rows={block.rows} />;
-    case 'bodyFigure':
-      return (
-        <Card className="px-2 py-3">
-          <BodyFigure exam={block.exam}>
-            <Text role="heading" variant="label">
-              {strings.sections.exam}
-            </Text>
-          </BodyFigure>
-        </Card>
-      );
-  }
-});
-
-export function FullNoteView({ header }: { header: ReactElement }): ReactElement {
+export function FullNoteView(): ReactElement {
   const input = useHandoffInput(getScreenNotation);
   const setsPerTable = useSetsPerTable();
   const blocks = splitVitalsTables(buildFullNote(input), setsPerTable);
+  const continuesCard = (index: number): boolean =>
+    blocks[index]?.kind === 'fields' && blocks[index - 1]?.kind === 'fields';
+
   return (
     <ListContent
-      gap={12}
+      gap={0}
       data={blocks}
-      initialNumToRender={6}
-      renderItem={({ item }) => <BlockView block={item} />}
-      ListHeaderComponent={header}
+      initialNumToRender={INITIAL_BLOCK_COUNT}
+      renderItem={({ item, index }) => (
+        <View className={index === 0 || continuesCard(index) ? '' : 'pt-2.5'}>
+          <HandoffBlockView
+            block={item}
+            isFirstInCard={!continuesCard(index)}
+            isLastInCard={!continuesCard(index + 1)}
+          />
+        </View>
+      )}
     />
   );
 }

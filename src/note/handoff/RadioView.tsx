@@ -1,25 +1,23 @@
-import { type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { FieldView } from './FieldView';
 import { useHandoffInput } from './useHandoffInput';
-import { getScreenNotation } from '../../formatting/formatVitals';
-import { buildRadioScript } from '../../reports/radioScript';
+import { getScreenNotation } from '../../formatting/vitalsNotation';
+import { strings } from '../../i18n/en';
+import { buildRadioReport } from '../../reports/radio/buildRadioReport';
+import { formatRadioScript } from '../../reports/radio/radioScript';
 import { ListContent } from '../../ui/ScrollContent';
+import { NoteScreen } from '../NoteScreen';
 
-export function RadioView({ header }: { header: ReactElement }): ReactElement {
+export function RadioView({ tabs }: { tabs: ReactElement }): ReactElement {
   const input = useHandoffInput(getScreenNotation);
-  const script = buildRadioScript(input);
+  const script = formatRadioScript(buildRadioReport(input, strings.radio.spoken));
   return (
-    <ListContent
-      gap={12}
-      data={script}
-      renderItem={({ item, index }) => (
-        <View className={index === 0 ? '' : 'border-t border-divider pt-3'}>
-          <FieldView {...item} />
-        </View>
-      )}
-      ListHeaderComponent={header}
-    />
+    <NoteScreen title={strings.handoff.title} tabs={tabs} isHandoff footer={null}>
+      <ListContent
+        data={[{ heading: script.title, lines: script.leadLines }, ...script.sections]}
+        renderItem={({ item }) => <FieldView label={item.heading} value={item.lines.join('\n')} />}
+      />
+    </NoteScreen>
   );
 }

@@ -4,11 +4,15 @@ import { View } from 'react-native';
 import { FieldList } from './FieldView';
 import { strings } from '../../i18n/en';
 import type { VitalsRow } from '../../reports/handoffModel';
+import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/useLayout';
 
-const HEADING_COLUMN_WIDTH = 78;
-const SET_COLUMN_WIDTH = 90;
+// Widths at the default text size. A set's column holds the widest value, "300/200".
+const HEADING_COLUMN_WIDTH = 72;
+const SET_COLUMN_WIDTH = 84;
+/** The card's horizontal padding and borders. */
+const CARD_INSET = 34;
 
 /** How many sets fit side by side. Further sets continue in another table. */
 export function useSetsPerTable(): number {
@@ -16,65 +20,75 @@ export function useSetsPerTable(): number {
   return getColumnCount({
     minColumnWidth: SET_COLUMN_WIDTH,
     maxColumnCount: 3,
-    inset: HEADING_COLUMN_WIDTH * textScale,
+    inset: CARD_INSET + HEADING_COLUMN_WIDTH * textScale,
   });
 }
 
-/** One column per set, oldest first, followed by the observations of those sets. */
-export function VitalsTable({
-  headings,
-  rows,
-}: {
+function describeCell({ cells, date, time }: VitalsRow, cellIndex: number): string {
+  const value = cells[cellIndex] ?? strings.common.notRecorded;
+  return `${value} ${strings.trend.at(date ? `${date} ${time}` : time)}`;
+}
+
+interface VitalsTableProps {
   headings: string[];
   rows: VitalsRow[];
-}): ReactElement {
-  const headingStyle = { width: HEADING_COLUMN_WIDTH * useLayout().textScale };
-  const columnIndexes = Array.from({ length: useSetsPerTable() }, (_, index) => index);
+}
+
+/** One column per set, oldest first, followed by the observations of those sets. */
+export function VitalsTable({ headings, rows }: VitalsTableProps): ReactElement {
+  const { textScale } = useLayout();
+  // A single column has nothing to align with, so it takes only the width of its value.
+  const columnStyle = rows.length > 1 ? { width: SET_COLUMN_WIDTH * textScale } : undefined;
   const observations = rows.flatMap((row) => row.observations);
-  const formatTime = ({ date, time }: VitalsRow): string => (date ? `${date}\n${time}` : time);
 
   return (
-    <View className="gap-3">
-      <View>
-        <View aria-hidden className="flex-row border-b border-outline pb-1.5">
-          <View style={headingStyle} />
-          {columnIndexes.map((index) => (
-            <Text key={index} variant="label" color="accent" className="flex-1 text-right">
-              {rows[index] && formatTime(rows[index])}
-            </Text>
-          ))}
-        </View>
-        {headings.map((heading, cellIndex) => (
-          <View
-            key={heading}
-            accessible
-            role="group"
-            aria-label={[
-              heading,
-              ...rows.map(
-                (row) =>
-                  `${row.cells[cellIndex] ?? strings.common.notRecorded} ${strings.trend.at(formatTime(row))}`,
-              ),
-            ].join(', ')}
-            className="flex-row items-center border-b border-divider py-1.5"
-          >
-            <Text color="textSecondary" style={headingStyle}>
-              {heading}
-            </Text>
-            {columnIndexes.map((index) => (
-              <Text
-                key={index}
-                variant="handoff"
-                color={rows[index]?.cells[cellIndex] ? 'text' : 'textSecondary'}
-                className="flex-1 text-right"
-              >
-                {rows[index] && (rows[index].cells[cellIndex] ?? strings.common.blankValue)}
+    <Card className="px-4 pb-1.5 pt-3">
+      <View aria-hidden className="flex-row items-end pb-2">
+        <Text color="textSecondary" className="flex-1">
+          {strings.handoff.timeColumn}
+        </Text>
+        {rows.map(({ date, time }, index) => (
+          <View key={index} style={columnStyle} className="shrink">
+            {date && (
+              <Text color="accent" className="text-right">
+                {date}
               </Text>
-            ))}
+            )}
+            <Text variant="label" color="accent" className="text-right">
+              {time}
+            </Text>
           </View>
         ))}
       </View>
-      {observations.length > 0 && <FieldList fields={observations} />}
-    </View>
+      {headings.map((heading, cellIndex) => (
+        <View
+          key={heading}
+          accessible
+          role="group"
+          aria-label={[heading, ...rows.map((row) => describeCell(row, cellIndex))].join(', ')}
+          className="flex-row items-center border-t border-divider py-2"
+        >
+          <Text color="textSecondary" className="flex-1">
+            {heading}
+          </Text>
+          {rows.map(({ cells }, index) => (
+            <Text
+              key={index}
+              variant="label"
+              color={cells[cellIndex] === null ? 'textSecondary' : 'text'}
+              style={columnStyle}
+              className="text-right"
+            >
+              {cells[cellIndex] ?? strings.common.blankValue}
+            </Text>
+          ))}
+        </View>
+      ))}
+      {observations.length > 0 && (
+        <View className="border-t border-divider pb-2 pt-3">
+          <FieldList fields={observations} />
+        </View>
+      )}
+    </Card>
   );
 }

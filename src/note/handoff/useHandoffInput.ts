@@ -1,14 +1,13 @@
 import type { TempUnit } from '../../domain/temperature';
-import type { VitalsNotation } from '../../formatting/formatVitals';
-import type { HandoffInput } from '../../reports/handoffModel';
+import type { VitalsNotation } from '../../formatting/vitalsNotation';
+import type { ReportInput } from '../../reports/reportInput';
+import { useHasFailedSave, useNote } from '../../stores/NoteContext';
 import { useNow, useSetting } from '../../stores/StoresContext';
-import { useNote } from '../../stores/NoteContext';
-import { useUnsavedWork } from '../useUnsavedWork';
 
-export function useHandoffInput(getNotation: (tempUnit: TempUnit) => VitalsNotation): HandoffInput {
+export function useHandoffInput(getNotation: (tempUnit: TempUnit) => VitalsNotation): ReportInput {
   const note = useNote((openNote) => openNote);
-  const unsavedWork = useUnsavedWork();
+  const hasFailedSave = useHasFailedSave(note.id);
   const tempUnit = useSetting('tempUnit');
   const now = useNow();
-  return { note, unsavedWork, now, notation: getNotation(tempUnit) };
+  return { note, hasFailedSave, now, notation: getNotation(tempUnit) };
 }
