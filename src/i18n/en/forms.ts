@@ -3,13 +3,19 @@ export const FORMS_STRINGS = {
     title: 'Details',
     incidentGroup: 'Incident',
     defaultIncidentTime: 'Until you set it, this is when recording started.',
+  },
+
+  number: {
     unit: 'Unit',
-    quantityNames: {
+    milliliters: 'mL',
+    missing: 'Enter the number in this unit.',
+    names: {
       years: 'Age in years',
       months: 'Age in months',
       days: 'Age in days',
       kg: 'Weight in kg',
       lb: 'Weight in lb',
+      mL: 'Volume in mL',
     },
   },
 
@@ -24,7 +30,8 @@ export const FORMS_STRINGS = {
     add: 'Add problem',
     edit: 'Edit problem',
     field: 'Problem',
-    blank: 'Blank',
+    limitReached: (limit: number) =>
+      `The list is full at ${limit} problems. Remove one to add another.`,
     position: (position: number, total: number) => `Number ${position} of ${total}`,
     moveUp: 'Move up',
     moveDown: 'Move down',

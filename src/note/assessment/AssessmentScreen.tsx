@@ -1,88 +1,73 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
+import { DifferentialRow } from './DifferentialRow';
 import { DifferentialSheet } from './DifferentialSheet';
-import { useDifferentialIds, useDifferentialText } from './useDifferentials';
+import { useDeleteBlankDifferentials } from './useDeleteBlankDifferentials';
 import { listFilledDifferentials } from '../../domain/completion';
+import { MAX_DIFFERENTIAL_COUNT } from '../../domain/limits';
 import { strings } from '../../i18n/en';
 import { useServices } from '../../services/ServicesContext';
+import { useNote } from '../../stores/NoteContext';
 import { Button } from '../../ui/Button';
-import { CardButton } from '../../ui/Card';
+import { GroupedListRow } from '../../ui/Card';
+import { useCommand } from '../../ui/CommandRunner';
 import { EmptyListHint } from '../../ui/EmptyState';
 import { GroupHeading } from '../../ui/Field';
-import { Icon } from '../../ui/Icon';
-import { FailureNotice } from '../../ui/Notice';
-import { ScrollContent } from '../../ui/ScrollContent';
+import { Notice } from '../../ui/Notice';
+import { ListContent } from '../../ui/ScrollContent';
 import { useSheets } from '../../ui/SheetHost';
-import { Text } from '../../ui/Text';
 import { NoteTextField } from '../fields/AutosavedTextField';
-import { useNote } from '../../stores/NoteContext';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
 
-function DifferentialRow({ id }: { id: string }): ReactElement {
-  const { openSheet } = useSheets();
-  const text = useDifferentialText(id);
-  // A blank or unsaved problem is not in the handoff, so it takes no number here either.
-  const index = useNote((note) =>
-    listFilledDifferentials(note).findIndex((differential) => differential.id === id),
-  );
-  const position = index === -1 ? strings.common.blankValue : index + 1;
-  const displayedText = text.value.trim() || strings.assessment.blank;
-  return (
-    <>
-      <CardButton
-        aria-label={`${position}, ${displayedText}`}
-        accessibilityHint={strings.assessment.edit}
-        className="flex-row items-center gap-3 p-3 pr-4"
-        onPress={() => openSheet(<DifferentialSheet id={id} />)}
-      >
-        <View className="min-h-12 min-w-12 items-center justify-center rounded-full bg-accentSubtle">
-          <Text variant="heading" color="accent">
-            {position}
-          </Text>
-        </View>
-        <Text variant="label" className="flex-1">
-          {displayedText}
-        </Text>
-        <Icon icon={Pencil} color="accent" />
-      </CardButton>
-      <FailureNotice hasFailed={text.hasFailed} retry={text.flush} />
-    </>
-  );
-}
+const { assessment } = strings;
 
-function DifferentialList(): ReactElement {
+function AddDifferentialButton(): ReactElement {
   const { createId } = useServices();
   const { openSheet } = useSheets();
-  const ids = useDifferentialIds();
-  return (
-    <View className="gap-2">
-      <GroupHeading>{strings.assessment.problems}</GroupHeading>
-      {ids.length === 0 && <EmptyListHint>{strings.assessment.empty}</EmptyListHint>}
-      {ids.map((id) => (
-        <DifferentialRow key={id} id={id} />
-      ))}
-      <Button
-        label={strings.assessment.add}
-        icon={Plus}
-        onPress={() => openSheet(<DifferentialSheet isNew id={createId()} />)}
-      />
-    </View>
-  );
+  const deleteBlankDifferentials = useDeleteBlankDifferentials();
+  const addDifferential = useCommand(async () => {
+    await deleteBlankDifferentials();
+    openSheet(<DifferentialSheet initialDifferential={{ id: createId(), text: '' }} />);
+  });
+  return <Button label={assessment.add} icon={Plus} onPress={addDifferential} />;
 }
 
 export function AssessmentScreen(): ReactElement {
+  const ids = useNote(useShallow((note) => listFilledDifferentials(note).map(({ id }) => id)));
   return (
     <NoteScreen
       title={strings.sections.assessment}
       footer={<NextSectionButton section="assessment" />}
     >
-      <ScrollContent>
-        <DifferentialList />
-        <NoteTextField name="anticipated" />
-      </ScrollContent>
+      <ListContent
+        gap={0}
+        data={ids}
+        keyExtractor={(id) => id}
+        renderItem={({ item: id, index }) => (
+          <GroupedListRow isFirst={index === 0} isLast={index === ids.length - 1}>
+            <DifferentialRow id={id} position={index + 1} />
+          </GroupedListRow>
+        )}
+        ListHeaderComponent={
+          <View className="pb-2">
+            <GroupHeading>{assessment.problems}</GroupHeading>
+          </View>
+        }
+        ListEmptyComponent={<EmptyListHint>{assessment.empty}</EmptyListHint>}
+        ListFooterComponent={
+          <View className="gap-4 pt-3">
+            {ids.length < MAX_DIFFERENTIAL_COUNT ? (
+              <AddDifferentialButton />
+            ) : (
+              <Notice message={assessment.limitReached(MAX_DIFFERENTIAL_COUNT)} />
+            )}
+            <NoteTextField name="anticipated" />
+          </View>
+        }
+      />
     </NoteScreen>
   );
 }

@@ -1,114 +1,88 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { createDifferentialKey, useDifferentialText } from './useDifferentials';
+import { PositionControls } from './PositionControls';
+import { useDeleteBlankDifferentials } from './useDeleteBlankDifferentials';
+import type { Differential } from '../../domain/differential';
 import { TEXT_LIMITS } from '../../domain/limits';
+import type { AutosavedEdit } from '../../domain/noteEdit';
 import { hasContent } from '../../domain/text';
 import { strings } from '../../i18n/en';
-import { useStores } from '../../stores/StoresContext';
+import { useNoteCommands } from '../../stores/NoteContext';
 import { Button } from '../../ui/Button';
+import { useCommand } from '../../ui/CommandRunner';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
-import { Field } from '../../ui/Field';
-import { ButtonPair } from '../../ui/Grid';
-import { FailureNotice } from '../../ui/Notice';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Sheet } from '../../ui/Sheet';
 import { useSheets } from '../../ui/SheetHost';
-import { useAction } from '../../ui/useAction';
 import { AutosavedTextField } from '../fields/AutosavedTextField';
-import { useNote, useNoteId } from '../../stores/NoteContext';
 import { usePatientHeader } from '../useNoteFormat';
-import { useNoteCommands } from '../useNoteCommands';
 
 const { assessment } = strings;
 
-function PositionControls({ id }: { id: string }): ReactElement | null {
-  const { writeNote } = useNoteCommands();
-  const index = useNote((note) =>
-    note.differentials.findIndex((differential) => differential.id === id),
-  );
-  const differentialCount = useNote((note) => note.differentials.length);
-  const moving = useAction((toIndex: number) =>
-    writeNote((repository, noteId) => repository.moveDifferential(noteId, id, toIndex)),
-  );
-  if (index === -1 || differentialCount < 2) return null;
-
-  return (
-    <Field label={assessment.position(index + 1, differentialCount)}>
-      <ButtonPair>
-        <Button
-          label={assessment.moveUp}
-          icon={ArrowUp}
-          disabled={index === 0}
-          onPress={() => moving.run(index - 1)}
-        />
-        <Button
-          label={assessment.moveDown}
-          icon={ArrowDown}
-          disabled={index === differentialCount - 1}
-          onPress={() => moving.run(index + 1)}
-        />
-      </ButtonPair>
-      <FailureNotice {...moving} />
-    </Field>
-  );
-}
-
-export function DifferentialSheet({ id, isNew }: { id: string; isNew?: boolean }): ReactElement {
-  const { autosaveStore } = useStores();
+/** Autosaves a problem's text. A blank `initialDifferential` is a new problem. */
+export function DifferentialSheet({
+  initialDifferential: { id, text: initialText },
+}: {
+  initialDifferential: Differential;
+}): ReactElement {
   const { openSheet, closeSheet } = useSheets();
-  const { writeNote } = useNoteCommands();
-  const noteId = useNoteId();
-  const text = useDifferentialText(id);
+  const { editNote } = useNoteCommands();
+  const header = usePatientHeader();
+  const deleteBlankDifferentials = useDeleteBlankDifferentials();
+  const discardNewDifferential = useCommand(() => deleteBlankDifferentials().then(closeSheet));
+  const [text, setText] = useState(initialText);
+  const isNew = !hasContent(initialText);
 
-  async function removeDifferential(): Promise<void> {
-    await writeNote((repository) => repository.deleteDifferential(noteId, id));
-    autosaveStore.getState().discardChanges(({ key }) => key === createDifferentialKey(noteId, id));
-    closeSheet();
+  /** While the field is blank, the note keeps `initialText`: a removal requires confirmation. */
+  const getStoredText = (typedText: string): string =>
+    hasContent(typedText) ? typedText : initialText;
+
+  function createEdit(typedText: string): AutosavedEdit {
+    return { type: 'saveDifferential', differential: { id, text: getStoredText(typedText) } };
   }
 
-  const finishing = useAction(async () =>
-    hasContent(text.value) ? closeSheet() : removeDifferential(),
-  );
-
   function confirmRemoval(): void {
+    setText(getStoredText(text));
     openSheet(
       <ConfirmationSheet
+        label={header.label}
         title={assessment.removeTitle}
-        body={strings.common.cannotUndo}
+        body={`${getStoredText(text).trim()}\n\n${strings.common.cannotUndo}`}
         confirmLabel={assessment.remove}
-        onConfirm={removeDifferential}
+        onConfirm={() =>
+          editNote({ type: 'deleteDifferential', differentialId: id }).then(closeSheet)
+        }
       />,
     );
   }
 
+  function finishEditing(): void {
+    if (hasContent(text)) closeSheet();
+    else if (isNew) discardNewDifferential();
+    else confirmRemoval();
+  }
+
   return (
     <Sheet
-      {...usePatientHeader()}
+      {...header}
       isFullHeight
       title={isNew ? assessment.add : assessment.edit}
+      onDismiss={finishEditing}
       footer={
-        <>
-          <FailureNotice {...finishing} />
-          <Button
-            label={strings.common.done}
-            variant="accent"
-            icon={Check}
-            onPress={finishing.run}
-          />
-        </>
+        <Button label={strings.common.done} variant="accent" icon={Check} onPress={finishEditing} />
       }
     >
       <ScrollContent>
         <AutosavedTextField
           isSingleLine
           autoFocus={isNew}
-          text={text}
           label={assessment.field}
+          value={text}
           maxLength={TEXT_LIMITS.differentialText}
+          createEdit={createEdit}
+          onChangeText={setText}
         />
         {!isNew && <PositionControls id={id} />}
         {!isNew && (

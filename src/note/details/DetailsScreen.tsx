@@ -9,10 +9,9 @@ import { Button } from '../../ui/Button';
 import { createChoices } from '../../ui/ChoiceGroup';
 import { RuledHeading } from '../../ui/Field';
 import { Grid } from '../../ui/Grid';
-import { FailureNotice } from '../../ui/Notice';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
-import { AutosavedChoiceField } from '../fields/AutosavedChoiceField';
+import { ChoiceField } from '../fields/ChoiceField';
 import { NoteTextField } from '../fields/AutosavedTextField';
 import { TimeField } from '../fields/TimeField';
 import { useNoteField } from '../fields/useNoteField';
@@ -44,10 +43,11 @@ function AgeAndWeightFields(): ReactElement {
 function SexField(): ReactElement {
   const field = useNoteField('sex');
   return (
-    <AutosavedChoiceField
+    <ChoiceField
       label={strings.fields.sex}
       choices={SEX_CHOICES}
-      field={field}
+      selectedValue={field.value}
+      onSelect={field.setValue}
       onClear={() => field.setValue(null)}
     />
   );
@@ -59,7 +59,6 @@ function IncidentTimeField(): ReactElement {
   return (
     <TimeField label={strings.fields.incidentAt} instant={field.value} onSet={field.setValue}>
       {!isEntered && <Text color="textSecondary">{strings.details.defaultIncidentTime}</Text>}
-      <FailureNotice hasFailed={field.hasFailed} retry={field.flush} />
     </TimeField>
   );
 }

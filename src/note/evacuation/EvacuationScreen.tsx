@@ -5,7 +5,7 @@ import { strings } from '../../i18n/en';
 import { createChoices } from '../../ui/ChoiceGroup';
 import { RuledHeading } from '../../ui/Field';
 import { ScrollContent } from '../../ui/ScrollContent';
-import { AutosavedChoiceField } from '../fields/AutosavedChoiceField';
+import { ChoiceField } from '../fields/ChoiceField';
 import { NoteTextField } from '../fields/AutosavedTextField';
 import { OptionalTimeField } from '../fields/TimeField';
 import { useNoteField } from '../fields/useNoteField';
@@ -20,11 +20,12 @@ const MODE_CHOICES = createChoices(EVACUATION_MODES, strings.evacuation.modes).m
 function UrgencyField(): ReactElement {
   const field = useNoteField('urgency');
   return (
-    <AutosavedChoiceField
+    <ChoiceField
       isRequired
       label={strings.fields.urgency}
       choices={URGENCY_CHOICES}
-      field={field}
+      selectedValue={field.value}
+      onSelect={field.setValue}
       maxColumnCount={2}
       minColumnWidth={120}
       onClear={() => field.setValue(null)}
@@ -33,11 +34,13 @@ function UrgencyField(): ReactElement {
 }
 
 function ModeField(): ReactElement {
+  const field = useNoteField('mode');
   return (
-    <AutosavedChoiceField
+    <ChoiceField
       label={strings.fields.mode}
       choices={MODE_CHOICES}
-      field={useNoteField('mode')}
+      selectedValue={field.value}
+      onSelect={field.setValue}
       maxColumnCount={3}
       minColumnWidth={108}
     />
@@ -45,7 +48,7 @@ function ModeField(): ReactElement {
 }
 
 function HandoverTimeField(): ReactElement {
-  return <OptionalTimeField label={strings.fields.handoverAt} field={useNoteField('handoverAt')} />;
+  return <OptionalTimeField label={strings.fields.outcomeAt} field={useNoteField('outcomeAt')} />;
 }
 
 export function EvacuationScreen(): ReactElement {
@@ -60,8 +63,8 @@ export function EvacuationScreen(): ReactElement {
         <NoteTextField name="reasons" />
         <NoteTextField name="conditions" />
         <NoteTextField name="destination" isSingleLine />
-        <RuledHeading>{strings.evacuation.handover}</RuledHeading>
-        <NoteTextField name="handoverTo" isSingleLine />
+        <RuledHeading>{strings.fields.outcome}</RuledHeading>
+        <NoteTextField name="outcomeParty" isSingleLine />
         <HandoverTimeField />
       </ScrollContent>
     </NoteScreen>

@@ -11,11 +11,14 @@ import { TextField, type TextFieldProps } from '../../ui/TextField';
 
 interface AutosavedTextFieldProps extends Omit<TextFieldProps, 'onChangeText' | 'onBlur'> {
   createEdit(text: string): AutosavedEdit;
+  /** For a caller that holds `value` in its own state. */
+  onChangeText?(text: string): void;
 }
 
-/** Saves while the provider types, on blur and on unmount. `value` must come from `useNote`. */
+/** Saves while the provider types, on blur and on unmount. */
 export function AutosavedTextField({
   createEdit,
+  onChangeText,
   ...props
 }: AutosavedTextFieldProps): ReactElement {
   const { createId } = useServices();
@@ -26,6 +29,7 @@ export function AutosavedTextField({
   function stageText(text: string): void {
     visitId.current = visitId.current ?? createId();
     stageTextEdit(createEdit(text), visitId.current);
+    onChangeText?.(text);
   }
 
   function endVisit(): void {

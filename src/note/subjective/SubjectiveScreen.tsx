@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { TEXT_LIMITS } from '../../domain/limits';
 import { hasContent } from '../../domain/text';
 import { PAIN_SCORES } from '../../domain/fields';
 import { strings } from '../../i18n/en';
@@ -8,13 +7,13 @@ import { Button } from '../../ui/Button';
 import { RuledHeading } from '../../ui/Field';
 import { ButtonPair } from '../../ui/Grid';
 import { ScrollContent } from '../../ui/ScrollContent';
-import { AutosavedChoiceField } from '../fields/AutosavedChoiceField';
-import { AutosavedTextField, NoteTextField } from '../fields/AutosavedTextField';
+import { ChoiceField } from '../fields/ChoiceField';
+import { NoteTextField } from '../fields/AutosavedTextField';
 import { OptionalTimeField } from '../fields/TimeField';
 import { useNoteField } from '../fields/useNoteField';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
 
-const PAIN_CHOICES = PAIN_SCORES.map((score) => ({ value: score as number, label: String(score) }));
+const PAIN_CHOICES = PAIN_SCORES.map((score) => ({ value: score, label: String(score) }));
 
 function OnsetField(): ReactElement {
   return <OptionalTimeField label={strings.fields.onsetAt} field={useNoteField('onsetAt')} />;
@@ -23,10 +22,11 @@ function OnsetField(): ReactElement {
 function PainField(): ReactElement {
   const field = useNoteField('painScore');
   return (
-    <AutosavedChoiceField
+    <ChoiceField
       label={strings.fields.painScore}
       choices={PAIN_CHOICES}
-      field={field}
+      selectedValue={field.value}
+      onSelect={field.setValue}
       maxColumnCount={4}
       minColumnWidth={36}
       onClear={() => field.setValue(null)}
@@ -39,7 +39,7 @@ function HistoryField({ name }: { name: 'allergies' | 'medications' | 'history' 
   const text = useNoteField(name);
   const label = strings.fields[name];
   return (
-    <AutosavedTextField text={text} label={label} maxLength={TEXT_LIMITS[name]}>
+    <NoteTextField name={name}>
       {!hasContent(text.value) && (
         <ButtonPair>
           {strings.subjective.quickAnswers.map((answer) => (
@@ -52,7 +52,7 @@ function HistoryField({ name }: { name: 'allergies' | 'medications' | 'history' 
           ))}
         </ButtonPair>
       )}
-    </AutosavedTextField>
+    </NoteTextField>
   );
 }
 
