@@ -15,7 +15,6 @@ export const REPORT_CHECKPOINT_SCHEMA = v.object({
 export const MESSAGE_BATCH_SCHEMA = v.object({
   id: v.string(),
   at: v.number(),
-  isUpdate: v.boolean(),
   messages: v.array(v.object({ text: v.string(), wasOpened: v.boolean() })),
   /** What the batch's checkpoint holds once it is marked reported. */
   changes: REPORTED_CHANGES_SCHEMA,
@@ -23,6 +22,7 @@ export const MESSAGE_BATCH_SCHEMA = v.object({
 
 export type ReportCheckpoint = v.InferOutput<typeof REPORT_CHECKPOINT_SCHEMA>;
 export type MessageBatch = v.InferOutput<typeof MESSAGE_BATCH_SCHEMA>;
+export type ShortMessage = MessageBatch['messages'][number];
 
 /** The state of the note as the receiver knows it after `checkpoints`. */
 export function getReportedFacts(checkpoints: ReportCheckpoint[]): FactsByKey {

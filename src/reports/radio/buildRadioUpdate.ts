@@ -18,15 +18,10 @@ import {
   type RadioReport,
   type Statement,
 } from './statement';
-import { groupUnreportedChanges, type UnreportedChanges } from './unreportedChanges';
+import { groupUnreportedChanges, hasChanges, type UnreportedChanges } from './unreportedChanges';
 import { strings } from '../../i18n/en';
 import type { RadioWording } from '../../i18n/en/radioWording';
 import type { ReportInput } from '../reportInput';
-
-/** Whether there is a change that an update reads. A change to an omitted field is none. */
-function hasChanges(changes: UnreportedChanges): boolean {
-  return Object.values(changes).some(({ size }) => size > 0);
-}
 
 function listBodyStatements(changes: UnreportedChanges, context: RadioContext): Statement[] {
   const listFieldUpdates = (part: FieldPart): Statement[] => [

@@ -105,6 +105,11 @@ export function groupUnreportedChanges(note: Note): UnreportedChanges {
   return changes;
 }
 
+/** Whether there is a change that an update reads. A change to an omitted field is none. */
+export function hasChanges(changes: UnreportedChanges): boolean {
+  return Object.values(changes).some(({ size }) => size > 0);
+}
+
 /** The changes to something that was reported: its edit or its removal. */
 export function listEdits<Value, Key>(
   changes: Changes<Value, Key>,

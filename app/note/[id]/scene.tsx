@@ -1,0 +1,1 @@
+export { SceneReportScreen as default } from '../../../src/note/handoff/radio/SceneReportScreen';

@@ -1,0 +1,96 @@
+import Check from 'lucide-react-native/icons/check';
+import Satellite from 'lucide-react-native/icons/satellite';
+import { useState, type ReactElement } from 'react';
+
+import { BatchNotice } from './BatchNotice';
+import { MarkReportedButton } from './MarkReportedButton';
+import { MessagesSheet } from './MessagesSheet';
+import { ScriptView } from './ScriptView';
+import type { ReportMark } from './useReportMarking';
+import { strings } from '../../../i18n/en';
+import { buildScript, type ReportScope } from '../../../reports/radio/radioText';
+import { useNoteCommands } from '../../../stores/NoteContext';
+import { Button } from '../../../ui/Button';
+import { ChoiceGroup } from '../../../ui/ChoiceGroup';
+import { useCommand } from '../../../ui/CommandRunner';
+import { ButtonPair } from '../../../ui/Grid';
+import { Notice } from '../../../ui/Notice';
+import { useSheets } from '../../../ui/SheetHost';
+import { NoteScreen } from '../../NoteScreen';
+import { useNoteTimeFormat } from '../../useNoteFormat';
+import { useReportInput } from '../useReportInput';
+
+const { radio } = strings;
+
+const SCOPE_COLUMN_WIDTH = 136;
+
+function UndoNotice({ mark }: { mark: ReportMark }): ReactElement {
+  const { editNote } = useNoteCommands();
+  const { formatRecentTime } = useNoteTimeFormat();
+  const undoMark = useCommand(() =>
+    editNote(
+      { type: 'deleteCheckpoint', checkpointId: mark.checkpoint.id },
+      { type: 'setMessageBatch', batch: mark.batch },
+    ),
+  );
+  return (
+    <Notice
+      icon={Check}
+      message={radio.reportedAt(formatRecentTime(mark.checkpoint.at))}
+      action={{ label: radio.undo, onPress: undoMark }}
+    />
+  );
+}
+
+/** `tabs` is the handoff's tab control. */
+export function RadioTab({ tabs }: { tabs: ReactElement }): ReactElement {
+  const input = useReportInput();
+  const { openSheet } = useSheets();
+  const { formatRecentTime } = useNoteTimeFormat();
+  const [scope, setScope] = useState<ReportScope>('update');
+  const [mark, setMark] = useState<ReportMark | null>(null);
+  const { messageBatch, reportCheckpoints } = input.note;
+  const lastCheckpoint = reportCheckpoints.at(-1);
+  // A later batch holds only the changes since this checkpoint, so it ends the offer of Undo.
+  const canUndo = mark !== null && mark.checkpoint.id === lastCheckpoint?.id && !messageBatch;
+
+  function handleMarked(newMark: ReportMark): void {
+    setMark(newMark);
+    setScope('update');
+  }
+
+  const footer = (
+    <ButtonPair>
+      <MarkReportedButton variant="outline" onMarked={handleMarked} />
+      <Button
+        label={radio.messages}
+        variant="accent"
+        icon={Satellite}
+        onPress={() => openSheet(<MessagesSheet scope={scope} onMarked={handleMarked} />)}
+      />
+    </ButtonPair>
+  );
+
+  return (
+    <NoteScreen isHandoff title={strings.handoff.title} tabs={tabs} footer={footer}>
+      {/* The key returns the list to its top after a report is marked, where Undo is. */}
+      <ScriptView key={lastCheckpoint?.id} script={buildScript(input, scope)}>
+        {canUndo && <UndoNotice mark={mark} />}
+        {messageBatch && <BatchNotice batch={messageBatch} />}
+        {lastCheckpoint && (
+          <ChoiceGroup<ReportScope>
+            kind="tab"
+            label={radio.scope}
+            choices={[
+              { value: 'update', label: radio.since(formatRecentTime(lastCheckpoint.at)) },
+              { value: 'whole', label: radio.wholeReport },
+            ]}
+            minColumnWidth={SCOPE_COLUMN_WIDTH}
+            selectedValue={scope}
+            onSelect={setScope}
+          />
+        )}
+      </ScriptView>
+    </NoteScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import { buildRadioReport } from './buildRadioReport';
+import { buildRadioUpdate } from './buildRadioUpdate';
+import { buildSceneReport } from './buildSceneReport';
+import { formatRadioScript, type RadioScript } from './radioScript';
+import { buildShortMessages } from './shortMessages';
+import type { RadioReport } from './statement';
+import type { Note } from '../../domain/note';
+import { getAsciiNotation } from '../../formatting/vitalsNotation';
+import { strings } from '../../i18n/en';
+import type { RadioWording } from '../../i18n/en/radioWording';
+import type { ReportInput } from '../reportInput';
+
+/** Before the first checkpoint, an update is the whole report. */
+export type ReportScope = 'update' | 'whole';
+
+function buildReport(input: ReportInput, scope: ReportScope, wording: RadioWording): RadioReport {
+  const lastCheckpoint = input.note.reportCheckpoints.at(-1);
+  return scope === 'update' && lastCheckpoint
+    ? buildRadioUpdate(input, lastCheckpoint.at, wording)
+    : buildRadioReport(input, wording);
+}
+
+export function buildScript(input: ReportInput, scope: ReportScope): RadioScript {
+  return formatRadioScript(buildReport(input, scope, strings.radio.spoken));
+}
+
+export function buildMessages(input: ReportInput, scope: ReportScope): string[] {
+  const notation = getAsciiNotation(input.notation.tempUnit);
+  return buildShortMessages(buildReport({ ...input, notation }, scope, strings.radio.compact));
+}
+
+export function buildSceneScript(input: ReportInput, otherNotes: Note[]): RadioScript {
+  return formatRadioScript(buildSceneReport(input, otherNotes, strings.radio.spoken));
+}
+
+export function buildSceneMessages(input: ReportInput, otherNotes: Note[]): string[] {
+  return buildShortMessages(buildSceneReport(input, otherNotes, strings.radio.compact));
+}
