@@ -11,6 +11,7 @@ import { useServices } from '../services/ServicesContext';
  */
 export function useShare<Parameters extends unknown[] = []>(
   buildText: (...parameters: Parameters) => Promise<string> | string,
+  onShareFailed?: () => void,
 ): (...parameters: Parameters) => void {
   const { shareText } = useServices();
   const { setFailure } = useCommandControls();
@@ -31,6 +32,7 @@ export function useShare<Parameters extends unknown[] = []>(
     lastShare.current = share;
     // On iOS the promise of shareText may never settle, so the command does not await it.
     shareText(await buildText(...parameters)).catch((error: unknown) => {
+      onShareFailed?.();
       if (!share.isCurrent) return;
       share.hasFailed = true;
       setFailure({ error, message, retry });

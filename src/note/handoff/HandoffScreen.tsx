@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { FullNoteView } from './FullNoteView';
-import { RadioView } from './RadioView';
+import { RadioTab } from './radio/RadioTab';
 import { ShareTextButton } from './ShareTextButton';
 import { TimelineView } from './TimelineView';
 import { strings } from '../../i18n/en';
@@ -36,7 +36,7 @@ export function HandoffScreen(): ReactElement {
       onSelect={setSelectedTab}
     />
   );
-  if (selectedTab === 'radio') return <RadioView tabs={tabs} />;
+  if (selectedTab === 'radio') return <RadioTab tabs={tabs} />;
 
   const { Content, formatText } = TEXT_TABS[selectedTab];
   return (

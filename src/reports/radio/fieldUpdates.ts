@@ -1,5 +1,5 @@
 import {
-  formatFieldValue,
+  formatRadioValue,
   listFieldNames,
   listFieldStatements,
   type FieldPart,
@@ -24,7 +24,7 @@ export function listFieldCorrections(
   context: RadioContext,
 ): Statement[] {
   const formatFact = ({ name, value }: RadioFieldFact): string =>
-    formatFieldValue(name, value, context);
+    formatRadioValue(name, value, context);
   return listFieldNames(part).flatMap((name) => {
     const { before, after } = fields.get(name) ?? {};
     if (!before || (after && (name === 'urgency' || name === 'mode'))) return [];

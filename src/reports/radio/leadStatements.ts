@@ -72,7 +72,7 @@ export function createEvacuationStatement(
 export function formatAgeAndSex(context: RadioContext): string | null {
   const { note, wording } = context;
   const { age, sex } = note.details;
-  if (!age) return formatField('sex', context);
+  if (!age) return sex && wording.sexes[sex];
   const shortAge = `${age.value}${strings.patient.shortAgeUnits[age.unit]}`;
   return wording.age(formatQuantity(age), shortAge) + (sex ? wording.sexesAfterAge[sex] : '');
 }

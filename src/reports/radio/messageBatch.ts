@@ -15,7 +15,11 @@ export function createUnopenedMessages(texts: string[]): ShortMessage[] {
 }
 
 /** Fixes the messages of `input`, and the content that marking them reported covers. */
-export function createMessageBatch(input: ReportInput, scope: ReportScope, id: string): MessageBatch {
+export function createMessageBatch(
+  input: ReportInput,
+  scope: ReportScope,
+  id: string,
+): MessageBatch {
   return {
     ...createCheckpoint(input.note, id, input.now),
     messages: createUnopenedMessages(buildMessages(input, scope)),
@@ -26,8 +30,14 @@ export function getBatchCheckpoint({ id, at, changes }: MessageBatch): ReportChe
   return { id, at, changes };
 }
 
-export function setMessageOpened(messages: ShortMessage[], messageIndex: number, wasOpened: boolean): ShortMessage[] {
-  return messages.map((message, index) => index === messageIndex ? { ...message, wasOpened } : message);
+export function setMessageOpened(
+  messages: ShortMessage[],
+  messageIndex: number,
+  wasOpened: boolean,
+): ShortMessage[] {
+  return messages.map((message, index) =>
+    index === messageIndex ? { ...message, wasOpened } : message,
+  );
 }
 
 export function countOpenedMessages({ messages }: MessageBatch): number {

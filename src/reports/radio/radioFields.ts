@@ -1,54 +1,40 @@
 import type { RadioContext, Statement } from './statement';
 import { listFilledDifferentials } from '../../domain/completion';
-import { getFields, type FieldName, type Fields } from '../../domain/fields';
+import { getFields, type FieldName } from '../../domain/fields';
 import { hasContent } from '../../domain/text';
-import { formatQuantity } from '../../formatting/formatPatient';
-import { strings } from '../../i18n/en';
 import type { RadioWording } from '../../i18n/en/radioWording';
-
-const { evacuation, observations } = strings;
+import { formatFieldValue, type FieldValues } from '../fieldFormats';
 
 /** The fields of the part 'lead' and of 'identity' are combined into phrases by their own builders. */
 export type FieldPart = 'lead' | 'request' | 'identity' | 'incident' | 'history';
 
 export type RadioFieldName = keyof RadioWording['fields'];
 
-type FieldValues = { [Name in FieldName]: NonNullable<Fields[Name]> };
-
-interface RadioField<Value> {
-  part: FieldPart;
-  formatValue(value: Value, context: RadioContext): string;
-}
-
-function formatTime(instant: number, { formatInstant }: RadioContext): string {
-  return formatInstant(instant);
-}
-
 /** In reading order. */
-const RADIO_FIELDS: { [Name in RadioFieldName]: RadioField<FieldValues[Name]> } = {
-  providerName: { part: 'lead', formatValue: String },
-  locationText: { part: 'lead', formatValue: String },
-  outcome: { part: 'lead', formatValue: (outcome) => evacuation.outcomes[outcome] },
-  outcomeAt: { part: 'lead', formatValue: formatTime },
-  urgency: { part: 'lead', formatValue: (urgency) => evacuation.urgencies[urgency] },
-  mode: { part: 'lead', formatValue: (mode) => evacuation.modes[mode] },
-  destination: { part: 'request', formatValue: String },
-  conditions: { part: 'request', formatValue: String },
-  age: { part: 'identity', formatValue: formatQuantity },
-  sex: { part: 'identity', formatValue: (sex, { wording }) => wording.sexes[sex] },
-  weight: { part: 'incident', formatValue: formatQuantity },
-  chiefComplaint: { part: 'incident', formatValue: String },
-  mechanism: { part: 'incident', formatValue: String },
-  incidentAt: { part: 'incident', formatValue: formatTime },
-  onsetAt: { part: 'incident', formatValue: formatTime },
-  allergies: { part: 'history', formatValue: String },
-  medications: { part: 'history', formatValue: String },
-  history: { part: 'history', formatValue: String },
-  symptoms: { part: 'history', formatValue: String },
-  painScore: { part: 'history', formatValue: observations.painOutOfTen },
-  events: { part: 'history', formatValue: String },
-  anticipated: { part: 'history', formatValue: String },
-  reasons: { part: 'history', formatValue: String },
+const FIELD_PARTS: Record<RadioFieldName, FieldPart> = {
+  providerName: 'lead',
+  locationText: 'lead',
+  outcome: 'lead',
+  outcomeAt: 'lead',
+  urgency: 'lead',
+  mode: 'lead',
+  destination: 'request',
+  conditions: 'request',
+  age: 'identity',
+  sex: 'identity',
+  weight: 'incident',
+  chiefComplaint: 'incident',
+  mechanism: 'incident',
+  incidentAt: 'incident',
+  onsetAt: 'incident',
+  allergies: 'history',
+  medications: 'history',
+  history: 'history',
+  symptoms: 'history',
+  painScore: 'history',
+  events: 'history',
+  anticipated: 'history',
+  reasons: 'history',
 };
 
 /** Why each other field is not on the radio. A new field must be listed here or above. */
@@ -62,28 +48,26 @@ const OMITTED_FIELDS: Record<Exclude<FieldName, RadioFieldName>, 'private' | 'fu
   monitoring: 'fullNoteOnly',
 };
 
-const RADIO_FIELD_NAMES = Object.keys(RADIO_FIELDS) as RadioFieldName[];
+const RADIO_FIELD_NAMES = Object.keys(FIELD_PARTS) as RadioFieldName[];
 
 export function isRadioField(name: FieldName): name is RadioFieldName {
   return !(name in OMITTED_FIELDS);
 }
 
-function getFieldPart(name: RadioFieldName): FieldPart {
-  return RADIO_FIELDS[name].part;
-}
-
-export function formatFieldValue<Name extends RadioFieldName>(
+/** As in the full note, but the incident time has a date only if it is on another day. */
+export function formatRadioValue<Name extends RadioFieldName>(
   name: Name,
   value: FieldValues[Name],
   context: RadioContext,
 ): string {
-  return RADIO_FIELDS[name].formatValue(value, context);
+  if (name === 'incidentAt') return context.formatInstant(Number(value));
+  return formatFieldValue(name, value, context);
 }
 
 /** The field's value in `context.note`. Null if it is blank. */
 export function formatField(name: RadioFieldName, context: RadioContext): string | null {
   const value = getFields(context.note)[name];
-  const text = value === null ? '' : formatFieldValue(name, value, context);
+  const text = value === null ? '' : formatRadioValue(name, value, context);
   return hasContent(text) ? text : null;
 }
 
@@ -97,7 +81,7 @@ export function listFieldStatements(names: RadioFieldName[], context: RadioConte
     const isDefaultTime = name === 'incidentAt' && !note.isIncidentTimeEntered;
     const isKey = name === 'chiefComplaint' && listFilledDifferentials(note).length === 0;
     return {
-      heading: getFieldPart(name) === 'history' ? wording.historyHeading : wording.patientHeading,
+      heading: FIELD_PARTS[name] === 'history' ? wording.historyHeading : wording.patientHeading,
       label: isDefaultTime ? wording.noteStarted : wording.fields[name],
       text,
       isKey,
@@ -107,5 +91,5 @@ export function listFieldStatements(names: RadioFieldName[], context: RadioConte
 }
 
 export function listFieldNames(part: FieldPart): RadioFieldName[] {
-  return RADIO_FIELD_NAMES.filter((name) => getFieldPart(name) === part);
+  return RADIO_FIELD_NAMES.filter((name) => FIELD_PARTS[name] === part);
 }

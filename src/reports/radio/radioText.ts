@@ -20,13 +20,16 @@ function buildReport(input: ReportInput, scope: ReportScope, wording: RadioWordi
     : buildRadioReport(input, wording);
 }
 
+function setAsciiNotation(input: ReportInput): ReportInput {
+  return { ...input, notation: getAsciiNotation(input.notation.tempUnit) };
+}
+
 export function buildScript(input: ReportInput, scope: ReportScope): RadioScript {
   return formatRadioScript(buildReport(input, scope, strings.radio.spoken));
 }
 
 export function buildMessages(input: ReportInput, scope: ReportScope): string[] {
-  const notation = getAsciiNotation(input.notation.tempUnit);
-  return buildShortMessages(buildReport({ ...input, notation }, scope, strings.radio.compact));
+  return buildShortMessages(buildReport(setAsciiNotation(input), scope, strings.radio.compact));
 }
 
 export function buildSceneScript(input: ReportInput, otherNotes: Note[]): RadioScript {
@@ -34,5 +37,7 @@ export function buildSceneScript(input: ReportInput, otherNotes: Note[]): RadioS
 }
 
 export function buildSceneMessages(input: ReportInput, otherNotes: Note[]): string[] {
-  return buildShortMessages(buildSceneReport(input, otherNotes, strings.radio.compact));
+  return buildShortMessages(
+    buildSceneReport(setAsciiNotation(input), otherNotes, strings.radio.compact),
+  );
 }

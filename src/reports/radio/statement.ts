@@ -1,6 +1,7 @@
 import { formatLabeledText } from '../../formatting/formatText';
-import { createTimeFormat, type InstantFormatter } from '../../formatting/formatTime';
+import { createTimeFormat } from '../../formatting/formatTime';
 import type { RadioWording } from '../../i18n/en/radioWording';
+import { createReportFormat, type ReportFormat } from '../reportFormat';
 import type { ReportInput } from '../reportInput';
 
 /** One fact of a report. It stays in one message unless it is longer than a message. */
@@ -38,15 +39,14 @@ export interface RadioReport {
   byline: Statement[];
 }
 
-export interface RadioContext extends ReportInput {
+export interface RadioContext extends ReportInput, ReportFormat {
   wording: RadioWording;
-  /** Adds the date to a time that is not on the day of `now`. */
-  formatInstant: InstantFormatter;
 }
 
+/** Its `formatInstant` adds the date to a time that is not on the day of `now`. */
 export function createRadioContext(input: ReportInput, wording: RadioWording): RadioContext {
   const { formatRecentTime } = createTimeFormat(input.note.utcOffsetMinutes, input.now);
-  return { ...input, wording, formatInstant: formatRecentTime };
+  return { ...input, ...createReportFormat(input), wording, formatInstant: formatRecentTime };
 }
 
 export interface Correction {

@@ -1,4 +1,4 @@
-import History from 'lucide-react-native/icons/history';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
 import type { MessageBatch } from '../../../domain/reportCheckpoint';
@@ -22,5 +22,5 @@ export function BatchNotice({ batch }: { batch: MessageBatch }): ReactElement {
     messages.batchProgress(countOpenedMessages(batch), batch.messages.length),
     ...(hasChangedSinceBatch(note, batch) ? [messages.batchOutdated] : []),
   ];
-  return <Notice icon={History} message={sentences.join(' ')} />;
+  return <Notice icon={Clock} message={sentences.join(' ')} />;
 }

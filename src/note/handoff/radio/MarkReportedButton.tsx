@@ -16,7 +16,10 @@ import { useNoteTimeFormat, usePatientHeader } from '../../useNoteFormat';
 const { unopened } = strings.messages;
 
 /** Asks what the receiver got, because marking `batch` would cover messages that were not opened. */
-function UnopenedMessagesSheet({ batch, onMarked }: MarkListenerProps & { batch: MessageBatch }): ReactElement {
+function UnopenedMessagesSheet({
+  batch,
+  onMarked,
+}: MarkListenerProps & { batch: MessageBatch }): ReactElement {
   const { markBatch, markScript } = useReportMarking(onMarked);
   const { formatRecentTime } = useNoteTimeFormat();
   const { closeSheet } = useSheets();
@@ -51,6 +54,11 @@ export function MarkReportedButton({
   }
 
   return (
-    <Button label={strings.radio.markReported} variant={variant} icon={Check} onPress={handlePress} />
+    <Button
+      label={strings.radio.markReported}
+      variant={variant}
+      icon={Check}
+      onPress={handlePress}
+    />
   );
 }

@@ -21,7 +21,12 @@ interface MessageCardProps {
   onOpenedChange(wasOpened: boolean): void;
 }
 
-function MessageCard({ message, buttonLabel, isNext, onOpenedChange }: MessageCardProps): ReactElement {
+function MessageCard({
+  message,
+  buttonLabel,
+  isNext,
+  onOpenedChange,
+}: MessageCardProps): ReactElement {
   const { length, limit } = measureMessage(message.text);
   const wasOpenedBefore = useRef(false);
   const shareMessage = useShare(

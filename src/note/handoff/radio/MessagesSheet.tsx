@@ -4,6 +4,7 @@ import { BatchNotice } from './BatchNotice';
 import { MarkReportedButton } from './MarkReportedButton';
 import { MessageList } from './MessageList';
 import type { MarkListenerProps } from './useReportMarking';
+import { getAsciiNotation } from '../../../formatting/vitalsNotation';
 import { strings } from '../../../i18n/en';
 import {
   countOpenedMessages,
@@ -19,20 +20,26 @@ import { ButtonPair } from '../../../ui/Grid';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { usePatientHeader } from '../../useNoteFormat';
-import { useReportInput } from '../useReportInput';
+import { useHandoffInput } from '../useHandoffInput';
 
 /** Shows the fixed batch if the note has one. Until then, the messages follow the note and the clock. */
-export function MessagesSheet({ scope, onMarked }: MarkListenerProps & { scope: ReportScope }): ReactElement {
+export function MessagesSheet({
+  scope,
+  onMarked,
+}: MarkListenerProps & { scope: ReportScope }): ReactElement {
   const { createId } = useServices();
   const { getNote, stageEdit } = useNoteCommands();
-  const input = useReportInput();
+  const input = useHandoffInput(getAsciiNotation);
   const batch = input.note.messageBatch;
   const messages = batch?.messages ?? createUnopenedMessages(buildMessages(input, scope));
 
   // The batch is staged, so that a storage failure cannot block a share.
   function handleOpenedChange(index: number, wasOpened: boolean): void {
     const fixedBatch = getNote().messageBatch ?? createMessageBatch(input, scope, createId());
-    const updatedBatch = { ...fixedBatch, messages: setMessageOpened(fixedBatch.messages, index, wasOpened) };
+    const updatedBatch = {
+      ...fixedBatch,
+      messages: setMessageOpened(fixedBatch.messages, index, wasOpened),
+    };
     stageEdit({
       type: 'setMessageBatch',
       batch: countOpenedMessages(updatedBatch) > 0 ? updatedBatch : null,

@@ -7,6 +7,7 @@ import { MarkReportedButton } from './MarkReportedButton';
 import { MessagesSheet } from './MessagesSheet';
 import { ScriptView } from './ScriptView';
 import type { ReportMark } from './useReportMarking';
+import { getScreenNotation } from '../../../formatting/vitalsNotation';
 import { strings } from '../../../i18n/en';
 import { buildScript, type ReportScope } from '../../../reports/radio/radioText';
 import { useNoteCommands } from '../../../stores/NoteContext';
@@ -18,7 +19,7 @@ import { Notice } from '../../../ui/Notice';
 import { useSheets } from '../../../ui/SheetHost';
 import { NoteScreen } from '../../NoteScreen';
 import { useNoteTimeFormat } from '../../useNoteFormat';
-import { useReportInput } from '../useReportInput';
+import { useHandoffInput } from '../useHandoffInput';
 
 const { radio } = strings;
 
@@ -44,7 +45,7 @@ function UndoNotice({ mark }: { mark: ReportMark }): ReactElement {
 
 /** `tabs` is the handoff's tab control. */
 export function RadioTab({ tabs }: { tabs: ReactElement }): ReactElement {
-  const input = useReportInput();
+  const input = useHandoffInput(getScreenNotation);
   const { openSheet } = useSheets();
   const { formatRecentTime } = useNoteTimeFormat();
   const [scope, setScope] = useState<ReportScope>('update');

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { MessageList } from './MessageList';
 import { ScriptView } from './ScriptView';
 import { useOtherNotes } from './useOtherNotes';
+import { getScreenNotation } from '../../../formatting/vitalsNotation';
 import { strings } from '../../../i18n/en';
 import { createUnopenedMessages, setMessageOpened } from '../../../reports/radio/messageBatch';
 import { buildSceneMessages, buildSceneScript } from '../../../reports/radio/radioText';
@@ -19,7 +20,7 @@ import { useSheets } from '../../../ui/SheetHost';
 import { Text } from '../../../ui/Text';
 import { useWakeLock } from '../../../ui/useWakeLock';
 import { usePatientHeader } from '../../useNoteFormat';
-import { useReportInput } from '../useReportInput';
+import { useHandoffInput } from '../useHandoffInput';
 
 const { scene } = strings;
 
@@ -40,7 +41,7 @@ function SceneMessagesSheet({ texts }: { texts: string[] }): ReactElement {
 }
 
 export function SceneReportScreen(): ReactElement {
-  const input = useReportInput();
+  const input = useHandoffInput(getScreenNotation);
   const { state, retry } = useOtherNotes();
   const { openSheet } = useSheets();
   const { caption } = usePatientHeader();
@@ -59,7 +60,9 @@ export function SceneReportScreen(): ReactElement {
     return (
       <Screen header={header}>
         <ScrollContent>
-          {state.status === 'failed' && <Notice isError message={scene.loadFailed} action={action} />}
+          {state.status === 'failed' && (
+            <Notice isError message={scene.loadFailed} action={action} />
+          )}
         </ScrollContent>
       </Screen>
     );
@@ -70,7 +73,9 @@ export function SceneReportScreen(): ReactElement {
       label={strings.radio.messages}
       variant="accent"
       icon={Satellite}
-      onPress={() => openSheet(<SceneMessagesSheet texts={buildSceneMessages(input, state.notes)} />)}
+      onPress={() =>
+        openSheet(<SceneMessagesSheet texts={buildSceneMessages(input, state.notes)} />)
+      }
     />
   );
   return (
