@@ -21,6 +21,10 @@ export function isInLaterMinute(instant: number, reference: number): boolean {
   return isAfter(getMinuteIndex(instant) * millisecondsInMinute, reference);
 }
 
+export function isInSameMinute(first: number, second: number): boolean {
+  return getMinuteIndex(first) === getMinuteIndex(second);
+}
+
 /** The difference between the displayed minutes, clamped to zero. */
 export function getElapsedMinutes(start: number, end: number): number {
   return Math.max(0, getMinuteIndex(end) - getMinuteIndex(start));

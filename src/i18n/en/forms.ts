@@ -3,6 +3,19 @@ export const FORMS_STRINGS = {
     title: 'Details',
     incidentGroup: 'Incident',
     defaultIncidentTime: 'Until you set it, this is when recording started.',
+    careGroup: 'Care',
+    changes: {
+      locationText: {
+        hint: 'Where the incident happened. Edit it only to correct it.',
+        add: 'Patient moved',
+        current: 'Current location',
+      },
+      providerName: {
+        hint: 'Who started the care. Edit it only to correct it.',
+        add: 'Change provider',
+        current: 'Current provider',
+      },
+    },
   },
 
   number: {
@@ -22,6 +35,7 @@ export const FORMS_STRINGS = {
   subjective: {
     sampleHistory: 'SAMPLE history',
     quickAnswers: ['None known', 'Unable to obtain'],
+    sameAs: (patientTitle: string) => `Same as ${patientTitle}`,
   },
 
   assessment: {
@@ -30,8 +44,7 @@ export const FORMS_STRINGS = {
     add: 'Add problem',
     edit: 'Edit problem',
     field: 'Problem',
-    limitReached: (limit: number) =>
-      `The list is full at ${limit} problems. Remove one to add another.`,
+    limitReached: (limit: number) => `The limit is ${limit} problems. Remove one to add another.`,
     position: (position: number, total: number) => `Number ${position} of ${total}`,
     moveUp: 'Move up',
     moveDown: 'Move down',
@@ -55,5 +68,17 @@ export const FORMS_STRINGS = {
       Declined: 'Declined care or evacuation',
       Died: 'Died',
     },
+    since: (time: string) => `Since ${time}`,
+    changes: 'Urgency and mode history',
+    changeOutcome: 'Change outcome',
+    replacesOutcome: (outcome: string, time: string) =>
+      `This replaces “${outcome}” at ${time}. When did it happen?`,
+    useCurrentTime: 'Use the current time',
+    keepTime: (time: string) => `Keep ${time}`,
+    enterTime: 'Enter another time',
+    clearOutcome: 'Clear outcome',
+    clearOutcomeTitle: 'Clear the outcome?',
+    clearOutcomeBody: (outcome: string, time: string) =>
+      `This removes “${outcome}” and its time, ${time}.`,
   },
 } as const;

@@ -82,7 +82,9 @@ export const NOTE_STRINGS = {
   },
 
   entries: {
+    edit: 'Edit entry',
     delete: 'Delete entry',
+    choiceUnaffected: 'Editing or deleting this entry does not change the current choice.',
     deleteTitle: (time: string) => `Delete the ${time} entry?`,
     recheckText: 'Findings now',
     newLocation: 'New location',

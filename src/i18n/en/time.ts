@@ -17,6 +17,16 @@ export const TIME_STRINGS = {
     days: (days: number, hours: number) => `${days} d ${hours} h`,
     invalid: 'Enter hours and minutes, 0000 to 2359.',
     inFuture: 'That time is in the future.',
+    confirmTitle: 'Is this time right?',
+    confirm: (time: string) => `Use ${time}`,
+    change: 'Change time',
+    clockHint: 'Times are on the 24-hour clock.',
+    gaps: {
+      movedEarlier: (duration: string, time: string) => `${duration} earlier than ${time}.`,
+      movedLater: (duration: string, time: string) => `${duration} later than ${time}.`,
+      beforeIncident: (duration: string, time: string) =>
+        `${duration} before the incident at ${time}.`,
+    },
     noteOffset: (offset: string) => `Times in this note are ${offset}.`,
     phoneTime: (time: string) => `By this phone’s clock: ${time}.`,
     clockSetBack: (time: string) =>

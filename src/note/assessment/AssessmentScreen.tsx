@@ -1,48 +1,46 @@
-import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { View, type FlatList, type ViewToken } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { AssessmentFooter } from './AssessmentFooter';
 import { DifferentialRow } from './DifferentialRow';
-import { DifferentialSheet } from './DifferentialSheet';
-import { useDeleteBlankDifferentials } from './useDeleteBlankDifferentials';
 import { listFilledDifferentials } from '../../domain/completion';
-import { MAX_DIFFERENTIAL_COUNT } from '../../domain/limits';
 import { strings } from '../../i18n/en';
-import { useServices } from '../../services/ServicesContext';
 import { useNote } from '../../stores/NoteContext';
-import { Button } from '../../ui/Button';
 import { GroupedListRow } from '../../ui/Card';
-import { useCommand } from '../../ui/CommandRunner';
 import { EmptyListHint } from '../../ui/EmptyState';
 import { GroupHeading } from '../../ui/Field';
-import { Notice } from '../../ui/Notice';
 import { ListContent } from '../../ui/ScrollContent';
-import { useSheets } from '../../ui/SheetHost';
+import { useStableCallback } from '../../ui/useStableCallback';
 import { NoteTextField } from '../fields/AutosavedTextField';
-import { NextSectionButton, NoteScreen } from '../NoteScreen';
-
-const { assessment } = strings;
-
-function AddDifferentialButton(): ReactElement {
-  const { createId } = useServices();
-  const { openSheet } = useSheets();
-  const deleteBlankDifferentials = useDeleteBlankDifferentials();
-  const addDifferential = useCommand(async () => {
-    await deleteBlankDifferentials();
-    openSheet(<DifferentialSheet initialDifferential={{ id: createId(), text: '' }} />);
-  });
-  return <Button label={assessment.add} icon={Plus} onPress={addDifferential} />;
-}
+import { NoteScreen } from '../NoteScreen';
 
 export function AssessmentScreen(): ReactElement {
   const ids = useNote(useShallow((note) => listFilledDifferentials(note).map(({ id }) => id)));
+  const listRef = useRef<FlatList<string>>(null);
+  /** The id of a new problem, until its row has been in view. */
+  const unseenId = useRef<string | null>(null);
+
+  function markUnseen(id: string): void {
+    unseenId.current = id;
+  }
+
+  /** A long list grows in batches, so it takes several scrolls to reach its last row. */
+  function scrollToUnseenRow(): void {
+    if (ids.at(-1) === unseenId.current) listRef.current?.scrollToEnd({ animated: false });
+  }
+
+  const markSeen = useStableCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+    if (viewableItems.some(({ key }) => key === unseenId.current)) unseenId.current = null;
+  });
+
   return (
     <NoteScreen
       title={strings.sections.assessment}
-      footer={<NextSectionButton section="assessment" />}
+      footer={<AssessmentFooter problemCount={ids.length} onAdd={markUnseen} />}
     >
       <ListContent
+        ref={listRef}
         gap={0}
         data={ids}
         keyExtractor={(id) => id}
@@ -53,20 +51,17 @@ export function AssessmentScreen(): ReactElement {
         )}
         ListHeaderComponent={
           <View className="pb-2">
-            <GroupHeading>{assessment.problems}</GroupHeading>
+            <GroupHeading>{strings.assessment.problems}</GroupHeading>
           </View>
         }
-        ListEmptyComponent={<EmptyListHint>{assessment.empty}</EmptyListHint>}
+        ListEmptyComponent={<EmptyListHint>{strings.assessment.empty}</EmptyListHint>}
         ListFooterComponent={
-          <View className="gap-4 pt-3">
-            {ids.length < MAX_DIFFERENTIAL_COUNT ? (
-              <AddDifferentialButton />
-            ) : (
-              <Notice message={assessment.limitReached(MAX_DIFFERENTIAL_COUNT)} />
-            )}
+          <View className="pt-4">
             <NoteTextField name="anticipated" />
           </View>
         }
+        onContentSizeChange={scrollToUnseenRow}
+        onViewableItemsChanged={markSeen}
       />
     </NoteScreen>
   );

@@ -31,7 +31,11 @@ export function DifferentialSheet({
   const { editNote } = useNoteCommands();
   const header = usePatientHeader();
   const deleteBlankDifferentials = useDeleteBlankDifferentials();
-  const discardNewDifferential = useCommand(() => deleteBlankDifferentials().then(closeSheet));
+  const discardNewDifferential = useCommand(() => {
+    // The sheet closes first, so that a failed write cannot keep it open.
+    closeSheet();
+    return deleteBlankDifferentials();
+  });
   const [text, setText] = useState(initialText);
   const isNew = !hasContent(initialText);
 

@@ -1,21 +1,22 @@
 import type { ReactElement } from 'react';
 
+import { ChangeableField } from './ChangeableField';
 import { QuantityField } from './QuantityField';
-import { AGE_UNITS, WEIGHT_UNITS } from '../../domain/quantity';
 import { SEXES } from '../../domain/fields';
+import { AGE_UNITS, WEIGHT_UNITS } from '../../domain/quantity';
 import { strings } from '../../i18n/en';
 import { returnToOverview } from '../../shell/navigation';
+import { useNote, useNoteId } from '../../stores/NoteContext';
 import { Button } from '../../ui/Button';
 import { createChoices } from '../../ui/ChoiceGroup';
 import { RuledHeading } from '../../ui/Field';
 import { Grid } from '../../ui/Grid';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
-import { ChoiceField } from '../fields/ChoiceField';
 import { NoteTextField } from '../fields/AutosavedTextField';
+import { ChoiceField } from '../fields/ChoiceField';
 import { TimeField } from '../fields/TimeField';
 import { useNoteField } from '../fields/useNoteField';
-import { useNote, useNoteId } from '../../stores/NoteContext';
 import { NoteScreen } from '../NoteScreen';
 
 const SEX_CHOICES = createChoices(SEXES, strings.patient.sexes);
@@ -82,9 +83,10 @@ export function DetailsScreen(): ReactElement {
         <SexField />
         <NoteTextField name="emergencyContact" isSingleLine />
         <RuledHeading>{strings.details.incidentGroup}</RuledHeading>
-        <NoteTextField name="locationText" isSingleLine />
         <IncidentTimeField />
-        <NoteTextField name="providerName" isSingleLine />
+        <ChangeableField name="locationText" />
+        <RuledHeading>{strings.details.careGroup}</RuledHeading>
+        <ChangeableField name="providerName" />
       </ScrollContent>
     </NoteScreen>
   );

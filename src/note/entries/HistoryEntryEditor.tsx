@@ -14,6 +14,7 @@ import { describeHistoryEntry } from '../../formatting/describeEntry';
 import { describeEntryIssue } from '../../formatting/formatIssue';
 import { strings } from '../../i18n/en';
 import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Sheet } from '../../ui/Sheet';
@@ -107,7 +108,12 @@ export function HistoryEntryEditor({
             onChangeText={(text) => setRecord(entryText.createRecord(text))}
           />
         ) : (
-          <Text variant="handoff">{description.text}</Text>
+          <Card tone="subtle" className="p-4">
+            <Text variant="handoff">{description.text}</Text>
+          </Card>
+        )}
+        {(record.kind === 'urgencyChange' || record.kind === 'modeChange') && (
+          <Text color="textSecondary">{strings.entries.choiceUnaffected}</Text>
         )}
         {isStored && (
           <Button

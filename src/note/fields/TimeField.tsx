@@ -28,15 +28,14 @@ export function TimeField({
 }
 
 export function OptionalTimeField({
-  label,
   field,
-}: {
-  label: string;
+  ...props
+}: Pick<TimeSheetProps, 'label' | 'isTimeOfCare'> & {
   field: NoteField<number | null>;
 }): ReactElement {
   return (
     <TimeField
-      label={label}
+      {...props}
       instant={field.value}
       onSet={field.setValue}
       onClear={() => field.setValue(null)}

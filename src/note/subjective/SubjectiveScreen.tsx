@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { hasContent } from '../../domain/text';
+import { MechanismField } from './MechanismField';
 import { PAIN_SCORES } from '../../domain/fields';
+import { hasContent } from '../../domain/text';
 import { strings } from '../../i18n/en';
 import { Button } from '../../ui/Button';
 import { RuledHeading } from '../../ui/Field';
 import { ButtonPair } from '../../ui/Grid';
 import { ScrollContent } from '../../ui/ScrollContent';
-import { ChoiceField } from '../fields/ChoiceField';
 import { NoteTextField } from '../fields/AutosavedTextField';
+import { ChoiceField } from '../fields/ChoiceField';
 import { OptionalTimeField } from '../fields/TimeField';
 import { useNoteField } from '../fields/useNoteField';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
@@ -36,18 +37,18 @@ function PainField(): ReactElement {
 
 /** A history field that offers the two common answers while it is empty. */
 function HistoryField({ name }: { name: 'allergies' | 'medications' | 'history' }): ReactElement {
-  const text = useNoteField(name);
+  const field = useNoteField(name);
   const label = strings.fields[name];
   return (
     <NoteTextField name={name}>
-      {!hasContent(text.value) && (
+      {!hasContent(field.value) && (
         <ButtonPair>
           {strings.subjective.quickAnswers.map((answer) => (
             <Button
               key={answer}
               label={answer}
               accessibilityHint={label}
-              onPress={() => text.setValue(answer)}
+              onPress={() => field.setValue(answer)}
             />
           ))}
         </ButtonPair>
@@ -64,12 +65,12 @@ export function SubjectiveScreen(): ReactElement {
     >
       <ScrollContent>
         <NoteTextField name="chiefComplaint" isRequired />
-        <NoteTextField name="mechanism" isRequired />
+        <MechanismField />
+        <NoteTextField name="positionFound" />
         <OnsetField />
         <PainField />
         <RuledHeading>{strings.subjective.sampleHistory}</RuledHeading>
         <NoteTextField name="symptoms" />
-
         <HistoryField name="allergies" />
         <HistoryField name="medications" />
         <HistoryField name="history" />
