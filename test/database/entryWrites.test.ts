@@ -1,5 +1,11 @@
 import { OBSERVATION_OPTIONS } from '../../src/domain/vitalSet';
-import { buildIntervention, buildPendingVitalSet, buildVitalSet } from '../builders/entries';
+import {
+  buildHistoryEntry,
+  buildIntervention,
+  buildPendingIntervention,
+  buildPendingVitalSet,
+  buildVitalSet,
+} from '../builders/entries';
 import { DEFAULT_NOW } from '../fakes/fakeClock';
 import { openRepositoryWithNote } from './repositoryFixture';
 
@@ -8,24 +14,26 @@ const listIds = (entries) => entries.map(({ id }) => id);
 describe.each([
   {
     list: 'vitalSets',
-    saveMethod: 'saveVitalSet',
-    deleteMethod: 'deleteVitalSet',
     buildEntry: (id, takenAt = DEFAULT_NOW, note = '') =>
       buildVitalSet({ id, takenAt, note, hr: 80 }),
     buildPendingEntry: (record) => buildPendingVitalSet({ record, typedText: { hr: '310' } }),
   },
   {
     list: 'interventions',
-    saveMethod: 'saveIntervention',
-    deleteMethod: 'deleteIntervention',
     buildEntry: (id, at = DEFAULT_NOW, response = '') => buildIntervention({ id, at, response }),
-    buildPendingEntry: (record) => ({ kind: 'intervention', record }),
+    buildPendingEntry: buildPendingIntervention,
   },
-])('$list', ({ list, saveMethod, deleteMethod, buildEntry, buildPendingEntry }) => {
+  {
+    list: 'historyEntries',
+    buildEntry: (id, at = DEFAULT_NOW, locationText = 'Hut') =>
+      buildHistoryEntry({ kind: 'move', id, at, locationText }),
+    buildPendingEntry: (record) => ({ kind: 'history', openedAt: record.at, record }),
+  },
+])('$list', ({ list, buildEntry, buildPendingEntry }) => {
   async function saveEntries(...entries) {
-    const { repository, note } = await openRepositoryWithNote();
-    await Promise.all(entries.map((entry) => repository[saveMethod](note.id, entry)));
-    return { repository, note: await repository.getNote(note.id) };
+    const fixture = await openRepositoryWithNote();
+    await Promise.all(entries.map((entry) => fixture.storeEdits({ type: 'saveEntry', entry })));
+    return { ...fixture, note: await fixture.repository.getNote(fixture.note.id) };
   }
 
   it('are ordered by time, not by entry', async () => {
@@ -58,65 +66,91 @@ describe.each([
     expect(note[list]).toEqual([buildEntry('a')]);
   });
 
-  it('lose only the deleted entry', async () => {
-    const { repository, note } = await saveEntries(buildEntry('a'), buildEntry('b'));
+  it('become the last of their minute when their time changes', async () => {
+    const { note } = await saveEntries(
+      buildEntry('a', DEFAULT_NOW - 1),
+      buildEntry('b'),
+      buildEntry('a'),
+    );
 
-    expect(listIds((await repository[deleteMethod](note.id, 'a'))[list])).toEqual(['b']);
+    expect(listIds(note[list])).toEqual(['b', 'a']);
+  });
+
+  it('lose only the deleted entry', async () => {
+    const { storeEdits } = await saveEntries(buildEntry('a'), buildEntry('b'));
+
+    const note = await storeEdits({ type: 'deleteEntry', entryId: 'a' });
+
+    expect(listIds(note[list])).toEqual(['b']);
   });
 
   it('cannot be deleted through another note', async () => {
     const { repository, note } = await saveEntries(buildEntry('a'));
     const otherNote = await repository.createNote({ providerName: '' });
 
-    await repository[deleteMethod](otherNote.id, 'a');
+    await repository.editNote(otherNote.id, { type: 'deleteEntry', entryId: 'a' });
 
     expect(await repository.getNote(note.id)).toEqual(note);
   });
 
   it.each([
-    [saveMethod, buildEntry('a')],
-    [deleteMethod, 'a'],
-  ])('%s deletes only the pending entry with the same id', async (method, parameter) => {
-    const { repository, note } = await saveEntries(buildEntry('a'));
+    { type: 'saveEntry', entry: buildEntry('a') },
+    { type: 'deleteEntry', entryId: 'a' },
+  ])('$type deletes only the pending entry with the same id', async (edit) => {
+    const { storeEdits } = await saveEntries(buildEntry('a'));
     const otherPendingEntry = buildPendingEntry(buildEntry('b'));
-    await repository.editNote(note.id, {
-      type: 'savePendingEntry',
-      pendingEntry: buildPendingEntry(buildEntry('a')),
-    });
-    await repository.editNote(note.id, {
-      type: 'savePendingEntry',
-      pendingEntry: otherPendingEntry,
-    });
+    await storeEdits(
+      { type: 'savePendingEntry', pendingEntry: buildPendingEntry(buildEntry('a')) },
+      { type: 'savePendingEntry', pendingEntry: otherPendingEntry },
+    );
 
-    const { pendingEntries } = await repository[method](note.id, parameter);
-
-    expect(pendingEntries).toEqual([otherPendingEntry]);
+    expect((await storeEdits(edit)).pendingEntries).toEqual([otherPendingEntry]);
   });
 });
 
 it('stores every value of a vital set', async () => {
-  const { repository, note } = await openRepositoryWithNote();
-  const observations = Object.fromEntries(
-    Object.entries(OBSERVATION_OPTIONS).map(([name, options]) => [name, options[0]]),
-  );
-  const metrics = { hr: 0, rr: 16, spo2: 97, sbp: 120, dbp: 80, tempC: 37.94, avpu: 'V' };
-  const vitalSet = buildVitalSet({ ...observations, ...metrics, skin: 'Hives', note: 'Seated' });
+  const { storeEdits } = await openRepositoryWithNote();
+  const entry = buildVitalSet({
+    ...Object.fromEntries(
+      Object.entries(OBSERVATION_OPTIONS).map(([name, options]) => [name, options[0]]),
+    ),
+    ...{ hr: 0, rr: 16, spo2: 97, sbp: 120, dbp: 80, tempC: 37.94, outOfRangeTempC: 16.9 },
+    ...{ avpu: 'V', gcs: 12, painScore: 0, glucose: { value: 5.4, unit: 'mmol/L' } },
+    ...{ skin: 'Hives', note: 'Seated' },
+  });
 
-  expect(
-    (await repository.editNote(note.id, { type: 'saveEntry', entry: vitalSet })).vitalSets,
-  ).toEqual([vitalSet]);
+  expect((await storeEdits({ type: 'saveEntry', entry })).vitalSets).toEqual([entry]);
+});
+
+it('stores every value of an intervention', async () => {
+  const { storeEdits } = await openRepositoryWithNote();
+  const entry = buildIntervention({
+    at: DEFAULT_NOW - 600_000,
+    category: 'FluidIn',
+    volumeMl: 500,
+    isOngoing: true,
+    stoppedAt: DEFAULT_NOW - 60_000,
+    response: 'Less thirsty',
+    responseAt: DEFAULT_NOW,
+  });
+
+  expect((await storeEdits({ type: 'saveEntry', entry })).interventions).toEqual([entry]);
 });
 
 describe('differentials', () => {
+  const buildSaveEdit = (id, text = id) => ({
+    type: 'saveDifferential',
+    differential: { id, text },
+  });
+
   async function saveDifferentials(ids) {
     const fixture = await openRepositoryWithNote();
-    for (const id of ids)
-      await fixture.repository.editNote(fixture.note.id, {
-        type: 'saveDifferential',
-        differential: { id, text: id },
-      });
+    await fixture.storeEdits(...[...ids].map((id) => buildSaveEdit(id)));
     return fixture;
   }
+
+  const saveLongestList = () =>
+    saveDifferentials(Array.from({ length: 100 }, (_, index) => `p${index}`));
 
   it.each([
     ['a', 1, 'bac'],
@@ -126,39 +160,43 @@ describe('differentials', () => {
     ['c', 3, 'abc'],
     ['unknown', 0, 'abc'],
   ])('after moving %s to index %d are ordered %s', async (id, toIndex, expectedOrder) => {
-    const { repository, note } = await saveDifferentials('abc');
+    const { storeEdits } = await saveDifferentials('abc');
 
-    const { differentials } = await repository.editNote(note.id, {
-      type: 'moveDifferential',
-      differentialId: id,
-      toIndex,
-    });
+    const note = await storeEdits({ type: 'moveDifferential', differentialId: id, toIndex });
 
-    expect(listIds(differentials)).toEqual([...expectedOrder]);
+    expect(listIds(note.differentials)).toEqual([...expectedOrder]);
+  });
+
+  it('write only the moved rows', async () => {
+    const { storeEdits, driver } = await saveLongestList();
+    driver.getDatabase().exec(`CREATE TEMP TABLE updated_ids (id);
+      CREATE TEMP TRIGGER record_update AFTER UPDATE ON differentials
+      BEGIN INSERT INTO updated_ids VALUES (new.id); END`);
+
+    await storeEdits({ type: 'moveDifferential', differentialId: 'p50', toIndex: 49 });
+
+    const updatedIds = driver.getDatabase().prepare('SELECT id FROM updated_ids ORDER BY id');
+    expect(updatedIds.pluck().all()).toEqual(['p49', 'p50']);
+  });
+
+  it('are limited to 100', async () => {
+    const { storeEdits } = await saveLongestList();
+
+    await expect(storeEdits(buildSaveEdit('extra'))).rejects.toMatchObject({ code: 'tooMany' });
   });
 
   it('are appended at the end after earlier ones are deleted', async () => {
-    const { repository, note } = await saveDifferentials('bcd');
-    await repository.editNote(note.id, { type: 'deleteDifferential', differentialId: 'b' });
-    await repository.editNote(note.id, { type: 'deleteDifferential', differentialId: 'c' });
+    const { storeEdits } = await saveDifferentials('bcd');
+    await storeEdits({ type: 'deleteDifferential', differentialId: 'b' });
+    await storeEdits({ type: 'deleteDifferential', differentialId: 'c' });
 
-    const { differentials } = await repository.editNote(note.id, {
-      type: 'saveDifferential',
-      differential: { id: 'a', text: '' },
-    });
-
-    expect(listIds(differentials)).toEqual(['d', 'a']);
+    expect(listIds((await storeEdits(buildSaveEdit('a'))).differentials)).toEqual(['d', 'a']);
   });
 
   it('keep their index when one is edited', async () => {
-    const { repository, note } = await saveDifferentials('ab');
+    const { storeEdits } = await saveDifferentials('ab');
 
-    const { differentials } = await repository.editNote(note.id, {
-      type: 'saveDifferential',
-      differential: { id: 'a', text: 'New' },
-    });
-
-    expect(differentials).toEqual([
+    expect((await storeEdits(buildSaveEdit('a', 'New'))).differentials).toEqual([
       { id: 'a', text: 'New' },
       { id: 'b', text: 'b' },
     ]);
@@ -185,9 +223,9 @@ describe('pending entries', () => {
     await repository.editNote(note.id, { type: 'savePendingEntry', pendingEntry: entry });
     await repository.editNote(note.id, { type: 'savePendingEntry', pendingEntry: secondEntry });
 
-    expect(
-      await repository.editNote(note.id, { type: 'savePendingEntry', pendingEntry: editedEntry }),
-    ).toEqual({
+    await repository.editNote(note.id, { type: 'savePendingEntry', pendingEntry: editedEntry });
+
+    expect(await repository.getNote(note.id)).toMatchObject({
       pendingEntries: [editedEntry, secondEntry],
     });
   });

@@ -18,6 +18,8 @@ const REBUILD_PARENTS = `
   ALTER TABLE __new_parents RENAME TO parents;
   PRAGMA foreign_keys=ON;`;
 
+const applyScripts = (connection, scripts) => migrateDatabase(connection, scripts, async () => {});
+
 const FIRST_VERSION = {
   userVersion: 1,
   parents: [{ id: 1 }],
@@ -28,7 +30,7 @@ const FIRST_VERSION = {
 async function openFirstVersion() {
   const driver = createFakeSqlDriver();
   const connection = await driver.openFile('migration.db');
-  await migrateDatabase(connection, [CREATE_TABLES]);
+  await applyScripts(connection, [CREATE_TABLES]);
   const database = driver.getDatabase('migration.db');
   const readState = () => ({
     userVersion: database.pragma('user_version', { simple: true }),
@@ -46,11 +48,7 @@ it('applies every script to an empty database', async () => {
 it('applies only the scripts after user_version, in order', async () => {
   const { connection, readState } = await openFirstVersion();
 
-  await migrateDatabase(connection, [
-    CREATE_TABLES,
-    ADD_COLUMN,
-    "UPDATE parents SET label = 'set'",
-  ]);
+  await applyScripts(connection, [CREATE_TABLES, ADD_COLUMN, "UPDATE parents SET label = 'set'"]);
 
   expect(readState()).toMatchObject({ userVersion: 3, parents: [{ id: 1, label: 'set' }] });
 });
@@ -59,13 +57,13 @@ it('opens no transaction on a current database, so that a full disk can still be
   const { driver, connection } = await openFirstVersion();
   driver.injectFailure('write');
 
-  await expect(migrateDatabase(connection, [CREATE_TABLES])).resolves.toBeUndefined();
+  await expect(applyScripts(connection, [CREATE_TABLES])).resolves.toBeUndefined();
 });
 
 it('keeps child rows through a rebuild of their parent table', async () => {
   const { connection, readState } = await openFirstVersion();
 
-  await migrateDatabase(connection, [CREATE_TABLES, REBUILD_PARENTS]);
+  await applyScripts(connection, [CREATE_TABLES, REBUILD_PARENTS]);
 
   expect(readState()).toEqual({
     userVersion: 2,
@@ -76,7 +74,7 @@ it('keeps child rows through a rebuild of their parent table', async () => {
 
 it('cascades deletes after a rebuild', async () => {
   const { connection, readState } = await openFirstVersion();
-  await migrateDatabase(connection, [CREATE_TABLES, REBUILD_PARENTS]);
+  await applyScripts(connection, [CREATE_TABLES, REBUILD_PARENTS]);
 
   await connection.execute('DELETE FROM parents');
 
@@ -90,7 +88,7 @@ it.each([
   const { connection, readState } = await openFirstVersion();
 
   await expect(
-    migrateDatabase(connection, [CREATE_TABLES, REBUILD_PARENTS, script]),
+    applyScripts(connection, [CREATE_TABLES, REBUILD_PARENTS, script]),
   ).rejects.toMatchObject({ message: expect.stringContaining(expectedMessage) });
 
   expect(readState()).toEqual(FIRST_VERSION);
@@ -100,7 +98,7 @@ it('stores user_version in the same transaction as the scripts', async () => {
   const { driver, connection, readState } = await openFirstVersion();
   driver.injectFailure('write');
 
-  await expect(migrateDatabase(connection, [CREATE_TABLES, ADD_COLUMN])).rejects.toThrow();
+  await expect(applyScripts(connection, [CREATE_TABLES, ADD_COLUMN])).rejects.toThrow();
 
   expect(readState()).toEqual(FIRST_VERSION);
 });
@@ -109,9 +107,9 @@ it('succeeds on retry after an interrupted attempt', async () => {
   const { driver, connection, readState } = await openFirstVersion();
   const migrations = [CREATE_TABLES, ADD_COLUMN];
   failStatementAt(driver, 4);
-  await expect(migrateDatabase(connection, migrations)).rejects.toThrow();
+  await expect(applyScripts(connection, migrations)).rejects.toThrow();
 
-  await migrateDatabase(connection, migrations);
+  await applyScripts(connection, migrations);
 
   expect(readState()).toMatchObject({ userVersion: 2, parents: [{ id: 1, label: 'added' }] });
 });
@@ -119,5 +117,5 @@ it('succeeds on retry after an interrupted attempt', async () => {
 it('rejects a user_version above the number of scripts', async () => {
   const { connection } = await openFirstVersion();
 
-  await expect(migrateDatabase(connection, [])).rejects.toMatchObject({ reason: 'newerVersion' });
+  await expect(applyScripts(connection, [])).rejects.toMatchObject({ reason: 'newerVersion' });
 });

@@ -4,8 +4,8 @@ import { EXAM_REGIONS, EXAM_STATES } from '../../src/domain/exam';
 import { buildIntervention, buildPendingVitalSet, buildVitalSet } from '../builders/entries';
 import { DEFAULT_NOW } from '../fakes/fakeClock';
 
-// An in-memory model of the repository's edits. It shares no logic with src/database or with the
-// validators, and each model list is in entry order.
+// An in-memory model of the repository's edits. It shares no logic with src/database or with
+// src/domain, and each model list is in entry order.
 
 // Few ids and times, so that updates, deletions and equal times are frequent.
 const idArbitrary = fc.constantFrom('a', 'b', 'c');
@@ -18,51 +18,53 @@ const regionArbitrary = fc.constantFrom(...EXAM_REGIONS);
 const stateArbitrary = fc.constantFrom(...EXAM_STATES);
 
 const buildPatchArbitrary = (fields) => fc.record(fields, { requiredKeys: [] });
-const buildEditArbitrary = (method, ...parameters) => fc.tuple(fc.constant(method), ...parameters);
-const buildFieldEditArbitrary = (group, fields) =>
-  buildEditArbitrary('updateFields', fc.constant(group), buildPatchArbitrary(fields));
+const buildEditArbitrary = (type, values) => fc.record({ type: fc.constant(type), ...values });
 
-/** Entry ids are unique across notes in the database, so they include the note's index. */
+/** Entry ids are unique across notes and lists, so they include the list and the note's index. */
 export function buildNoteEditArbitrary(noteIndex) {
-  const id = idArbitrary.map((letter) => `${letter}${noteIndex}`);
+  const buildIdArbitrary = (prefix) =>
+    idArbitrary.map((letter) => `${prefix}${letter}${noteIndex}`);
+  const [setId, interventionId, id] = ['set', 'intervention', ''].map(buildIdArbitrary);
   const hr = fc.oneof(fc.integer({ min: 0, max: 300 }), fc.constantFrom(80, 301));
-  const vitalSet = fc.record({ id, takenAt: timeArbitrary, hr }).map(buildVitalSet);
-  const intervention = fc.record({ id, at: timeArbitrary, response: textArbitrary });
-  const examChange = fc.record({
-    regions: fc.subarray([...EXAM_REGIONS]),
-    from: stateArbitrary,
-    to: stateArbitrary,
-  });
+  const vitalSet = fc.record({ id: setId, takenAt: timeArbitrary, hr }).map(buildVitalSet);
+  const intervention = fc
+    .record({ id: interventionId, at: timeArbitrary, response: textArbitrary })
+    .map(buildIntervention);
   return fc.oneof(
-    buildFieldEditArbitrary('details', {
-      patientLabel: textArbitrary,
-      locationText: textArbitrary,
+    buildEditArbitrary('setFields', {
+      patch: buildPatchArbitrary({
+        patientLabel: textArbitrary,
+        chiefComplaint: textArbitrary,
+        painScore: fc.option(fc.integer({ min: 0, max: 10 })),
+        anticipated: textArbitrary,
+        monitoring: textArbitrary,
+        outcome: fc.constantFrom(null, 'Released', 'Died'),
+      }),
     }),
-    buildFieldEditArbitrary('subjective', {
-      chiefComplaint: textArbitrary,
-      painScore: fc.option(fc.integer({ min: 0, max: 10 })),
+    buildEditArbitrary('setFinding', {
+      region: regionArbitrary,
+      patch: buildPatchArbitrary({ state: stateArbitrary, text: textArbitrary }),
     }),
-    buildFieldEditArbitrary('assessment', { anticipated: textArbitrary }),
-    buildFieldEditArbitrary('plan', { monitoring: textArbitrary }),
-    buildFieldEditArbitrary('evacuation', { urgency: fc.constantFrom(null, 'None', 'Urgent') }),
-    buildEditArbitrary(
-      'updateExamFinding',
-      regionArbitrary,
-      buildPatchArbitrary({ state: stateArbitrary, text: textArbitrary }),
-    ),
-    buildEditArbitrary('changeExamStates', examChange),
-    buildEditArbitrary('saveVitalSet', vitalSet),
-    buildEditArbitrary('deleteVitalSet', id),
-    buildEditArbitrary('saveIntervention', intervention.map(buildIntervention)),
-    buildEditArbitrary('deleteIntervention', id),
-    buildEditArbitrary('saveDifferential', fc.record({ id, text: textArbitrary })),
-    buildEditArbitrary('moveDifferential', id, fc.integer({ min: -1, max: 3 })),
-    buildEditArbitrary('deleteDifferential', id),
-    buildEditArbitrary(
-      'savePendingEntry',
-      vitalSet.map((record) => buildPendingVitalSet({ record })),
-    ),
-    buildEditArbitrary('deletePendingEntry', id),
+    buildEditArbitrary('changeExamStates', {
+      regions: fc.subarray([...EXAM_REGIONS]),
+      from: stateArbitrary,
+      to: stateArbitrary,
+    }),
+    buildEditArbitrary('saveEntry', { entry: vitalSet }),
+    buildEditArbitrary('saveEntry', { entry: intervention }),
+    buildEditArbitrary('deleteEntry', { entryId: fc.oneof(setId, interventionId) }),
+    buildEditArbitrary('saveDifferential', {
+      differential: fc.record({ id, text: textArbitrary }),
+    }),
+    buildEditArbitrary('moveDifferential', {
+      differentialId: id,
+      toIndex: fc.integer({ min: -1, max: 3 }),
+    }),
+    buildEditArbitrary('deleteDifferential', { differentialId: id }),
+    buildEditArbitrary('savePendingEntry', {
+      pendingEntry: vitalSet.map((record) => buildPendingVitalSet({ record })),
+    }),
+    buildEditArbitrary('deletePendingEntry', { entryId: setId }),
   );
 }
 
@@ -78,48 +80,62 @@ function removeEntry(entries, id) {
   return index === -1 ? undefined : entries.splice(index, 1)[0];
 }
 
-function commitEntry(model, entries, entry) {
-  upsertEntry(entries, entry);
-  removeEntry(model.pendingEntries, entry.id);
-}
-
-function deleteEntry(model, entries, id) {
-  removeEntry(entries, id);
-  removeEntry(model.pendingEntries, id);
+function patchFinding(finding, patch) {
+  const isFirstFinding =
+    patch.state === 'Findings' && finding.state !== 'Findings' && finding.text.trim() === '';
+  Object.assign(finding, patch, isFirstFinding ? { notedAt: DEFAULT_NOW } : {});
 }
 
 const MODEL_EDITS = {
-  updateFields: (model, group, patch) => Object.assign(model[group], patch),
-  updateExamFinding: (model, region, patch) => Object.assign(model.exam[region], patch),
+  setFields(model, { patch }) {
+    const groups = [
+      model.details,
+      model.subjective,
+      model.assessment,
+      model.plan,
+      model.evacuation,
+    ];
+    for (const [name, value] of Object.entries(patch))
+      groups.find((group) => name in group)[name] = value;
+  },
+  setFinding: (model, { region, patch }) => patchFinding(model.exam[region], patch),
   changeExamStates(model, { regions, from, to }) {
     for (const region of regions) {
-      if (model.exam[region].state === from) model.exam[region].state = to;
+      if (model.exam[region].state === from) patchFinding(model.exam[region], { state: to });
     }
   },
-  saveVitalSet: (model, vitalSet) => commitEntry(model, model.vitalSets, vitalSet),
-  deleteVitalSet: (model, id) => deleteEntry(model, model.vitalSets, id),
-  saveIntervention: (model, intervention) => commitEntry(model, model.interventions, intervention),
-  deleteIntervention: (model, id) => deleteEntry(model, model.interventions, id),
-  saveDifferential: (model, differential) => upsertEntry(model.differentials, differential),
-  moveDifferential({ differentials }, id, toIndex) {
+  saveEntry(model, { entry }) {
+    const entries = entry.kind === 'vitalSet' ? model.vitalSets : model.interventions;
+    if (entries.some(({ id, sortAt }) => id === entry.id && sortAt !== entry.sortAt))
+      removeEntry(entries, entry.id);
+    upsertEntry(entries, entry);
+    removeEntry(model.pendingEntries, entry.id);
+  },
+  deleteEntry(model, { entryId }) {
+    for (const entries of [model.vitalSets, model.interventions, model.pendingEntries])
+      removeEntry(entries, entryId);
+  },
+  saveDifferential: (model, { differential }) => upsertEntry(model.differentials, differential),
+  moveDifferential({ differentials }, { differentialId, toIndex }) {
     if (toIndex < 0 || toIndex >= differentials.length) return;
-    const differential = removeEntry(differentials, id);
+    const differential = removeEntry(differentials, differentialId);
     if (differential) differentials.splice(toIndex, 0, differential);
   },
-  deleteDifferential: (model, id) => removeEntry(model.differentials, id),
-  savePendingEntry: (model, entry) => upsertEntry(model.pendingEntries, entry),
-  deletePendingEntry: (model, id) => removeEntry(model.pendingEntries, id),
+  deleteDifferential: (model, { differentialId }) =>
+    removeEntry(model.differentials, differentialId),
+  savePendingEntry: (model, { pendingEntry }) => upsertEntry(model.pendingEntries, pendingEntry),
+  deletePendingEntry: (model, { entryId }) => removeEntry(model.pendingEntries, entryId),
 };
 
-export function isValidEdit([method, parameter]) {
-  return method !== 'saveVitalSet' || parameter.hr <= 300;
+export function isValidEdit({ entry }) {
+  return entry?.kind !== 'vitalSet' || entry.hr <= 300;
 }
 
 /** Mutates `model`. The clock does not advance, so a change to the record adds 1 to `updatedAt`. */
-export function applyEditToModel(model, [method, ...parameters]) {
+export function applyEditToModel(model, edit) {
   const serializeRecord = () => JSON.stringify({ ...model, pendingEntries: [] });
   const previousRecord = serializeRecord();
-  MODEL_EDITS[method](model, ...parameters);
+  MODEL_EDITS[edit.type](model, edit);
   if (serializeRecord() !== previousRecord) model.updatedAt += 1;
 }
 

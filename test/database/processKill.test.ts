@@ -7,7 +7,7 @@ import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
 import { createFakeServices } from '../fakes/fakeServices';
 import { createFakeSqlDriver } from '../fakes/fakeSqlDriver';
-import { getWrite, listNoteIds } from './killWrites';
+import { getWrite, listNoteIds } from './writeSequence';
 import { readAllRows } from './repositoryFixture';
 import { createTemporaryDirectory } from './temporaryDirectory';
 

@@ -1,59 +1,53 @@
-import { buildIntervention, buildPendingVitalSet, buildVitalSet } from '../builders/entries';
+import {
+  buildHistoryEntry,
+  buildIntervention,
+  buildPendingVitalSet,
+  buildVitalSet,
+} from '../builders/entries';
 import { fillRequiredFields } from '../builders/storedNote';
 import { openRepositoryWithNote } from './repositoryFixture';
 
-/** Opens a completable draft that has a row in every table. */
+const buildMove = (id, locationText) => buildHistoryEntry({ kind: 'move', id, locationText });
+
+/** Opens a completable draft that has a row in every table of a note. */
 export async function openRepositoryWithFullNote() {
   const fixture = await openRepositoryWithNote();
-  const { repository } = fixture;
-  const noteId = fixture.note.id;
-  await fillRequiredFields(repository, noteId);
-  await repository.editNote(noteId, {
-    type: 'saveEntry',
-    entry: buildVitalSet({ id: 'set', hr: 96 }),
+  await fillRequiredFields(fixture.repository, fixture.note.id);
+  const pendingEntry = buildPendingVitalSet({
+    record: buildVitalSet({ id: 'set' }),
+    typedText: { hr: '9' },
   });
-  await repository.editNote(noteId, {
-    type: 'saveEntry',
-    entry: buildIntervention({ id: 'intervention' }),
-  });
-  await repository.editNote(noteId, {
-    type: 'saveDifferential',
-    differential: { id: 'first', text: 'Sprain' },
-  });
-  await repository.editNote(noteId, {
-    type: 'saveDifferential',
-    differential: { id: 'second', text: 'Fracture' },
-  });
-  await repository.editNote(noteId, {
-    type: 'savePendingEntry',
-    pendingEntry: buildPendingVitalSet({
-      record: buildVitalSet({ id: 'set' }),
-      typedText: { hr: '9' },
-    }),
-  });
-  return { ...fixture, note: await repository.getNote(noteId) };
+  const note = await fixture.storeEdits(
+    { type: 'saveEntry', entry: buildVitalSet({ id: 'set', hr: 96 }) },
+    { type: 'saveEntry', entry: buildIntervention({ id: 'intervention' }) },
+    { type: 'saveEntry', entry: buildMove('move', 'Hut') },
+    { type: 'saveDifferential', differential: { id: 'first', text: 'Sprain' } },
+    { type: 'saveDifferential', differential: { id: 'second', text: 'Fracture' } },
+    { type: 'savePendingEntry', pendingEntry },
+  );
+  return { ...fixture, note };
 }
 
-/** Calls that each change the record of the full note: the method, then its arguments after noteId. */
+/** Edits that each change the record of the full note. */
 export const SAMPLE_EDITS = [
-  ['updateFields', 'details', { patientLabel: 'J.R.', age: { value: 34, unit: 'years' } }],
-  ['updateFields', 'subjective', { allergies: 'Penicillin', painScore: 0 }],
-  ['updateFields', 'assessment', { anticipated: 'Swelling' }],
-  ['updateFields', 'plan', { monitoring: 'Hourly' }],
-  ['updateFields', 'evacuation', { urgency: null }],
-  ['updateExamFinding', 'leftLeg', { state: 'Findings', text: 'Swollen' }],
-  ['changeExamStates', { regions: ['head', 'neck'], from: 'NoFindings', to: 'NotExamined' }],
-  ['saveVitalSet', buildVitalSet({ id: 'newSet', tempC: 37.94 })],
-  ['saveVitalSet', buildVitalSet({ id: 'set', hr: 97 })],
-  ['deleteVitalSet', 'set'],
-  ['saveIntervention', buildIntervention({ id: 'newIntervention' })],
-  ['saveIntervention', buildIntervention({ id: 'intervention', response: 'Less pain' })],
-  ['deleteIntervention', 'intervention'],
-  ['saveDifferential', { id: 'third', text: 'Dislocation' }],
-  ['saveDifferential', { id: 'first', text: 'Strain' }],
-  ['moveDifferential', 'second', 0],
-  ['deleteDifferential', 'first'],
-].map(([method, ...parameters]) => [
-  method,
-  (repository, noteId) => repository[method](noteId, ...parameters),
-]);
+  { type: 'setFields', patch: { patientLabel: 'J.R.', age: { value: 34, unit: 'years' } } },
+  { type: 'setFields', patch: { allergies: 'Penicillin', painScore: 0 } },
+  { type: 'setFields', patch: { anticipated: 'Swelling' } },
+  { type: 'setFields', patch: { monitoring: 'Hourly' } },
+  { type: 'setFields', patch: { urgency: null } },
+  { type: 'setFinding', region: 'leftLeg', patch: { state: 'Findings', text: 'Swollen' } },
+  { type: 'changeExamStates', regions: ['head', 'neck'], from: 'NoFindings', to: 'NotExamined' },
+  { type: 'saveEntry', entry: buildVitalSet({ id: 'newSet', tempC: 37.94 }) },
+  { type: 'saveEntry', entry: buildVitalSet({ id: 'set', hr: 97 }) },
+  { type: 'deleteEntry', entryId: 'set' },
+  { type: 'saveEntry', entry: buildIntervention({ id: 'newIntervention' }) },
+  { type: 'saveEntry', entry: buildIntervention({ id: 'intervention', response: 'Less pain' }) },
+  { type: 'deleteEntry', entryId: 'intervention' },
+  { type: 'saveEntry', entry: buildMove('newMove', 'Road') },
+  { type: 'saveEntry', entry: buildMove('move', 'Lower hut') },
+  { type: 'deleteEntry', entryId: 'move' },
+  { type: 'saveDifferential', differential: { id: 'third', text: 'Dislocation' } },
+  { type: 'saveDifferential', differential: { id: 'first', text: 'Strain' } },
+  { type: 'moveDifferential', differentialId: 'second', toIndex: 0 },
+  { type: 'deleteDifferential', differentialId: 'first' },
+].map((edit) => [edit.type, (repository, noteId) => repository.editNote(noteId, edit)]);

@@ -2,7 +2,7 @@ import { writeSync } from 'node:fs';
 
 import { createFakeServices } from '../fakes/fakeServices';
 import { createFakeSqlDriver } from '../fakes/fakeSqlDriver';
-import { getWrite } from './killWrites';
+import { getWrite } from './writeSequence';
 
 // The child process of processKill.test.ts. It writes to the database in the directory argv[2], from
 // the write index argv[3] until it is killed.

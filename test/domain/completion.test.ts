@@ -48,6 +48,10 @@ describe('listMissingRequirements', () => {
     expect(listMissingWith({ exam: buildExam('Findings') })).toEqual([]);
   });
 
+  it('accepts regions that could not be examined', () => {
+    expect(listMissingWith({ exam: buildExam('UnableToExamine') })).toEqual([]);
+  });
+
   it('counts the urgency None as set', () => {
     expect(listMissingWith({ evacuation: { urgency: 'None' } })).toEqual([]);
   });
@@ -83,6 +87,10 @@ describe('countExaminedRegions', () => {
       exam: { head: { state: 'Findings', text: '' }, neck: { state: 'NoFindings', text: '' } },
     });
     expect(countExaminedRegions(exam)).toBe(2);
+  });
+
+  it('does not count a region that could not be examined', () => {
+    expect(countExaminedRegions(buildExam('UnableToExamine'))).toBe(0);
   });
 
   it('counts 13 regions in a full exam', () => {

@@ -5,7 +5,8 @@ describe('normalizeSearchText', () => {
   it.each([
     ['JOSÉ', 'jose'],
     ['Jose\u0301', 'jose'],
-    ['O’Neil', "o'neil"],
+    ['O’Neil', 'oneil'],
+    ['١٢٣ ۴ ५ ６', '123 4 5 6'],
     ['  left \n\t ankle\u00a0', 'left ankle'],
     ['Søren Łukasz Straße', 'soren lukasz strasse'],
     ['İpek Işık', 'ipek isik'],

@@ -1,13 +1,9 @@
-import {
-  validateExamFinding,
-  validateFields,
-  validateIntervention,
-  validateVitalSet,
-} from '../../src/domain/validation';
+import { validateEdit, validateEntry, validateFields } from '../../src/domain/validation';
 import { validateText } from '../../src/domain/valueValidation';
 import { ValidationError } from '../../src/domain/validationError';
 import { OBSERVATION_NAMES } from '../../src/domain/vitalSet';
 import { buildIntervention, buildVitalSet } from '../builders/entries';
+import { buildNote } from '../builders/note';
 import { DEFAULT_NOW } from '../fakes/fakeClock';
 
 const NEXT_MINUTE = DEFAULT_NOW + 60_000;
@@ -24,12 +20,12 @@ function findIssue(validate) {
 }
 
 const findVitalSetIssue = (values, stored = undefined) =>
-  findIssue(() => validateVitalSet(buildVitalSet(values), stored, DEFAULT_NOW));
+  findIssue(() => validateEntry(buildVitalSet(values), stored, DEFAULT_NOW));
 const findInterventionIssue = (values, stored = undefined) =>
-  findIssue(() => validateIntervention(buildIntervention(values), stored, DEFAULT_NOW));
+  findIssue(() => validateEntry(buildIntervention(values), stored, DEFAULT_NOW));
 const findFieldIssue = (patch) => findIssue(() => validateFields(patch, DEFAULT_NOW));
 
-describe('validateVitalSet', () => {
+describe('a vital set', () => {
   describe.each([
     ['hr', 0, 300, 1],
     ['rr', 0, 80, 1],
@@ -37,20 +33,23 @@ describe('validateVitalSet', () => {
     ['sbp', 0, 300, 1],
     ['dbp', 0, 200, 1],
     ['tempC', 25, 45, 0.01],
+    ['outOfRangeTempC', 10, 47, 0.01],
+    ['gcs', 3, 15, 1],
+    ['painScore', 0, 10, 1],
   ])('%s', (metric, min, max, step) => {
     it.each([min, max])('accepts %d as the only value', (value) => {
       expect(findVitalSetIssue({ [metric]: value })).toBeNull();
     });
 
-    it.each([min - step, max + step, Infinity])('refuses %d', (value) => {
+    it.each([min - step, max + step, Infinity])('rejects %d', (value) => {
       expect(findVitalSetIssue({ [metric]: value })).toBe(`${metric}: outOfRange`);
     });
 
-    it('refuses an extra decimal place', () => {
+    it('rejects an extra decimal place', () => {
       expect(findVitalSetIssue({ [metric]: min + step / 2 })).toBe(`${metric}: tooManyDecimals`);
     });
 
-    it('refuses NaN', () => {
+    it('rejects NaN', () => {
       expect(findVitalSetIssue({ [metric]: NaN })).toBe(`${metric}: notANumber`);
     });
   });
@@ -63,7 +62,7 @@ describe('validateVitalSet', () => {
     expect(findVitalSetIssue({ sbp: 120, dbp })).toBe(expectedIssue);
   });
 
-  it.each([{}, { skin: ' ', note: '\n' }])('refuses %j as empty', (values) => {
+  it.each([{}, { skin: ' ', note: '\n' }])('rejects %j as empty', (values) => {
     expect(findVitalSetIssue(values)).toBe('vitalSet: empty');
   });
 
@@ -74,14 +73,14 @@ describe('validateVitalSet', () => {
     },
   );
 
-  it.each(['avpu', ...OBSERVATION_NAMES])('refuses an unknown %s option', (name) => {
+  it.each(['avpu', ...OBSERVATION_NAMES])('rejects an unknown %s option', (name) => {
     expect(findVitalSetIssue({ [name]: 'Unknown' })).toBe(`${name}: unknownOption`);
   });
 
   it.each([
     ['skin', 60],
     ['note', 200],
-  ])('refuses %s text above %d characters', (field, limit) => {
+  ])('rejects %s text above %d characters', (field, limit) => {
     expect(findVitalSetIssue({ [field]: 'a'.repeat(limit + 1) })).toBe(`${field}: tooLong`);
   });
 
@@ -89,7 +88,7 @@ describe('validateVitalSet', () => {
     expect(findVitalSetIssue({ hr: 80, takenAt: NEXT_MINUTE - 1 })).toBeNull();
   });
 
-  it('refuses the next minute', () => {
+  it('rejects the next minute', () => {
     expect(findVitalSetIssue({ hr: 80, takenAt: NEXT_MINUTE })).toBe('takenAt: inFuture');
   });
 
@@ -98,7 +97,7 @@ describe('validateVitalSet', () => {
     expect(findVitalSetIssue({ ...stored, hr: 81 }, stored)).toBeNull();
   });
 
-  it('refuses a change from one future time to another', () => {
+  it('rejects a change from one future time to another', () => {
     const stored = buildVitalSet({ hr: 80, takenAt: NEXT_MINUTE + 60_000 });
     expect(findVitalSetIssue({ ...stored, takenAt: NEXT_MINUTE }, stored)).toBe(
       'takenAt: inFuture',
@@ -106,13 +105,21 @@ describe('validateVitalSet', () => {
   });
 });
 
-describe('validateIntervention', () => {
+describe('an intervention', () => {
   it.each([
     ['a blank description', { description: ' \n' }, 'description: empty'],
     ['a long description', { description: 'a'.repeat(301) }, 'description: tooLong'],
     ['a long response', { response: 'a'.repeat(301) }, 'response: tooLong'],
     ['the next minute', { at: NEXT_MINUTE }, 'at: inFuture'],
-  ])('refuses %s', (_name, values, expectedIssue) => {
+    ['a stop before its start', { stoppedAt: DEFAULT_NOW - 1 }, 'stoppedAt: beforeStart'],
+    ['a future stop', { stoppedAt: NEXT_MINUTE }, 'stoppedAt: inFuture'],
+    [
+      'a response before its entry',
+      { response: 'Calm', responseAt: DEFAULT_NOW - 1 },
+      'responseAt: beforeStart',
+    ],
+    ['a volume above 10,000 mL', { volumeMl: 10_001 }, 'volumeMl: outOfRange'],
+  ])('rejects %s', (_name, values, expectedIssue) => {
     expect(findInterventionIssue(values)).toBe(expectedIssue);
   });
 
@@ -127,7 +134,7 @@ describe('validateText', () => {
     Object.entries({
       40: ['patientLabel'],
       60: ['providerName', 'skin'],
-      120: ['locationText', 'emergencyContact', 'handoverTo'],
+      120: ['locationText', 'emergencyContact', 'outcomeParty'],
       200: ['chiefComplaint', 'note', 'differentialText', 'destination'],
       300: ['description', 'response'],
       500: 'mechanism symptoms allergies medications history lastIntake events findingText'.split(
@@ -141,7 +148,7 @@ describe('validateText', () => {
       expect(findIssue(() => validateText(field, 'a'.repeat(limit)))).toBeNull();
     });
 
-    it(`refuses ${limit + 1} characters`, () => {
+    it(`rejects ${limit + 1} characters`, () => {
       expect(findIssue(() => validateText(field, 'a'.repeat(limit + 1)))).toBe(`${field}: tooLong`);
     });
   });
@@ -150,7 +157,7 @@ describe('validateText', () => {
     expect(findFieldIssue({ patientLabel: '🏔'.repeat(21) })).toBe('patientLabel: tooLong');
   });
 
-  it('refuses a NUL character', () => {
+  it('rejects a NUL character', () => {
     expect(findFieldIssue({ allergies: 'a\0b' })).toBe('allergies: containsNul');
   });
 });
@@ -191,19 +198,22 @@ describe('validateFields', () => {
     [{ weight: { value: 72.55, unit: 'kg' } }, 'weight: tooManyDecimals'],
     [{ incidentAt: NEXT_MINUTE }, 'incidentAt: inFuture'],
     [{ onsetAt: NEXT_MINUTE }, 'onsetAt: inFuture'],
-    [{ handoverAt: NEXT_MINUTE }, 'handoverAt: inFuture'],
+    [{ outcomeAt: NEXT_MINUTE }, 'outcomeAt: inFuture'],
     [{ onsetAt: NaN }, 'onsetAt: notANumber'],
-  ])('refuses %j with %s', (patch, expectedIssue) => {
+  ])('rejects %j with %s', (patch, expectedIssue) => {
     expect(findFieldIssue(patch)).toBe(expectedIssue);
   });
 });
 
-describe('validateExamFinding', () => {
-  it('refuses an unknown state', () => {
+describe('a finding', () => {
+  const validateExamFinding = (patch) =>
+    validateEdit(buildNote(), { type: 'setFinding', region: 'head', patch }, DEFAULT_NOW);
+
+  it('rejects an unknown state', () => {
     expect(findIssue(() => validateExamFinding({ state: 'Clear' }))).toBe('state: unknownOption');
   });
 
-  it('refuses text above 500 characters', () => {
+  it('rejects text above 500 characters', () => {
     const text = 'a'.repeat(501);
     expect(findIssue(() => validateExamFinding({ text }))).toBe('findingText: tooLong');
   });
