@@ -46,9 +46,10 @@ it.each([
   { tempUnit: 'K' },
   { defaultProvider: 'a'.repeat(61) },
   { disclaimerAcceptedAt: 'yesterday' },
-])('applies the defaults for the invalid value %j', async (invalidValue) => {
+])('resets only the key of the invalid value %j', async (invalidValue) => {
   const storage = createStorageWith(JSON.stringify({ ...STORED_SETTINGS, ...invalidValue }));
-  expect(await readSettings(storage)).toEqual(DEFAULT_SETTINGS);
+  const [key] = Object.keys(invalidValue);
+  expect(await readSettings(storage)).toEqual({ ...STORED_SETTINGS, [key]: DEFAULT_SETTINGS[key] });
 });
 
 it('applies the defaults when the read fails', async () => {
