@@ -1,91 +1,49 @@
 import { useFocusEffect } from 'expo-router';
+import Moon from 'lucide-react-native/icons/moon';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Settings from 'lucide-react-native/icons/settings';
-import { type ReactElement } from 'react';
-import { View } from 'react-native';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactElement } from 'react';
 
-import { NoteRow } from './NoteRow';
-import { NOTE_STATUSES, type NoteStatus, type NoteSummary } from '../domain/note';
-import { hasContent } from '../domain/text';
+import { NoteList } from './NoteList';
 import { strings } from '../i18n/en';
 import { DatabaseFailure } from '../recovery/DatabaseFailure';
 import { openNote, openSettings } from '../shell/navigation';
-import { NO_FILTER, type NoteFilter } from '../stores/noteListStore';
-import { useCommands, useNoteList } from '../stores/StoresContext';
+import { useCommands, useNoteList, useSetting } from '../stores/StoresContext';
 import { Button, IconButton } from '../ui/Button';
-import { ChoiceGroup, createChoices, type Choice } from '../ui/ChoiceGroup';
 import { useCommand } from '../ui/CommandRunner';
-import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
-import { ListContent, ScrollContent } from '../ui/ScrollContent';
-import { SearchField } from '../ui/SearchField';
+import { useChoicePress } from '../ui/useChoicePress';
 
 const { noteList } = strings;
 
-const STATUS_CHOICES: Choice<NoteStatus | null>[] = [
-  { value: null, label: noteList.allStatuses },
-  ...createChoices(NOTE_STATUSES, strings.statuses),
-];
-
-function isFiltering({ searchText, status }: NoteFilter): boolean {
-  return hasContent(searchText) || status !== null;
-}
-
-function FilterControls(): ReactElement {
-  const { searchText, status } = useNoteList((state) => state.filter);
-  const setFilter = useNoteList((state) => state.setFilter);
+function ThemeButton(): ReactElement {
+  const { updateSettings } = useCommands();
+  const otherTheme = useSetting('theme') === 'Dark' ? 'Light' : 'Dark';
+  // The button is one choice, so the second tap of a double tap does not switch back.
+  const handlePress = useChoicePress(() => updateSettings({ theme: otherTheme }));
   return (
-    <View className="gap-2">
-      <SearchField
-        label={noteList.search}
-        value={searchText}
-        onChangeText={(text) => setFilter({ searchText: text })}
-      />
-      <ChoiceGroup
-        label={noteList.statusFilter}
-        choices={STATUS_CHOICES}
-        selectedValue={status}
-        onSelect={(value) => setFilter({ status: value })}
-      />
-    </View>
+    <IconButton
+      label={noteList.switchThemeLabels[otherTheme]}
+      icon={otherTheme === 'Light' ? Sun : Moon}
+      onPress={() => handlePress('theme')}
+    />
   );
 }
 
-function NoMatch(): ReactElement {
-  const setFilter = useNoteList((state) => state.setFilter);
+function ListHeader(): ReactElement {
   return (
-    <EmptyState icon={SearchX} title={noteList.noMatchTitle} body={noteList.noMatchBody}>
-      <Button label={noteList.showAll} onPress={() => setFilter(NO_FILTER)} />
-    </EmptyState>
-  );
-}
-
-function renderNoteRow({ item }: { item: NoteSummary }): ReactElement {
-  return <NoteRow note={item} />;
-}
-
-function NoteList(): ReactElement | null {
-  const result = useNoteList((state) => state.result);
-  const loadNextPage = useNoteList((state) => state.loadNextPage);
-  if (!result) return null;
-  if (result.notes.length === 0 && !isFiltering(result.filter)) {
-    return (
-      <ScrollContent>
-        <EmptyState title={noteList.emptyTitle} body={noteList.emptyBody} />
-      </ScrollContent>
-    );
-  }
-  return (
-    <ListContent
-      data={result.notes}
-      initialNumToRender={6}
-      keyExtractor={({ id }) => id}
-      renderItem={renderNoteRow}
-      onEndReached={loadNextPage}
-      ListHeaderComponent={FilterControls}
-      ListEmptyComponent={NoMatch}
+    <Header
+      isLarge
+      label={strings.common.appName}
+      title={noteList.title}
+      trailing={
+        <>
+          <ThemeButton />
+          <IconButton label={strings.settings.title} icon={Settings} onPress={openSettings} />
+        </>
+      }
     />
   );
 }
@@ -99,23 +57,13 @@ function NewNoteButton(): ReactElement {
 export function NoteListScreen(): ReactElement {
   const failureReason = useNoteList((state) => state.failureReason);
   const reloadNotes = useNoteList((state) => state.reloadNotes);
-  useFocusEffect(useNoteList((state) => state.watchList));
+  const watchList = useNoteList((state) => state.watchList);
+  useFocusEffect(watchList);
 
-  const settingsButton = (
-    <IconButton label={strings.settings.title} icon={Settings} onPress={openSettings} />
-  );
-  const header = (
-    <Header
-      isLarge
-      label={strings.common.appName}
-      title={noteList.title}
-      trailing={settingsButton}
-    />
-  );
   if (failureReason) {
     return (
       <DatabaseFailure
-        header={header}
+        header={<ListHeader />}
         title={strings.recovery.readFailedTitle}
         reason={failureReason}
         onRetry={reloadNotes}
@@ -123,7 +71,7 @@ export function NoteListScreen(): ReactElement {
     );
   }
   return (
-    <Screen header={header} footer={<NewNoteButton />}>
+    <Screen header={<ListHeader />} footer={<NewNoteButton />}>
       <NoteList />
     </Screen>
   );

@@ -2,7 +2,13 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { DatabaseState } from './databaseStore';
 import type { NoteSummary } from '../domain/note';
-import { getFailureReason, type NoteQuery, type StorageErrorReason } from '../domain/repository';
+import {
+  getFailureReason,
+  type NoteQuery,
+  type NoteRepository,
+  type StorageErrorReason,
+} from '../domain/repository';
+import { hasContent } from '../domain/text';
 
 export const PAGE_SIZE = 30;
 
@@ -10,10 +16,20 @@ export type NoteFilter = Pick<NoteQuery, 'searchText' | 'status'>;
 
 export const NO_FILTER: NoteFilter = { searchText: '', status: null };
 
+export interface NoteListResult {
+  /** The filter that produced `notes`. */
+  filter: NoteFilter;
+  /** The loaded pages, newest first. */
+  notes: NoteSummary[];
+  /** The notes on later pages that share an incident with one of `notes`. Empty under a filter. */
+  olderIncidentNotes: NoteSummary[];
+  hasMore: boolean;
+}
+
 export interface NoteListState {
   filter: NoteFilter;
-  /** The rows with the filter that produced them. Null until the first read completes. */
-  result: { notes: NoteSummary[]; filter: NoteFilter; hasMore: boolean } | null;
+  /** Null until the first read completes. */
+  result: NoteListResult | null;
   failureReason: StorageErrorReason | null;
   /** The list returns to its top whenever this changes. */
   scrollResetCount: number;
@@ -31,6 +47,28 @@ export interface NoteListState {
   resetList(): void;
 }
 
+export function isFiltering({ searchText, status }: NoteFilter): boolean {
+  return hasContent(searchText) || status !== null;
+}
+
+/** Reads the patients that `notes` lacks of each of its incidents. Each incident is newest first. */
+async function readOlderIncidentNotes(
+  repository: NoteRepository,
+  notes: NoteSummary[],
+): Promise<NoteSummary[]> {
+  const olderNotes: NoteSummary[] = [];
+  for (const { id, incidentId, incidentPatientCount } of notes) {
+    if (incidentId === null) continue;
+    const loadedIds = [...notes, ...olderNotes]
+      .filter((note) => note.incidentId === incidentId)
+      .map((note) => note.id);
+    if (loadedIds.length >= incidentPatientCount) continue;
+    const otherPatients = (await repository.getNote(id))?.otherPatients ?? [];
+    olderNotes.push(...otherPatients.filter((note) => !loadedIds.includes(note.id)).reverse());
+  }
+  return olderNotes;
+}
+
 export function createNoteListStore(
   databaseStore: StoreApi<DatabaseState>,
 ): StoreApi<NoteListState> {
@@ -46,14 +84,13 @@ export function createNoteListStore(
       let update: Partial<NoteListState>;
       isLoading = true;
       try {
-        const page = await databaseStore
-          .getState()
-          .getRepository()
-          .listNotes({ ...filter, limit, after: precedingNotes.at(-1) });
-        update = {
-          result: { notes: [...precedingNotes, ...page], filter, hasMore: page.length === limit },
-          failureReason: null,
-        };
+        const repository = databaseStore.getState().getRepository();
+        const page = await repository.listNotes({ ...filter, limit, after: precedingNotes.at(-1) });
+        const notes = [...precedingNotes, ...page];
+        const hasMore = page.length === limit;
+        const olderIncidentNotes =
+          hasMore && !isFiltering(filter) ? await readOlderIncidentNotes(repository, notes) : [];
+        update = { result: { filter, notes, olderIncidentNotes, hasMore }, failureReason: null };
       } catch (error) {
         update = { failureReason: getFailureReason(error) };
       }

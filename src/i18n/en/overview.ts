@@ -2,8 +2,10 @@ import { formatCount } from '../formatCount';
 
 export const OVERVIEW_STRINGS = {
   overview: {
-    noLocation: 'Add location and details',
-    switchThemeLabels: { Dark: 'Switch to dark theme', Light: 'Switch to light theme' },
+    addDetails: 'Add patient details',
+    incidentAt: (time: string) => `Incident ${time}`,
+    movedTo: (location: string) => `Moved to ${location}`,
+    unreadable: 'Could not be read',
     latestVitals: (time: string) => `Latest vitals, ${time}`,
     examTile: 'Exam',
     sectionDone: 'done',
@@ -12,15 +14,22 @@ export const OVERVIEW_STRINGS = {
     started: 'Started',
     notStarted: 'Not started',
     setCount: (count: number) => formatCount(count, 'set'),
+    unableCount: (count: number) => `${count}\u00a0unable`,
     problemCount: (count: number) => formatCount(count, 'problem'),
     interventionCount: (count: number) => `${count} logged`,
     handoff: 'Handoff summary',
+    viewHandoff: 'View handoff summary',
     markComplete: 'Mark complete',
+    urgencyNotSet: 'Urgency not set',
     anotherPatient: 'Another patient, same incident',
     addVitals: 'Add vitals',
     addIntervention: 'Intervention',
     completedAt: (time: string) => `Completed ${time}`,
-    editedAt: (time: string) => `Edited after completion, ${time}`,
+    discardUnreadable: {
+      title: 'Discard the unreadable entry?',
+      body: 'It was started but never saved to the note. The rest of the note stays as it is.',
+      confirm: 'Discard entry',
+    },
   },
 
   completion: {

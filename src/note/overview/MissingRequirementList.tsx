@@ -1,12 +1,19 @@
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
-import type { MissingRequirement } from '../../domain/completion';
+import { SECTION_ICONS } from './sectionIcons';
+import {
+  listMissingRequirements,
+  SECTIONS,
+  type MissingRequirement,
+  type Section,
+} from '../../domain/completion';
 import { EXAM_REGIONS } from '../../domain/exam';
+import type { Note } from '../../domain/note';
 import { formatNameList } from '../../formatting/formatText';
 import { strings } from '../../i18n/en';
 import { openNotePage } from '../../shell/navigation';
-import { useNoteId } from '../../stores/NoteContext';
+import { useNote, useNoteId } from '../../stores/NoteContext';
 import { DividedList, LinkRow } from '../../ui/Card';
 
 function describeRequirement(requirement: MissingRequirement): string {
@@ -24,21 +31,29 @@ function describeRequirement(requirement: MissingRequirement): string {
   }
 }
 
-export function MissingRequirementList({
-  requirements,
-}: {
-  requirements: MissingRequirement[];
-}): ReactElement {
+function selectDescriptions(note: Note): Partial<Record<Section, string>> {
+  return Object.fromEntries(
+    listMissingRequirements(note).map((missing) => [missing.section, describeRequirement(missing)]),
+  );
+}
+
+export function hasMissingRequirements(note: Note): boolean {
+  return listMissingRequirements(note).length > 0;
+}
+
+/** One row for each section that lacks something required. A row opens its section. */
+export function MissingRequirementList(): ReactElement {
   const noteId = useNoteId();
+  const descriptions = useNote(useShallow(selectDescriptions));
   return (
     <DividedList>
-      {requirements.map((requirement) => (
+      {SECTIONS.filter((section) => section in descriptions).map((section) => (
         <LinkRow
-          key={requirement.section}
-          icon={CircleDashed}
-          title={strings.sections[requirement.section]}
-          subtitle={describeRequirement(requirement)}
-          onPress={() => openNotePage(noteId, requirement.section)}
+          key={section}
+          icon={SECTION_ICONS[section]}
+          title={strings.sections[section]}
+          subtitle={descriptions[section]}
+          onPress={() => openNotePage(noteId, section)}
         />
       ))}
     </DividedList>
