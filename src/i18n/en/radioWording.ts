@@ -1,3 +1,4 @@
+import { NOTE_STRINGS } from './note';
 import { formatCount } from '../formatCount';
 
 const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
@@ -9,25 +10,25 @@ function formatOrdinal(position: number): string {
 
 /** The wording of a report that is read aloud. */
 export const SPOKEN_WORDING = {
-  patient: (patientNumber: number) => `Patient ${patientNumber}`,
-  incidentPosition: (position: number, total: number) => `${position} of ${total}`,
-  provider: (name: string) => `From ${name}`,
+  patient: (patientNumber: number): string => `Patient ${patientNumber}`,
+  incidentPosition: (position: number, total: number): string => `${position} of ${total}`,
+  provider: (name: string): string => `From ${name}`,
   update: 'Update',
-  nothingNew: (time: string) => `Nothing new since ${time}`,
-  notRecorded: (names: string) => `Not recorded: ${names}`,
+  nothingNew: (time: string): string => `Nothing new since ${time}`,
+  notRecorded: (names: string): string => `Not recorded: ${names}`,
   notice: 'Notice',
   patientHeading: 'Patient',
   historyHeading: 'History',
 
-  subjectAt: (subject: string, time: string) => `${subject} at ${time}`,
-  textAt: (text: string, time: string) => `${text} at ${time}`,
-  since: (text: string, time: string) => `${text} since ${time}`,
-  was: (text: string, previousText: string) => `${text} (was ${previousText})`,
-  earlier: (subject: string) => `${subject} (earlier)`,
+  subjectAt: (subject: string, time: string): string => `${subject} at ${time}`,
+  textAt: (text: string, time: string): string => `${text} at ${time}`,
+  since: (text: string, time: string): string => `${text} since ${time}`,
+  was: (text: string, previousText: string): string => `${text} (was ${previousText})`,
+  earlier: (subject: string): string => `${subject} (earlier)`,
 
   correctionHeading: 'Corrections',
-  correction: (subject: string) => subject,
-  corrected: (text: string, replacedText: string) => `${text} (was: ${replacedText})`,
+  correction: (subject: string): string => subject,
+  corrected: (text: string, replacedText: string): string => `${text} (was: ${replacedText})`,
   withdrawn: 'Withdrawn',
 
   fields: {
@@ -59,7 +60,7 @@ export const SPOKEN_WORDING = {
   incidentLocation: 'Incident location',
   firstProvider: 'First provider',
   moved: 'Moved',
-  movedTo: (time: string) => `Moved at ${time} to`,
+  movedTo: (time: string): string => `Moved at ${time} to`,
   newProvider: 'New provider',
   evacuation: 'Evacuation',
   noUrgency: 'Urgency none',
@@ -73,44 +74,48 @@ export const SPOKEN_WORDING = {
   },
   sexes: { Female: 'Female', Male: 'Male', Other: 'Sex other' },
   sexesAfterAge: { Female: ', female', Male: ', male', Other: ', sex other' },
-  age: (fullAge: string, _shortAge: string) => fullAge,
+  age: NOTE_STRINGS.patient.age,
 
   problemsHeading: 'Problems',
-  problemSubject: (position: number) => `Problem ${position}`,
-  problem: (position: number, text: string) => `${position}. ${text}`,
+  problemSubject: (position: number): string => `Problem ${position}`,
+  problem: (position: number, text: string): string => `${position}. ${text}`,
   withdrawnProblem: 'Problem',
 
   ongoingHeading: 'Ongoing',
-  ongoing: (text: string, time: string, duration: string) => `${text}, since ${time} (${duration})`,
+  ongoing: (text: string, time: string, duration: string): string =>
+    `${text}, since ${time} (${duration})`,
 
   vitals: 'Vitals',
-  signsAt: (time: string) => `Signs at ${time}`,
-  earlierSignsAt: (time: string) => `Earlier signs at ${time}`,
+  signsAt: (time: string): string => `Signs at ${time}`,
+  earlierSignsAt: (time: string): string => `Earlier signs at ${time}`,
   firstSet: 'First set',
   earlierNote: 'Earlier note',
-  moreNotes: (count: number) => `${formatCount(count, 'more earlier note')} in the full note`,
-  changedFrom: (text: string, previousText: string) => `${text} from ${previousText}`,
-  changedFromPhrase: (text: string, previousText: string) => `${text} (from ${previousText})`,
-  takenAt: (time: string) => `taken at ${time}`,
+  moreNotes: (count: number): string =>
+    `${formatCount(count, 'more earlier note')} in the full note`,
+  changedFrom: (text: string, previousText: string): string => `${text} from ${previousText}`,
+  changedFromPhrase: (text: string, previousText: string): string =>
+    `${text} (from ${previousText})`,
+  takenAt: (time: string): string => `taken at ${time}`,
 
   regionAbbreviations: {} as Record<string, string>,
-  firstFinding: (region: string) => `${region}, first`,
+  firstFinding: (region: string): string => `${region}, first`,
   examHeading: 'Exam',
-  regionCount: (count: number) => formatCount(count, 'region'),
+  regionCount: (count: number): string => formatCount(count, 'region'),
 
-  careAt: (category: string, time: string) => `${category} at ${time}`,
-  timeSpan: (start: string, end: string) => `${start} to ${end}`,
-  stillOngoing: (start: string) => `${start}, ongoing`,
+  careAt: (category: string, time: string): string => `${category} at ${time}`,
+  timeSpan: (start: string, end: string): string => `${start} to ${end}`,
+  stillOngoing: (start: string): string => `${start}, ongoing`,
   stopped: 'Stopped',
-  started: (text: string, time: string) => `${text}, started ${time}`,
-  responseTo: (response: string, text: string, time: string) =>
+  started: (text: string, time: string): string => `${text}, started ${time}`,
+  responseTo: (response: string, text: string, time: string): string =>
     `${response} (after ${text} at ${time})`,
-  latestRepeat: (text: string, position: number) => `${text}, ${formatOrdinal(position)} time`,
-  earlierRepeat: (text: string, position: number, total: number) =>
+  latestRepeat: (text: string, position: number): string =>
+    `${text}, ${formatOrdinal(position)} time`,
+  earlierRepeat: (text: string, position: number, total: number): string =>
     `${text} (${formatOrdinal(position)} of ${total})`,
   fluidTotals: 'Fluid totals',
 
-  patientCount: (count: number) => formatCount(count, 'patient'),
+  patientCount: (count: number): string => formatCount(count, 'patient'),
 };
 
 export type RadioWording = typeof SPOKEN_WORDING;
@@ -136,7 +141,11 @@ export const COMPACT_WORDING: RadioWording = {
   modes: { ...SPOKEN_WORDING.modes, Undecided: 'mode TBD' },
   evacuation: 'Evac',
   sexesAfterAge: { Female: ' F', Male: ' M', Other: ', sex other' },
-  age: (_fullAge, shortAge) => shortAge,
+  age: {
+    years: (count) => `${count}y`,
+    months: (count) => `${count}mo`,
+    days: (count) => `${count}d`,
+  },
   problem: (position, text) => `Problem ${position}: ${text}`,
   ongoing: (text, time, duration) => `Ongoing since ${time} (${duration}): ${text}`,
   signsAt: (time) => time,

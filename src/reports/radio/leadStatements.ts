@@ -4,7 +4,6 @@ import { getCurrentLocation, getCurrentProvider } from '../../domain/currentStat
 import type { Urgency } from '../../domain/fields';
 import type { Note } from '../../domain/note';
 import { hasContent } from '../../domain/text';
-import { formatQuantity } from '../../formatting/formatPatient';
 import { strings } from '../../i18n/en';
 
 /** "Patient 7" is the note's number on the phone. "2 of 3" is its position in its incident. */
@@ -73,8 +72,7 @@ export function formatAgeAndSex(context: RadioContext): string | null {
   const { note, wording } = context;
   const { age, sex } = note.details;
   if (!age) return sex && wording.sexes[sex];
-  const shortAge = `${age.value}${strings.patient.shortAgeUnits[age.unit]}`;
-  return wording.age(formatQuantity(age), shortAge) + (sex ? wording.sexesAfterAge[sex] : '');
+  return wording.age[age.unit](age.value) + (sex ? wording.sexesAfterAge[sex] : '');
 }
 
 export function listAgeAndSexStatements(context: RadioContext): Statement[] {
