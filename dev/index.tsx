@@ -13,9 +13,10 @@ import { exposeConnections, previewControls } from './previewControls';
 import { createSampleStorage } from './sampleNotes';
 
 const isBrowser = Platform.OS === 'web';
-const areSamplesRequested =
-  process.env.EXPO_PUBLIC_SAMPLES === '1' ||
-  (isBrowser && new URLSearchParams(window.location.search).has('samples'));
+const hasUrlFlag = (name: string): boolean =>
+  isBrowser && new URLSearchParams(window.location.search).has(name);
+const areSamplesRequested = process.env.EXPO_PUBLIC_SAMPLES === '1' || hasUrlFlag('samples');
+previewControls.isOpenBlocked = hasUrlFlag('blockOpen');
 
 const deviceServices = createDeviceServices();
 const createStorage = areSamplesRequested ? createSampleStorage : createNoteStorage;

@@ -1,21 +1,28 @@
 import * as v from 'valibot';
 
-import { convertToStorageError, type SqlDriver } from './connection';
+import { convertToStorageError, type SqlConnection, type SqlDriver } from './connection';
+import { discoverFileNumbers, getDatabaseFileName } from './fileDiscovery';
 import { migrateDatabase } from './migrate';
 import { createNoteRepository } from './noteRepository';
 import { rebuildSearchText } from './noteWrites';
 import { createDatabase, createDatabaseSession, type DatabaseSession } from './session';
-import { readStoredJson, type KeyValueStorage } from '../domain/keyValueStorage';
+import type { KeyValueStorage } from '../domain/keyValueStorage';
 import type { DatabaseFiles, NoteStorage } from '../domain/repository';
 import type { Clock } from '../domain/time';
 
 // Separate from the settings key, so that corrupt settings cannot change which file is opened.
-const FILES_KEY = 'talus.databaseFiles';
-const FILES_SCHEMA = v.object({ fileNumbers: v.array(v.number()), activeFileNumber: v.number() });
+export const FILES_KEY = 'talus.databaseFiles';
+const FILE_NUMBER_SCHEMA = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(1000));
+const STORED_FILES_SCHEMA = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ fileNumbers: v.array(FILE_NUMBER_SCHEMA), activeFileNumber: FILE_NUMBER_SCHEMA }),
+  v.check(({ fileNumbers, activeFileNumber }) => fileNumbers.includes(activeFileNumber)),
+);
 const INITIAL_FILES: DatabaseFiles = { fileNumbers: [1], activeFileNumber: 1 };
 
-// expo-sqlite cannot list files, and the record of them can be lost. A new file takes the next
-// number, so deletion also tries this many numbers above the highest recorded one.
+// The record of files can omit one. A new file takes the next number, so deletion also tries this
+// many numbers above the highest recorded one.
 const UNRECORDED_FILE_COUNT = 32;
 
 // secure_delete overwrites deleted text. It requires the default DELETE journal: a WAL retains it.
@@ -31,54 +38,70 @@ export interface NoteStorageOptions {
   createId: () => string;
 }
 
-export function getDatabaseFileName(fileNumber: number): string {
-  return `talus-${fileNumber}.db`;
-}
-
 export function createNoteStorage(options: NoteStorageOptions): NoteStorage {
   const { driver, migrations, keyValueStorage, clock, createId } = options;
-  let session: DatabaseSession | undefined;
+  let activeSession: DatabaseSession | undefined;
   let cachedFiles: DatabaseFiles | undefined;
-
-  async function getFiles(): Promise<DatabaseFiles> {
-    cachedFiles ??= await readStoredJson(keyValueStorage, FILES_KEY, FILES_SCHEMA, INITIAL_FILES);
-    return cachedFiles;
-  }
 
   async function storeFiles(files: DatabaseFiles): Promise<void> {
     await keyValueStorage.setItem(FILES_KEY, JSON.stringify(files));
     cachedFiles = files;
   }
 
-  async function closeSession(): Promise<void> {
-    await session?.close().catch(() => undefined);
-    session = undefined;
+  /** Without a valid record, the files are discovered and the newest is active. Never rejects. */
+  async function readFiles(): Promise<DatabaseFiles> {
+    const json = await keyValueStorage.getItem(FILES_KEY).catch(() => undefined);
+    const record = v.safeParse(STORED_FILES_SCHEMA, json);
+    if (record.success) return record.output;
+
+    const fileNumbers = await discoverFileNumbers(driver).catch(() => null);
+    if (!fileNumbers) return INITIAL_FILES;
+    const files = { fileNumbers, activeFileNumber: Math.max(...fileNumbers) };
+    // A record that could not be read may be valid, so it is not replaced.
+    if (json !== undefined) await storeFiles(files).catch(() => undefined);
+    return files;
+  }
+
+  async function getFiles(): Promise<DatabaseFiles> {
+    cachedFiles ??= await readFiles();
+    return cachedFiles;
+  }
+
+  async function openSession(fileNumber: number): Promise<DatabaseSession> {
+    let connection: SqlConnection | undefined;
+    try {
+      connection = await driver.openFile(getDatabaseFileName(fileNumber));
+      const database = createDatabase(connection);
+      await connection.execute(CONNECTION_PRAGMAS);
+      await migrateDatabase(connection, migrations, () => rebuildSearchText(database));
+      return createDatabaseSession(connection);
+    } catch (error) {
+      // expo-sqlite rejects the deletion of a file that has an open connection.
+      await connection?.close().catch(() => undefined);
+      throw convertToStorageError(error);
+    }
+  }
+
+  async function closeActiveSession(): Promise<void> {
+    await activeSession?.close().catch(() => undefined);
+    activeSession = undefined;
   }
 
   return {
     getFiles,
 
     async openRepository() {
-      await closeSession();
-      // The cache holds INITIAL_FILES after a failed read, which a retry must not reuse.
-      cachedFiles = undefined;
-      try {
-        const connection = await driver.openFile(
-          getDatabaseFileName((await getFiles()).activeFileNumber),
-        );
-        session = createDatabaseSession(connection);
-        await connection.execute(CONNECTION_PRAGMAS);
-        await migrateDatabase(connection, migrations, () =>
-          rebuildSearchText(createDatabase(connection)),
-        );
-        return createNoteRepository(session, clock, createId);
-      } catch (error) {
-        throw convertToStorageError(error);
-      }
+      await closeActiveSession();
+      // The cache can hold the result of a failed read, which a retry must not reuse.
+      cachedFiles = await readFiles();
+      activeSession = await openSession(cachedFiles.activeFileNumber);
+      return createNoteRepository(activeSession, clock, createId);
     },
 
     async selectFile(fileNumber) {
-      const { fileNumbers } = await getFiles();
+      const { fileNumbers, activeFileNumber } = await getFiles();
+      // A file that does not open is rejected here, while the active one is still open.
+      if (fileNumber !== activeFileNumber) await (await openSession(fileNumber)).close();
       await storeFiles({
         fileNumbers: [...new Set([...fileNumbers, fileNumber])],
         activeFileNumber: fileNumber,
@@ -86,14 +109,14 @@ export function createNoteStorage(options: NoteStorageOptions): NoteStorage {
     },
 
     async deleteAllFiles() {
-      await closeSession();
+      await closeActiveSession();
       const lastFileNumber = Math.max(...(await getFiles()).fileNumbers) + UNRECORDED_FILE_COUNT;
       for (let fileNumber = lastFileNumber; fileNumber > 0; fileNumber--) {
         await driver.deleteFile(getDatabaseFileName(fileNumber));
         await driver.deleteFile(`${getDatabaseFileName(fileNumber)}-journal`);
       }
-      await keyValueStorage.removeItem(FILES_KEY);
-      cachedFiles = undefined;
+      // The notes are gone, so a failure to reset the record is not a failed deletion.
+      await storeFiles(INITIAL_FILES).catch(() => undefined);
     },
   };
 }

@@ -8,6 +8,7 @@ import { useServices } from '../services/ServicesContext';
 import { useCommands } from '../stores/StoresContext';
 import { BrandMark } from '../ui/BrandMark';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Text } from '../ui/Text';
@@ -30,7 +31,7 @@ function ContourLines(): ReactElement {
             d={CONTOUR_PATH}
             transform={`translate(180 54) rotate(${index * -4}) scale(${scale})`}
             fill="none"
-            stroke={colors.divider}
+            stroke={colors.deepDivider}
             strokeWidth={1.5 / scale}
           />
         ))}
@@ -45,7 +46,6 @@ export function DisclaimerScreen(): ReactElement {
   const { isShort } = useLayout();
   return (
     <Screen
-      header={<ContourLines />}
       footer={
         <Button
           label={strings.disclaimer.accept}
@@ -55,12 +55,18 @@ export function DisclaimerScreen(): ReactElement {
       }
     >
       <ScrollContent>
-        <View className={isShort ? 'gap-3 pt-3' : 'gap-5 pt-8'}>
-          <BrandMark size={isShort ? 56 : 76} />
-          <Text role="heading" variant={isShort ? 'title' : 'display'}>
+        <Card tone="deep" className="mt-1 grow justify-between gap-3 overflow-hidden p-5">
+          <ContourLines />
+          <View className="flex-row items-center gap-2">
+            <BrandMark size={isShort ? 40 : 56} />
+            <Text variant="heading" color="onDeepAccent">
+              {strings.common.appName}
+            </Text>
+          </View>
+          <Text role="heading" variant={isShort ? 'heading' : 'title'} color="onDeep">
             {strings.disclaimer.headline}
           </Text>
-        </View>
+        </Card>
         <DisclaimerStatements />
       </ScrollContent>
     </Screen>

@@ -4,12 +4,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 
 import { strings } from '../i18n/en';
-import { DividedList, StatementRow } from '../ui/Card';
+import { GroupedCard, StatementRow } from '../ui/Card';
 
-export function DisclaimerStatements(): ReactElement {
+export function DisclaimerStatements({ tone }: { tone?: 'inset' }): ReactElement {
   const { disclaimer } = strings;
   return (
-    <DividedList>
+    <GroupedCard tone={tone}>
       <StatementRow
         icon={NotebookPen}
         title={disclaimer.documentationTitle}
@@ -21,6 +21,6 @@ export function DisclaimerStatements(): ReactElement {
         title={disclaimer.privacyTitle}
         body={disclaimer.privacyBody}
       />
-    </DividedList>
+    </GroupedCard>
   );
 }

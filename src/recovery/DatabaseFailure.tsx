@@ -1,73 +1,75 @@
-import DatabaseX from 'lucide-react-native/icons/database-x';
-import type { ReactElement, ReactNode } from 'react';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 
+import { DeleteAllCard } from './DeleteAllSheet';
+import { FileFailureLayout } from './FileFailureLayout';
+import { NewFileButton, NewFileCard } from './NewFileOffer';
+import { useFileSwitch } from './useFileSwitch';
 import type { StorageErrorReason } from '../domain/repository';
 import { strings } from '../i18n/en';
-import { useCommands, useDatabase } from '../stores/StoresContext';
+import { useDatabase } from '../stores/StoresContext';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
+import { ActionRow, GroupedCard } from '../ui/Card';
 import { useCommand } from '../ui/CommandRunner';
-import { EmptyState } from '../ui/EmptyState';
-import { Screen } from '../ui/Screen';
-import { ScrollContent } from '../ui/ScrollContent';
-import { Text } from '../ui/Text';
+import { SheetHost } from '../ui/SheetHost';
+import { TopLayerContext } from '../ui/TopLayerContext';
+
+const { recovery } = strings;
+
+function KeptFileList(): ReactElement | null {
+  const files = useDatabase((state) => state.files);
+  const switchToFile = useFileSwitch();
+  if (!files || files.fileNumbers.length < 2) return null;
+  return (
+    <GroupedCard>
+      {files.fileNumbers
+        .filter((fileNumber) => fileNumber !== files.activeFileNumber)
+        .map((fileNumber) => (
+          <ActionRow
+            key={fileNumber}
+            icon={FolderOpen}
+            label={recovery.continueInFile(fileNumber)}
+            onPress={() => switchToFile(fileNumber)}
+          />
+        ))}
+    </GroupedCard>
+  );
+}
 
 interface DatabaseFailureProps {
   title: string;
   reason: StorageErrorReason;
   onRetry(): Promise<void>;
-  onFileSwitched?(): void;
   header?: ReactNode;
 }
 
-/** Explains why the notes are unavailable, and offers another database file to record in. */
+/** Explains why the notes are unavailable, and offers another database file and Delete all notes. */
 export function DatabaseFailure({
   title,
   reason,
   onRetry,
-  onFileSwitched,
   header,
 }: DatabaseFailureProps): ReactElement {
-  const { recovery } = strings;
-  const files = useDatabase((state) => state.files);
-  const { switchFile } = useCommands();
-  const continueInFile = useCommand((fileNumber: number) =>
-    switchFile(fileNumber).then(onFileSwitched),
-  );
+  const isTopLayer = useContext(TopLayerContext);
   const retryOpening = useCommand(onRetry);
-  const fileNumbers = files?.fileNumbers ?? [];
-  const otherFileNumbers = fileNumbers.filter(
-    (fileNumber) => fileNumber !== files?.activeFileNumber,
-  );
-
   return (
-    <Screen
-      header={header}
-      footer={<Button label={strings.common.tryAgain} variant="accent" onPress={retryOpening} />}
-    >
-      <ScrollContent>
-        <EmptyState isError icon={DatabaseX} title={title} body={recovery.reasons[reason]}>
-          <Card className="gap-2 p-4">
-            <Text role="heading" variant="heading">
-              {recovery.continueTitle}
-            </Text>
-            <Text color="textSecondary" className="mb-1">
-              {recovery.continueBody}
-            </Text>
-            {otherFileNumbers.map((fileNumber) => (
-              <Button
-                key={fileNumber}
-                label={recovery.continueInFile(fileNumber)}
-                onPress={() => continueInFile(fileNumber)}
-              />
-            ))}
-            <Button
-              label={recovery.continueInNewFile}
-              onPress={() => continueInFile(Math.max(...fileNumbers) + 1)}
-            />
-          </Card>
-        </EmptyState>
-      </ScrollContent>
-    </Screen>
+    // At startup this screen replaces the navigator, which hosts the sheets of other screens.
+    <SheetHost isActive={isTopLayer}>
+      <FileFailureLayout
+        header={header}
+        title={title}
+        body={recovery.reasons[reason]}
+        footer={
+          <>
+            <Button label={strings.common.tryAgain} onPress={retryOpening} />
+            <NewFileButton />
+          </>
+        }
+      >
+        <NewFileCard />
+        <KeptFileList />
+        <DeleteAllCard />
+      </FileFailureLayout>
+    </SheetHost>
   );
 }

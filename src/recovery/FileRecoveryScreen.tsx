@@ -1,30 +1,32 @@
 import type { ReactElement } from 'react';
 
-import { DatabaseFailure } from './DatabaseFailure';
+import { FileFailureLayout } from './FileFailureLayout';
+import { NewFileButton, NewFileCard } from './NewFileOffer';
 import { strings } from '../i18n/en';
-import { returnToNoteList, returnToPreviousScreen } from '../shell/navigation';
-import { useCommands } from '../stores/StoresContext';
+import { returnToPreviousScreen } from '../shell/navigation';
 import { BackButton } from '../ui/BackButton';
 import { Header } from '../ui/Header';
-import { PinnedNoticeContext } from '../ui/PinnedNoticeContext';
 
-/** Offers another file after a write found the active one damaged. */
+const { recovery } = strings;
+
+/**
+ * Offers a new file after an operation found the active one corrupt. It offers no existing file,
+ * which could hold an older copy of the open note.
+ */
 export function FileRecoveryScreen(): ReactElement {
-  const { retrySaving } = useCommands();
   return (
-    <PinnedNoticeContext value={null}>
-      <DatabaseFailure
-        header={
-          <Header
-            title={strings.recovery.useAnotherFile}
-            leading={<BackButton onPress={returnToPreviousScreen} />}
-          />
-        }
-        title={strings.recovery.writeFailedTitle}
-        reason="corrupt"
-        onRetry={() => retrySaving().then(returnToPreviousScreen)}
-        onFileSwitched={returnToNoteList}
-      />
-    </PinnedNoticeContext>
+    <FileFailureLayout
+      header={
+        <Header
+          title={recovery.useAnotherFile}
+          leading={<BackButton onPress={returnToPreviousScreen} />}
+        />
+      }
+      title={recovery.writeFailedTitle}
+      body={recovery.writeFailedBody}
+      footer={<NewFileButton onSwitched={returnToPreviousScreen} />}
+    >
+      <NewFileCard title={recovery.copyTitle} body={recovery.copyBody} />
+    </FileFailureLayout>
   );
 }

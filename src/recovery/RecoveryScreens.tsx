@@ -6,12 +6,16 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
+import { FileFailureLayout } from './FileFailureLayout';
+import { NewFileButton, NewFileCard } from './NewFileOffer';
 import type { StorageErrorReason } from '../domain/repository';
 import { strings } from '../i18n/en';
 import { returnToNoteList } from '../shell/navigation';
 import { useNoteList } from '../stores/StoresContext';
+import { BackButton } from '../ui/BackButton';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
 
@@ -70,6 +74,24 @@ export function NoteNotFoundScreen(): ReactElement {
   );
 }
 
+function CorruptNoteScreen({ onRetry }: { onRetry(): void }): ReactElement {
+  return (
+    <FileFailureLayout
+      header={<Header title={recovery.note} leading={<BackButton onPress={returnToNoteList} />} />}
+      title={recovery.noteFailedTitle}
+      body={recovery.reasons.corrupt}
+      footer={
+        <>
+          <Button label={strings.common.tryAgain} onPress={onRetry} />
+          <NewFileButton onSwitched={returnToNoteList} />
+        </>
+      }
+    >
+      <NewFileCard />
+    </FileFailureLayout>
+  );
+}
+
 export function NoteReadFailureScreen({
   reason,
   onRetry,
@@ -77,6 +99,7 @@ export function NoteReadFailureScreen({
   reason: StorageErrorReason;
   onRetry(): void;
 }): ReactElement {
+  if (reason === 'corrupt') return <CorruptNoteScreen onRetry={onRetry} />;
   return (
     <RecoveryScreen
       icon={TriangleAlert}

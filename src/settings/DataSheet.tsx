@@ -1,12 +1,14 @@
+import Eye from 'lucide-react-native/icons/eye';
 import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 
 import { strings } from '../i18n/en';
-import { useCommands, useDatabase } from '../stores/StoresContext';
-import { DividedList, StatementRow } from '../ui/Card';
+import { RetryOnlyNoticeProvider } from '../recovery/SaveFailureNotice';
+import { useFileSwitch } from '../recovery/useFileSwitch';
+import { useDatabase } from '../stores/StoresContext';
+import { GroupedCard, StatementRow } from '../ui/Card';
 import { ChoiceGroup } from '../ui/ChoiceGroup';
-import { useCommand } from '../ui/CommandRunner';
 import { Field } from '../ui/Field';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Sheet } from '../ui/Sheet';
@@ -14,10 +16,10 @@ import { Text } from '../ui/Text';
 
 const labels = strings.settings;
 
-/** Renders nothing unless the provider has continued from a file that failed to open. */
+/** Renders nothing unless the provider has continued from a file that failed. */
 function FileChoices(): ReactElement | null {
   const files = useDatabase((state) => state.files);
-  const switchFile = useCommand(useCommands().switchFile);
+  const switchToFile = useFileSwitch();
   if (!files || files.fileNumbers.length < 2) return null;
 
   return (
@@ -30,7 +32,7 @@ function FileChoices(): ReactElement | null {
           label: labels.fileName(fileNumber),
         }))}
         selectedValue={files.activeFileNumber}
-        onSelect={switchFile}
+        onSelect={switchToFile}
       />
     </Field>
   );
@@ -38,14 +40,17 @@ function FileChoices(): ReactElement | null {
 
 export function DataSheet(): ReactElement {
   return (
-    <Sheet title={labels.data}>
-      <ScrollContent gap={0}>
-        <DividedList>
-          <StatementRow icon={Smartphone} title={labels.localTitle} body={labels.localBody} />
-          <StatementRow icon={Share} title={labels.sharingTitle} body={labels.sharingBody} />
-        </DividedList>
-        <FileChoices />
-      </ScrollContent>
-    </Sheet>
+    <RetryOnlyNoticeProvider>
+      <Sheet title={labels.data}>
+        <ScrollContent>
+          <FileChoices />
+          <GroupedCard tone="inset">
+            <StatementRow icon={Smartphone} title={labels.localTitle} body={labels.localBody} />
+            <StatementRow icon={Share} title={labels.sharingTitle} body={labels.sharingBody} />
+            <StatementRow icon={Eye} title={labels.visibilityTitle} body={labels.visibilityBody} />
+          </GroupedCard>
+        </ScrollContent>
+      </Sheet>
+    </RetryOnlyNoticeProvider>
   );
 }

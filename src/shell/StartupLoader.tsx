@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useAppLifecycle } from './useAppLifecycle';
 import { strings } from '../i18n/en';
 import { DatabaseFailure } from '../recovery/DatabaseFailure';
+import { OpeningScreen } from '../recovery/OpeningScreen';
 import { SaveFailureNotice } from '../recovery/SaveFailureNotice';
 import {
   useAreSettingsLoaded,
@@ -12,7 +13,6 @@ import {
   useDatabase,
   useSetting,
 } from '../stores/StoresContext';
-import { BusyOverlay } from '../ui/BusyOverlay';
 import { CommandRunner } from '../ui/CommandRunner';
 import { FONT_FILES } from '../ui/fonts';
 import { PinnedNoticeContext } from '../ui/PinnedNoticeContext';
@@ -55,7 +55,7 @@ export function StartupLoader({ children }: { children: ReactNode }): ReactEleme
       <CommandRunner>
         <PinnedNoticeContext value={PINNED_NOTICE}>
           {isDatabaseOpen && children}
-          {!hasContent && <BusyOverlay label={strings.recovery.opening} />}
+          {!hasContent && <OpeningScreen />}
           {failureReason && (
             <DatabaseFailure
               title={strings.recovery.openFailedTitle}

@@ -14,7 +14,10 @@ export interface AppCommands extends Pick<SettingsState, 'updateSettings'> {
   /** Retries every failed field edit and the settings. Never rejects. */
   retrySaving(): Promise<void>;
   openDatabase(): Promise<void>;
-  /** Opens another database file, and copies into it the notes that are open or not saved. */
+  /**
+   * Opens another database file, and copies into it the notes that are open or not saved. If that
+   * file does not open, it rejects and the active file stays in use.
+   */
   switchFile(fileNumber: number): Promise<void>;
   /** Deletes every database file, and opens an empty one. */
   deleteAllNotes(): Promise<void>;
@@ -41,6 +44,19 @@ export function createAppCommands(
     return retrySaving();
   }
 
+  /** Imports each open note into the active file, and writes its staged edits there. */
+  async function copyOpenNotes(): Promise<void> {
+    const notes = Object.values(openNotesStore.getState().openNotes)
+      .map(({ storedNote }) => storedNote)
+      // importNote keeps a patientNumber only if it is the highest in the file.
+      .sort((first, second) => first.patientNumber - second.patientNumber);
+    for (const note of notes) {
+      await databaseStore.getState().getRepository().importNote(note);
+      await noteCommands.loadNote(note.id);
+    }
+    await noteCommands.flushEdits();
+  }
+
   return {
     openDatabase,
     updateSettings,
@@ -65,14 +81,11 @@ export function createAppCommands(
       await noteCommands.flushEdits();
       await noteStorage.selectFile(fileNumber);
       await openDatabase();
-      const { repository } = databaseStore.getState();
-      if (!repository) return;
-      for (const { storedNote } of Object.values(openNotesStore.getState().openNotes)) {
-        await repository.importNote(storedNote);
-        await noteCommands.loadNote(storedNote.id);
+      try {
+        await copyOpenNotes();
+      } finally {
+        resetList();
       }
-      await noteCommands.flushEdits();
-      resetList();
     },
 
     async deleteAllNotes() {

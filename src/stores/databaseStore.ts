@@ -39,3 +39,8 @@ export function createDatabaseStore(noteStorage: NoteStorage): StoreApi<Database
     },
   }));
 }
+
+/** How many database files exist besides the active one. */
+export function selectKeptFileCount({ files }: DatabaseState): number {
+  return files ? files.fileNumbers.length - 1 : 0;
+}

@@ -7,10 +7,10 @@ import { useServices } from '../services/ServicesContext';
 /**
  * Returns an event handler that runs `buildText` as a command and opens the share sheet with the
  * result. A failure of either is shown in the pinned notice, whose Retry builds the text again.
- * Nothing reports success, because the app cannot know whether the text was sent.
+ * A null result shares nothing. Success is never reported, because the app cannot know it.
  */
 export function useShare<Parameters extends unknown[] = []>(
-  buildText: (...parameters: Parameters) => Promise<string> | string,
+  buildText: (...parameters: Parameters) => Promise<string | null> | string | null,
   onShareFailed?: () => void,
 ): (...parameters: Parameters) => void {
   const { shareText } = useServices();
@@ -30,8 +30,10 @@ export function useShare<Parameters extends unknown[] = []>(
     const share = { isCurrent: true, hasFailed: false };
     lastShare.current.isCurrent = false;
     lastShare.current = share;
+    const text = await buildText(...parameters);
+    if (text === null) return;
     // On iOS the promise of shareText may never settle, so the command does not await it.
-    shareText(await buildText(...parameters)).catch((error: unknown) => {
+    shareText(text).catch((error: unknown) => {
       onShareFailed?.();
       if (!share.isCurrent) return;
       share.hasFailed = true;

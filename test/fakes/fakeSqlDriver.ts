@@ -3,7 +3,7 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { SqlConnection, SqlDriver } from '../../src/database/connection';
-import { getDatabaseFileName } from '../../src/database/noteStorage';
+import { getDatabaseFileName } from '../../src/database/fileDiscovery';
 
 export type SqlOperation = 'open' | 'read' | 'write' | 'deleteFile';
 

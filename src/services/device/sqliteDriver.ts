@@ -27,6 +27,8 @@ export const sqliteDriver: SqlDriver = {
     try {
       await deleteDatabaseAsync(fileName);
     } catch (error) {
+      // Both platforms report a missing file as "Database <path> not found". On iOS its error code
+      // is that of every other deletion failure, so only the message identifies it.
       if (!/not found/i.test(String(error))) throw error;
     }
   },
