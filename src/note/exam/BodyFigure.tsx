@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import {
   BACK_SHAPES,
@@ -9,12 +9,13 @@ import {
   SWATCH_SHAPE,
   type RegionShape,
 } from './bodyShapes';
+import { ExamLegend } from './ExamLegend';
+import { ShapeInState } from './ShapeInState';
 import { EXAM_STATES, type Exam, type ExamRegion, type ExamState } from '../../domain/exam';
 import { formatRegionsInState } from '../../formatting/formatExam';
 import { formatLabeledText } from '../../formatting/formatText';
 import { strings } from '../../i18n/en';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme';
 import { useLayout } from '../../ui/useLayout';
 
 // The side and view labels are sized to the drawing, which does not follow the text scale.
@@ -22,32 +23,7 @@ const MAX_LABEL_SCALE = 1.3;
 
 /** Both views, with the gaps and the card padding around them. */
 const FIGURES_WIDTH = 2 * FIGURE_SIZE.width + 32;
-const KEY_WIDTH = 148;
-
-/** The states differ in outline and fill as well as color, and Findings carries a cross. */
-function ShapeInState({ shape, state }: { shape: RegionShape; state: ExamState }): ReactElement {
-  const colors = useColors();
-  const [x, y] = shape.center;
-  const paint = {
-    NotExamined: { fill: 'none', stroke: colors.outline, strokeDasharray: '3 3' },
-    NoFindings: { fill: colors.divider, stroke: colors.textSecondary },
-    UnableToExamine: { fill: 'none', stroke: colors.textSecondary },
-    Findings: { fill: colors.accent, stroke: colors.accent },
-  }[state];
-  return (
-    <G>
-      <Path d={shape.path} strokeWidth={1.25} strokeLinejoin="round" {...paint} />
-      {state === 'Findings' && (
-        <Path
-          d={`M${x - 2.5} ${y - 2.5}l5 5m0-5l-5 5`}
-          stroke={colors.onAccent}
-          strokeWidth={1.75}
-          strokeLinecap="round"
-        />
-      )}
-    </G>
-  );
-}
+const LEGEND_WIDTH = 154;
 
 interface FigureViewProps {
   exam: Exam;
@@ -104,7 +80,7 @@ function describeExam(exam: Exam): string {
   return [strings.exam.figure, ...stateDescriptions].join('. ');
 }
 
-/** Front and back views with their key. `children` is shown above the key. */
+/** Front and back views with their legend. `children` is shown above the legend. */
 export function BodyFigure({
   exam,
   children,
@@ -112,9 +88,9 @@ export function BodyFigure({
   exam: Exam;
   children?: ReactElement;
 }): ReactElement {
-  const { front, back, patientLeft, patientRight, states, regions } = strings.exam;
+  const { front, back, patientLeft, patientRight, regions } = strings.exam;
   const { contentWidth, textScale } = useLayout();
-  const isSideBySide = contentWidth >= FIGURES_WIDTH + KEY_WIDTH * textScale;
+  const isSideBySide = contentWidth >= FIGURES_WIDTH + LEGEND_WIDTH * textScale;
   return (
     <View className={`items-center justify-around gap-2 ${isSideBySide ? 'flex-row' : ''}`}>
       <View accessible role="img" aria-label={describeExam(exam)} className="items-center gap-1">
@@ -137,16 +113,12 @@ export function BodyFigure({
       <View
         className={
           isSideBySide
-            ? 'gap-3'
+            ? 'shrink gap-3'
             : 'flex-row flex-wrap items-center justify-around gap-2 self-stretch'
         }
       >
         {children}
-        <View aria-hidden className="gap-1">
-          {[...EXAM_STATES].reverse().map((state) => (
-            <Swatch key={state} state={state} label={states[state]} />
-          ))}
-        </View>
+        <ExamLegend />
       </View>
     </View>
   );

@@ -1,34 +1,33 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { BodyFigure } from './BodyFigure';
-import { RegionCard } from './RegionCard';
+import { EXAM_STATE_ICONS } from './examStateIcons';
+import { RegionRow } from './RegionRow';
+import { UnableReasonList } from './UnableReasons';
+import { useMarkRest, type MarkedRegions } from './useMarkRest';
 import {
   countExaminedRegions,
   EXAM_REGIONS,
   listRegionsInState,
   type ExamRegion,
 } from '../../domain/exam';
+import type { Note } from '../../domain/note';
+import { isRegionEntry } from '../../domain/regionHistory';
 import { strings } from '../../i18n/en';
-import { useServices } from '../../services/ServicesContext';
+import { useNote, useNoteCommands } from '../../stores/NoteContext';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
+import { Card, GroupedListRow } from '../../ui/Card';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { Notice } from '../../ui/Notice';
-import { ScrollContent } from '../../ui/ScrollContent';
+import { ScrollContent, type ScrollContentRef } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
-import { useCommand } from '../../ui/CommandRunner';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useNote, useNoteCommands } from '../../stores/NoteContext';
+import { HistoryEntryEditor } from '../entries/HistoryEntryEditor';
+import { PendingEntryNotices } from '../entries/PendingEntryNotices';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
-
-/** The most region cards that a phone shows without scrolling. */
-const VISIBLE_REGION_COUNT = 4;
-
-function useHasUnexaminedRegions(): boolean {
-  return useNote((note) => countExaminedRegions(note.exam) < EXAM_REGIONS.length);
-}
 
 function ExamSummary(): ReactElement {
   const exam = useNote((note) => note.exam);
@@ -46,49 +45,72 @@ function ExamSummary(): ReactElement {
   );
 }
 
-function ExamFooter(): ReactElement {
-  const { playHaptic } = useServices();
-  const { editNote, getNote } = useNoteCommands();
-  const hasUnexaminedRegions = useHasUnexaminedRegions();
-  const [markedRegions, setMarkedRegions] = useState<ExamRegion[]>([]);
-  const markedMessage =
-    markedRegions.length > 0 && !hasUnexaminedRegions
-      ? strings.exam.markedRest(markedRegions.length)
-      : null;
-  useAnnouncement(markedMessage);
+/** Hidden while the keyboard is open, when it would cover the focused field on a short phone. */
+function UndoNotice({ marked, onUndo }: { marked: MarkedRegions; onUndo(): void }): ReactElement | null {
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const message = strings.exam.markedRest[marked.state](marked.regions.length);
+  useAnnouncement(message);
+  if (isKeyboardVisible) return null;
+  return <Notice message={message} icon={EXAM_STATE_ICONS[marked.state]} action={{ label: strings.exam.undo, onPress: onUndo }} />;
+}
 
-  const marking = useCommand(async () => {
-    const regions = listRegionsInState(getNote().exam, 'NotExamined');
-    await editNote({ type: 'changeExamStates', regions, from: 'NotExamined', to: 'NoFindings' });
-    playHaptic('confirm');
-    setMarkedRegions(regions);
-  });
+/** The first region with findings, unless the top of the screen has a pending entry to resume. */
+function findInitialRegion({ exam, pendingEntries }: Note): ExamRegion | undefined {
+  if (pendingEntries.some(({ record }) => isRegionEntry(record))) return undefined;
+  return listRegionsInState(exam, 'Findings').at(0);
+}
 
-  const undoing = useCommand(async () => {
-    await editNote({
-      type: 'changeExamStates',
-      regions: markedRegions,
-      from: 'NoFindings',
-      to: 'NotExamined',
-    });
-    setMarkedRegions([]);
-  });
+interface ExamContentProps {
+  onSelect(region: ExamRegion): void;
+  /** Shown under the regions. */
+  children: ReactNode;
+}
+
+/** Opens scrolled to the initial region, so that its Recheck button is in view. */
+function ExamContent({ onSelect, children }: ExamContentProps): ReactElement {
+  const { getNote } = useNoteCommands();
+  const [initialRegion] = useState(() => findInitialRegion(getNote()));
+  const scrollRef = useRef<ScrollContentRef>(null);
+  const hasScrolled = useRef(false);
+
+  function scrollToRowOnce({ nativeEvent }: LayoutChangeEvent): void {
+    if (hasScrolled.current) return;
+    hasScrolled.current = true;
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+  }
 
   return (
+    <ScrollContent ref={scrollRef} gap={0}>
+      <View className="gap-3 pb-3">
+        <PendingEntryNotices Editor={HistoryEntryEditor} kinds={['recheck', 'resolution']} />
+        <ExamSummary />
+      </View>
+      {EXAM_REGIONS.map((region, index) => (
+        <View key={region} onLayout={region === initialRegion ? scrollToRowOnce : undefined}>
+          <GroupedListRow isFirst={index === 0} isLast={index === EXAM_REGIONS.length - 1}>
+            <RegionRow region={region} onSelect={onSelect} />
+          </GroupedListRow>
+        </View>
+      ))}
+      <View className="gap-3 pt-3">{children}</View>
+    </ScrollContent>
+  );
+}
+
+export function ExamScreen(): ReactElement {
+  const { marked, markRest, undoMarkRest, excludeFromUndo } = useMarkRest();
+  const hasUnexaminedRegions = useNote(
+    (note) => listRegionsInState(note.exam, 'NotExamined').length > 0,
+  );
+  const footer = (
     <>
-      {markedMessage && (
-        <Notice
-          icon={CheckCheck}
-          message={markedMessage}
-          action={{ label: strings.exam.undo, onPress: undoing }}
-        />
-      )}
+      {marked.regions.length > 0 && <UndoNotice marked={marked} onUndo={undoMarkRest} />}
       {hasUnexaminedRegions ? (
         <Button
           label={strings.exam.markRest}
           variant="primary"
           icon={CheckCheck}
-          onPress={marking}
+          onPress={() => markRest('NoFindings')}
         />
       ) : (
         <NextSectionButton section="exam" />
@@ -96,27 +118,22 @@ function ExamFooter(): ReactElement {
       <DoubleTapGuard key={String(hasUnexaminedRegions)} />
     </>
   );
-}
 
-/** While the footer offers "Mark rest no findings", the link to the next section is at the end of the list. */
-function TrailingNextButton(): ReactElement | null {
-  return useHasUnexaminedRegions() ? <NextSectionButton section="exam" variant="outline" /> : null;
-}
-
-function renderRegionCard(region: ExamRegion): ReactElement {
-  return <RegionCard key={region} region={region} />;
-}
-
-export function ExamScreen(): ReactElement {
   return (
-    <NoteScreen title={strings.sections.exam} footer={<ExamFooter />}>
-      <ScrollContent gap={8}>
-        <ExamSummary />
-        {EXAM_REGIONS.slice(0, VISIBLE_REGION_COUNT).map(renderRegionCard)}
-
-        {EXAM_REGIONS.slice(VISIBLE_REGION_COUNT).map(renderRegionCard)}
-        <TrailingNextButton />
-      </ScrollContent>
+    <NoteScreen title={strings.sections.exam} footer={footer}>
+      <ExamContent onSelect={excludeFromUndo}>
+        <UnableReasonList />
+        {hasUnexaminedRegions && (
+          <>
+            <Button
+              label={strings.exam.markRestUnable}
+              icon={EXAM_STATE_ICONS.UnableToExamine}
+              onPress={() => markRest('UnableToExamine')}
+            />
+            <NextSectionButton section="exam" variant="outline" />
+          </>
+        )}
+      </ExamContent>
     </NoteScreen>
   );
 }

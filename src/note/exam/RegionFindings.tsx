@@ -1,0 +1,119 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FindingTextField, FindingTimeButton } from './FindingFields';
+import { FindingSheet } from './FindingSheet';
+import { useRegionEntrySheets } from './useRegionEntrySheets';
+import type { ExamRegion } from '../../domain/exam';
+import { getRegionHistory, type RegionHistory } from '../../domain/regionHistory';
+import { hasContent } from '../../domain/text';
+import { describeHistoryEntry } from '../../formatting/describeEntry';
+import { strings } from '../../i18n/en';
+import { useNote } from '../../stores/NoteContext';
+import { useNow } from '../../stores/StoresContext';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { useSheets } from '../../ui/SheetHost';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { useLayout } from '../../ui/useLayout';
+import { useNoteTimeFormat } from '../useNoteFormat';
+
+interface HistoryRowProps {
+  /** Null for a finding that was stored in format 1. */
+  instant: number | null;
+  text: string;
+  accessibilityHint: string;
+  onPress(): void;
+}
+
+function HistoryRow({ instant, text, ...props }: HistoryRowProps): ReactElement {
+  const { formatRecentTime, isSameDay } = useNoteTimeFormat();
+  const { isLargeText } = useLayout();
+  const now = useNow();
+  const time = instant === null ? null : formatRecentTime(instant);
+  const isTimeBesideText = !isLargeText && isSameDay(instant ?? now, now);
+  return (
+    <Touchable
+      aria-label={time === null ? text : `${time}, ${text}`}
+      className="flex-row items-center gap-1 rounded-control bg-background py-2 pl-3 pr-1.5"
+      {...props}
+    >
+      <View className={`flex-1 ${isTimeBesideText ? 'flex-row gap-2.5' : ''}`}>
+        {time !== null && (
+          <Text variant="label" color="accent" className="min-w-[50px]">
+            {time}
+          </Text>
+        )}
+        <Text className="shrink">{text}</Text>
+      </View>
+      <Icon icon={ChevronRight} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+function HistoryRows({ region, history }: { region: ExamRegion; history: RegionHistory }): ReactElement {
+  const { openSheet } = useSheets();
+  const { editRegionEntry } = useRegionEntrySheets();
+  return (
+    <View className="gap-1.5">
+      <HistoryRow
+        instant={history.notedAt}
+        text={hasContent(history.text) ? history.text : strings.exam.notDescribed}
+        accessibilityHint={strings.exam.firstFinding}
+        onPress={() => openSheet(<FindingSheet region={region} />)}
+      />
+      {history.entries.map((entry) => {
+        const { label, text } = describeHistoryEntry(entry);
+        return (
+          <HistoryRow
+            key={entry.id}
+            instant={entry.at}
+            text={text}
+            accessibilityHint={label}
+            onPress={() => editRegionEntry(entry)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+interface RegionFindingsProps {
+  region: ExamRegion;
+  autoFocus: boolean;
+}
+
+/** The first finding is a text field until the region has a later entry, and then a timed row. */
+export function RegionFindings({ region, autoFocus }: RegionFindingsProps): ReactElement | null {
+  const { addRecheck } = useRegionEntrySheets();
+  const exam = useNote((note) => note.exam);
+  const historyEntries = useNote((note) => note.historyEntries);
+  const history = getRegionHistory({ exam, historyEntries }, region);
+  if (!history) return null;
+  const hasEntries = history.entries.length > 0;
+  return (
+    <View className="gap-2.5 pb-3.5 pt-1">
+      {hasEntries ? (
+        <HistoryRows region={region} history={history} />
+      ) : (
+        <FindingTextField region={region} autoFocus={autoFocus} />
+      )}
+      {exam[region].state === 'Findings' && (
+        <View className="flex-row flex-wrap items-center gap-2">
+          {!hasEntries && <FindingTimeButton region={region} />}
+          <View className="grow">
+            <Button
+              label={strings.entryKinds.recheck}
+              accessibleName={strings.exam.recheckRegion(strings.exam.regions[region])}
+              icon={Plus}
+              onPress={() => addRecheck(region)}
+            />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
