@@ -34,7 +34,7 @@ async function recordWholeNote(app: PreviewApp) {
   await app.fillFields(FINDINGS);
   await app.tapButtons('Mark rest no findings', 'Next: Assessment', 'Add problem');
   await app.fillFields(PROBLEM);
-  await app.tapButtons('Done', 'Next: Plan', 'Add intervention');
+  await app.tapButtons('Done', 'Next: Plan', 'Add');
   await app.fillFields(INTERVENTION);
   await app.tapButtons('Save', 'Next: Evacuation');
   await app.selectOption('Urgency', 'Non-urgent');

@@ -30,12 +30,14 @@ export const EXAM_STRINGS = {
     markRestUnable: 'Mark rest unable to examine',
     markedRest: {
       NoFindings: (count: number) => `${formatCount(count, 'region')} marked no findings`,
-      UnableToExamine: (count: number) => `${formatCount(count, 'region')} marked unable to examine`,
+      UnableToExamine: (count: number) =>
+        `${formatCount(count, 'region')} marked unable to examine`,
     },
     unableCount: (count: number) => `Unable to examine ${formatCount(count, 'region')}`,
     reason: 'Reason',
     addReason: 'Add a reason',
-    reasonHint: (regions: string) => `${regions}: marked unable to examine. The reason is optional.`,
+    reasonHint: (regions: string) =>
+      `${regions}: marked unable to examine. The reason is optional.`,
     findingTime: (region: string) => `${region} time`,
     recheckRegion: (region: string) => `Recheck ${region.toLowerCase()}`,
     firstFinding: 'First finding',

@@ -1,6 +1,9 @@
+import { formatCount } from '../formatCount';
+import { formatOrdinal } from '../formatOrdinal';
+
 export const PLAN_STRINGS = {
   plan: {
-    interventions: 'Interventions',
+    category: 'Category',
     categories: {
       Treatment: 'Treatment',
       Medication: 'Medication',
@@ -8,11 +11,25 @@ export const PLAN_STRINGS = {
       FluidIn: 'Fluid in',
       FluidOut: 'Fluid out',
     },
-    empty: 'No interventions logged yet.',
-    add: 'Add intervention',
+    empty: 'No interventions logged yet. Add a treatment, medication, event or fluid.',
+    newestFirst: 'Newest first',
+    allDays: (totals: string) => `All days: ${totals}`,
+    occurrence: (position: number, count: number) => `${formatOrdinal(position)} of ${count}`,
+    add: 'Add',
     edit: 'Edit intervention',
     repeat: 'Repeat',
     delete: 'Delete intervention',
-    deleteTitle: (time: string) => `Delete the ${time} intervention?`,
+    volume: 'Volume',
+    since: (time: string) => `Since ${time}`,
+    stop: 'Stop',
+    undoStop: 'Undo',
+    stopTime: 'Stop time',
+    responseTime: 'Response time',
+    keepResponseTime: (time: string) => `Keep ${time}`,
+    keepNoResponseTime: 'Keep without a time',
+    earlier: 'Earlier in this note',
+    earlierSummary: (count: number, time: string, timeAgo: string) =>
+      `${formatCount(count, 'time')}, last ${time}, ${timeAgo}`,
+    showMore: (count: number) => `Show ${count} more`,
   },
 } as const;

@@ -1,12 +1,6 @@
 import { NOTE_STRINGS } from './note';
 import { formatCount } from '../formatCount';
-
-const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
-
-function formatOrdinal(position: number): string {
-  const isTeen = Math.floor(position / 10) % 10 === 1;
-  return `${position}${isTeen ? 'th' : (ORDINAL_SUFFIXES[position % 10] ?? 'th')}`;
-}
+import { formatOrdinal } from '../formatOrdinal';
 
 /** The wording of a report that is read aloud. */
 export const SPOKEN_WORDING = {

@@ -46,12 +46,24 @@ function ExamSummary(): ReactElement {
 }
 
 /** Hidden while the keyboard is open, when it would cover the focused field on a short phone. */
-function UndoNotice({ marked, onUndo }: { marked: MarkedRegions; onUndo(): void }): ReactElement | null {
+function UndoNotice({
+  marked,
+  onUndo,
+}: {
+  marked: MarkedRegions;
+  onUndo(): void;
+}): ReactElement | null {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const message = strings.exam.markedRest[marked.state](marked.regions.length);
   useAnnouncement(message);
   if (isKeyboardVisible) return null;
-  return <Notice message={message} icon={EXAM_STATE_ICONS[marked.state]} action={{ label: strings.exam.undo, onPress: onUndo }} />;
+  return (
+    <Notice
+      message={message}
+      icon={EXAM_STATE_ICONS[marked.state]}
+      action={{ label: strings.exam.undo, onPress: onUndo }}
+    />
+  );
 }
 
 /** The first region with findings, unless the top of the screen has a pending entry to resume. */

@@ -20,7 +20,9 @@ export function FindingSheet({ region }: { region: ExamRegion }): ReactElement {
       isFullHeight
       title={strings.exam.firstFinding}
       trailing={<FindingTimeButton region={region} />}
-      footer={<Button label={strings.common.done} variant="accent" icon={Check} onPress={closeSheet} />}
+      footer={
+        <Button label={strings.common.done} variant="accent" icon={Check} onPress={closeSheet} />
+      }
     >
       <ScrollContent>
         <FindingTextField region={region} />

@@ -21,7 +21,10 @@ interface LeaveFindingsSheetProps {
 }
 
 /** Asks why a region with recorded findings leaves the Findings state. */
-export function LeaveFindingsSheet({ region, selectedState }: LeaveFindingsSheetProps): ReactElement {
+export function LeaveFindingsSheet({
+  region,
+  selectedState,
+}: LeaveFindingsSheetProps): ReactElement {
   const { exam } = strings;
   const { clock, createId, playHaptic } = useServices();
   const { editNote, stageEdit } = useNoteCommands();

@@ -54,7 +54,13 @@ function HistoryRow({ instant, text, ...props }: HistoryRowProps): ReactElement 
   );
 }
 
-function HistoryRows({ region, history }: { region: ExamRegion; history: RegionHistory }): ReactElement {
+function HistoryRows({
+  region,
+  history,
+}: {
+  region: ExamRegion;
+  history: RegionHistory;
+}): ReactElement {
   const { openSheet } = useSheets();
   const { editRegionEntry } = useRegionEntrySheets();
   return (

@@ -53,7 +53,8 @@ export function RegionRow({ region, onSelect }: RegionRowProps): ReactElement {
     if (hasFindings && (latestEntry || hasContent(exam[region].text)))
       return openSheet(<LeaveFindingsSheet region={region} selectedState={selectedState} />);
     // Saving the recheck sets the Findings state, so the resolved finding is never current again.
-    if (selectedState === 'Findings' && latestEntry?.kind === 'resolution') return addRecheck(region);
+    if (selectedState === 'Findings' && latestEntry?.kind === 'resolution')
+      return addRecheck(region);
     setWasFindingsSelected(selectedState === 'Findings');
     stageEdit({ type: 'setFinding', region, patch: { state: selectedState } });
   }
@@ -65,7 +66,11 @@ export function RegionRow({ region, onSelect }: RegionRowProps): ReactElement {
           <Text role="heading" variant="label">
             {regions[region]}
           </Text>
-          <Text variant={hasFindings ? 'label' : 'body'} color={hasFindings ? 'accent' : 'textSecondary'} className="max-w-full">
+          <Text
+            variant={hasFindings ? 'label' : 'body'}
+            color={hasFindings ? 'accent' : 'textSecondary'}
+            className="max-w-full"
+          >
             {states[state]}
           </Text>
         </View>

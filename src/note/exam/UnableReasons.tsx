@@ -24,7 +24,7 @@ export function UnableReasonSheet({ regions }: { regions: ExamRegion[] }): React
   const { closeSheet } = useSheets();
   const { stageTextEdit, flushEdits } = useNoteCommands();
   const [visitId] = useState(createId);
-  const reason = useNote((note) => note.exam[regions[0]].unableReason);
+  const reason = useNote(({ exam }) => regions[0] && exam[regions[0]].unableReason) ?? '';
 
   function stageReason(unableReason: string): void {
     for (const region of regions)
@@ -36,7 +36,9 @@ export function UnableReasonSheet({ regions }: { regions: ExamRegion[] }): React
       {...usePatientHeader()}
       isFullHeight
       title={strings.exam.states.UnableToExamine}
-      footer={<Button label={strings.common.done} variant="accent" icon={Check} onPress={closeSheet} />}
+      footer={
+        <Button label={strings.common.done} variant="accent" icon={Check} onPress={closeSheet} />
+      }
     >
       <ScrollContent>
         <TextField
@@ -48,7 +50,9 @@ export function UnableReasonSheet({ regions }: { regions: ExamRegion[] }): React
           onBlur={flushEdits}
         />
         <Text color="textSecondary">
-          {strings.exam.reasonHint(formatNameList(regions.map((region) => strings.exam.regions[region])))}
+          {strings.exam.reasonHint(
+            formatNameList(regions.map((region) => strings.exam.regions[region])),
+          )}
         </Text>
       </ScrollContent>
     </Sheet>

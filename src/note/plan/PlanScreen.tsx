@@ -1,98 +1,114 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Repeat from 'lucide-react-native/icons/repeat';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Intervention } from '../../domain/intervention';
-import { hasContent } from '../../domain/text';
-import { formatLabeledText } from '../../formatting/formatText';
-import { strings } from '../../i18n/en';
-import { Button, IconButton, InlineButton } from '../../ui/Button';
-import { EmptyListHint } from '../../ui/EmptyState';
-import { GroupHeading } from '../../ui/Field';
-import { ListContent } from '../../ui/ScrollContent';
-import { Text } from '../../ui/Text';
-import { EntryCard } from '../entries/EntryCard';
-import { PendingEntryNotices } from '../entries/PendingEntryNotices';
+import { formatTotalsLabel } from './formatLog';
 import { InterventionEditor } from './InterventionEditor';
+import { InterventionRow } from './InterventionRow';
+import { createLogRows, type LogRow } from './logRows';
+import { OngoingCards } from './OngoingCards';
 import { useInterventionSheets } from './useInterventionSheets';
-import { NoteTextField } from '../fields/AutosavedTextField';
+import { useSavedRowInView } from './useSavedRowInView';
+import { sumFluids } from '../../domain/interventionSummary';
+import { strings } from '../../i18n/en';
 import { useNote } from '../../stores/NoteContext';
+import { useNow } from '../../stores/StoresContext';
+import { Button } from '../../ui/Button';
+import { GroupedListRow } from '../../ui/Card';
+import { EmptyListHint } from '../../ui/EmptyState';
+import { SectionHeading } from '../../ui/Field';
+import { ButtonPair } from '../../ui/Grid';
+import { ListContent } from '../../ui/ScrollContent';
+import { PendingEntryNotices } from '../entries/PendingEntryNotices';
+import { NoteTextField } from '../fields/AutosavedTextField';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
+import { useNoteTimeFormat } from '../useNoteFormat';
 
-interface InterventionRowProps {
-  intervention: Intervention;
-  previousInstant: number | undefined;
+const INITIAL_ROW_COUNT = 7;
+
+/** A log of today alone has no day heading. A log of one day has its totals in the list header. */
+function LogDayHeading({
+  row,
+  isMultiDay,
+}: {
+  row: LogRow;
+  isMultiDay: boolean;
+}): ReactElement | null {
+  const { formatDay, isSameDay } = useNoteTimeFormat();
+  const now = useNow();
+  const { intervention, dayTotals } = row;
+  if (!isMultiDay && isSameDay(intervention.at, now)) return null;
+  return (
+    <View className="pb-2.5">
+      <SectionHeading
+        title={formatDay(intervention.at)}
+        trailing={isMultiDay && dayTotals && formatTotalsLabel(dayTotals)}
+      />
+    </View>
+  );
 }
 
-const InterventionRow = memo(function InterventionRow({
-  intervention,
-  previousInstant,
-}: InterventionRowProps): ReactElement {
-  const { editIntervention, repeatIntervention } = useInterventionSheets();
-  const { at, description, response } = intervention;
+function LogItem({ row, isMultiDay }: { row: LogRow; isMultiDay: boolean }): ReactElement {
   return (
-    <EntryCard
-      instant={at}
-      previousInstant={previousInstant}
-      actions={
-        <>
-          <InlineButton
-            label={strings.plan.repeat}
-            icon={Repeat}
-            accessibilityHint={description}
-            onPress={() => repeatIntervention(intervention)}
-          />
-          <IconButton
-            label={strings.plan.edit}
-            icon={Pencil}
-            accessibilityHint={description}
-            onPress={() => editIntervention(intervention)}
-          />
-        </>
-      }
-    >
-      <Text variant="label">{description}</Text>
-      {hasContent(response) && (
-        <Text color="textSecondary">{formatLabeledText(strings.fields.response, response)}</Text>
-      )}
-    </EntryCard>
-  );
-});
-
-function PlanFooterFields(): ReactElement {
-  return (
-    <View className="gap-4">
-      <Button
-        label={strings.plan.add}
-        icon={Plus}
-        onPress={useInterventionSheets().addIntervention}
-      />
-      <NoteTextField name="monitoring" />
+    <View className={row.isLastOfDay ? 'pb-4' : ''}>
+      {row.isFirstOfDay && <LogDayHeading row={row} isMultiDay={isMultiDay} />}
+      <GroupedListRow isFirst={row.isFirstOfDay} isLast={row.isLastOfDay}>
+        <InterventionRow
+          intervention={row.intervention}
+          position={row.position}
+          count={row.count}
+        />
+      </GroupedListRow>
     </View>
+  );
+}
+
+function LogHeader({ isMultiDay }: { isMultiDay: boolean }): ReactElement {
+  const interventions = useNote((note) => note.interventions);
+  const totals = formatTotalsLabel(sumFluids(interventions));
+  return (
+    <View className="gap-3 pb-3">
+      <PendingEntryNotices Editor={InterventionEditor} kinds={['intervention']} />
+      <OngoingCards />
+      {interventions.length === 0 ? (
+        <EmptyListHint>{strings.plan.empty}</EmptyListHint>
+      ) : (
+        <SectionHeading
+          title={strings.plan.newestFirst}
+          trailing={totals !== '' && (isMultiDay ? strings.plan.allDays(totals) : totals)}
+        />
+      )}
+    </View>
+  );
+}
+
+function PlanFooter(): ReactElement {
+  const { addIntervention } = useInterventionSheets();
+  return (
+    <ButtonPair>
+      <Button label={strings.plan.add} variant="accent" icon={Plus} onPress={addIntervention} />
+      <NextSectionButton section="plan" />
+    </ButtonPair>
   );
 }
 
 export function PlanScreen(): ReactElement {
   const interventions = useNote((note) => note.interventions);
+  const utcOffsetMinutes = useNote((note) => note.utcOffsetMinutes);
+  const rows = createLogRows(interventions, utcOffsetMinutes);
+  const isMultiDay = rows.filter(({ isFirstOfDay }) => isFirstOfDay).length > 1;
+  const scrollProps = useSavedRowInView(rows);
   return (
-    <NoteScreen title={strings.sections.plan} footer={<NextSectionButton section="plan" />}>
+    <NoteScreen title={strings.sections.plan} footer={<PlanFooter />}>
       <ListContent
-        data={interventions}
-        initialNumToRender={6}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <InterventionRow intervention={item} previousInstant={interventions[index - 1]?.at} />
-        )}
-        ListHeaderComponent={
-          <View className="gap-2">
-            <PendingEntryNotices Editor={InterventionEditor} kinds={['intervention']} />
-            <GroupHeading>{strings.plan.interventions}</GroupHeading>
-          </View>
-        }
-        ListEmptyComponent={<EmptyListHint>{strings.plan.empty}</EmptyListHint>}
-        ListFooterComponent={PlanFooterFields}
+        {...scrollProps}
+        gap={0}
+        data={rows}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        keyExtractor={({ intervention }) => intervention.id}
+        renderItem={({ item }) => <LogItem row={item} isMultiDay={isMultiDay} />}
+        ListHeaderComponent={<LogHeader isMultiDay={isMultiDay} />}
+        ListFooterComponent={<NoteTextField name="monitoring" />}
       />
     </NoteScreen>
   );

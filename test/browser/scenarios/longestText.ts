@@ -65,7 +65,7 @@ export const SCENARIOS: Scenario[] = [
         await fillToLimit(app, 'anticipated');
       }),
       defineState('plan', '1000/1000', async (app) => {
-        await app.tapButtons('Next: Plan', 'Add intervention');
+        await app.tapButtons('Next: Plan', 'Add');
         await fillToLimit(app, 'description', 'response');
         await app.tapControl('Save');
         await fillToLimit(app, 'monitoring');
