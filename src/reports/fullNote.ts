@@ -40,8 +40,8 @@ function buildFieldsAndEntries(
 function buildPatient(note: Note, format: ReportFormat): HandoffBlock {
   return {
     kind: 'patient',
+    name: createPatientField(note),
     fields: [
-      createPatientField(note),
       ...createOptionalField(handoff.incidentPatient, formatIncidentPosition(note)),
       ...listSectionFields('patient', note, format),
       createUtcOffsetField(note),

@@ -26,7 +26,7 @@ export type HandoffBlock =
   | { kind: 'notice'; message: string }
   | { kind: 'heading'; letter: string | null; title: string }
   | { kind: 'emptySection' }
-  | { kind: 'patient'; fields: HandoffField[] }
+  | { kind: 'patient'; name: HandoffField; fields: HandoffField[] }
   | { kind: 'ongoing'; field: HandoffField }
   | { kind: 'fields'; fields: HandoffField[] }
   | { kind: 'vitals'; headings: string[]; rows: VitalsRow[] }

@@ -19,6 +19,7 @@ function formatBlock(block: HandoffBlock): string[] {
     case 'emptySection':
       return [strings.handoff.nothingRecorded];
     case 'patient':
+      return [block.name, ...block.fields].flatMap(formatFieldLines);
     case 'fields':
       return block.fields.flatMap(formatFieldLines);
     case 'ongoing':

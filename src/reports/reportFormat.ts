@@ -2,6 +2,7 @@ import type { ReportInput } from './reportInput';
 import { EXAM_REGIONS } from '../domain/exam';
 import type { Note } from '../domain/note';
 import { getRegionHistory } from '../domain/regionHistory';
+import { getDayIndex } from '../domain/time';
 import { getEntryTime, listAllEntries } from '../domain/timedEntry';
 import type { EntryFormat } from '../formatting/describeEntry';
 import { createTimeFormat, type TimeFormat } from '../formatting/formatTime';
@@ -28,9 +29,15 @@ export function createReportFormat({ note, notation }: ReportInput): ReportForma
   const timeFormat = createTimeFormat(note.utcOffsetMinutes, incidentAt);
   const isOtherDay = (instant: number): boolean => !timeFormat.isSameDay(instant, incidentAt);
   const spansDays = listCareTimes(note).some(isOtherDay);
+  // Formatting a date is the slowest step of a long note, so it is done once per day.
+  const datesByDayIndex = new Map<number, string>();
 
   function formatDateIfNeeded(instant: number): string | null {
-    return spansDays || isOtherDay(instant) ? timeFormat.formatShortDate(instant) : null;
+    if (!spansDays && !isOtherDay(instant)) return null;
+    const dayIndex = getDayIndex(instant, note.utcOffsetMinutes);
+    const date = datesByDayIndex.get(dayIndex) ?? timeFormat.formatShortDate(instant);
+    datesByDayIndex.set(dayIndex, date);
+    return date;
   }
 
   function formatInstant(instant: number): string {

@@ -50,7 +50,7 @@ it.each([
   [{ details: { age: { value: 9, unit: 'days' } } }, 'Age: 9 days'],
   [
     { patientNumber: 5, otherPatients: [{ patientNumber: 4 }, { patientNumber: 9 }] },
-    'Patient in this incident: 2 of 3',
+    'In this incident: 2 of 3',
   ],
   [{ isIncidentTimeEntered: true }, 'Incident: Sun 10 Jan 2027, 14:00'],
   [{ utcOffsetMinutes: 345 }, 'Note started: Mon 11 Jan 2027, 02:45'],

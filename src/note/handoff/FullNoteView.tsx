@@ -12,13 +12,14 @@ import { ListContent } from '../../ui/ScrollContent';
 /** Enough blocks to fill the first screen. */
 const INITIAL_BLOCK_COUNT = 6;
 
+/** Only the first table can have fewer sets, so that the latest sets are side by side. */
 function splitVitalsTables(blocks: HandoffBlock[], setsPerTable: number): HandoffBlock[] {
   return blocks.flatMap((block): HandoffBlock[] => {
     if (block.kind !== 'vitals') return [block];
-    return Array.from({ length: Math.ceil(block.rows.length / setsPerTable) }, (_, index) => ({
-      ...block,
-      rows: block.rows.slice(index * setsPerTable, (index + 1) * setsPerTable),
-    }));
+    const tables: HandoffBlock[] = [];
+    for (let end = block.rows.length; end > 0; end -= setsPerTable)
+      tables.push({ ...block, rows: block.rows.slice(Math.max(0, end - setsPerTable), end) });
+    return tables.reverse();
   });
 }
 

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FieldList, FieldView } from './FieldView';
+import { ReportNotice } from './ReportNotice';
 import { VitalsTable } from './VitalsTable';
 import { strings } from '../../i18n/en';
 import type { HandoffBlock } from '../../reports/handoffModel';
 import { Card, GroupedListRow } from '../../ui/Card';
+import { GroupHeading } from '../../ui/Field';
 import { Icon } from '../../ui/Icon';
-import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/useLayout';
 import { BodyFigure } from '../exam/BodyFigure';
@@ -46,10 +47,10 @@ export function HandoffBlockView({
   isFirstInCard,
   isLastInCard,
 }: HandoffBlockViewProps): ReactElement {
-  const { isLargeText } = useLayout();
+  const { isNarrow } = useLayout();
   switch (block.kind) {
     case 'notice':
-      return <Notice message={block.message} />;
+      return <ReportNotice message={block.message} />;
     case 'heading':
       return <SoapHeading letter={block.letter} title={block.title} />;
     case 'emptySection':
@@ -62,14 +63,17 @@ export function HandoffBlockView({
       );
     case 'patient':
       return (
-        <Card tone="deep" className="px-4 py-3.5">
+        <Card tone="deep" className="gap-2.5 px-4 py-3.5">
+          <Text variant="title" color="onDeep">
+            {block.name.value}
+          </Text>
           <FieldList fields={block.fields} tone="deep" />
         </Card>
       );
     case 'ongoing':
       return (
         <Card tone="subtle" className="flex-row items-center gap-3 px-4 py-3">
-          {!isLargeText && <Icon icon={Timer} color="accent" size={24} />}
+          {!isNarrow && <Icon icon={Timer} color="accent" size={24} />}
           <FieldView {...block.field} tone="subtle" />
         </Card>
       );
@@ -85,13 +89,12 @@ export function HandoffBlockView({
       return <VitalsTable headings={block.headings} rows={block.rows} />;
     case 'bodyFigure':
       return (
-        <Card className="px-2 py-3">
-          <BodyFigure exam={block.exam}>
-            <Text role="heading" variant="label">
-              {strings.sections.exam}
-            </Text>
-          </BodyFigure>
-        </Card>
+        <View className="gap-2 pt-1.5">
+          <GroupHeading>{strings.sections.exam}</GroupHeading>
+          <Card className="px-2 py-3">
+            <BodyFigure exam={block.exam} />
+          </Card>
+        </View>
       );
   }
 }

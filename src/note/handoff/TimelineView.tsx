@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ReportNotice } from './ReportNotice';
 import { TimelineRowView } from './TimelineRowView';
 import { useHandoffInput } from './useHandoffInput';
 import { formatUtcOffset } from '../../formatting/formatTime';
 import { getScreenNotation } from '../../formatting/vitalsNotation';
 import { strings } from '../../i18n/en';
 import { buildTimeline } from '../../reports/timeline';
-import { Notice } from '../../ui/Notice';
 import { ListContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 
@@ -25,7 +25,7 @@ export function TimelineView(): ReactElement {
         <>
           {notices.map((message) => (
             <View key={message} className="pb-2.5">
-              <Notice message={message} />
+              <ReportNotice message={message} />
             </View>
           ))}
         </>
