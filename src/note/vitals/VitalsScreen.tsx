@@ -3,61 +3,60 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { TrendCard } from './TrendCard';
+import { TrendList } from './trends/TrendList';
+import { useSavedRowInView } from './useSavedRowInView';
 import { useVitalSetSheets } from './useVitalSetSheets';
 import { VitalSetEditor } from './VitalSetEditor';
 import { VitalSetRow } from './VitalSetRow';
-import { METRICS } from '../../domain/metrics';
-import { type VitalSet } from '../../domain/vitalSet';
+import { hasLoweredSortTime } from '../../domain/timedEntry';
+import type { VitalSet } from '../../domain/vitalSet';
 import { strings } from '../../i18n/en';
-import { Button } from '../../ui/Button';
-import { SegmentedControl } from '../../ui/SegmentedControl';
-import { EmptyState } from '../../ui/EmptyState';
-import { ListContent, ScrollContent } from '../../ui/ScrollContent';
-import { PendingEntryNotices } from '../entries/PendingEntryNotices';
 import { useNote } from '../../stores/NoteContext';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Notice } from '../../ui/Notice';
+import { ListContent, ScrollContent } from '../../ui/ScrollContent';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { PendingEntryNotices } from '../entries/PendingEntryNotices';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
 
 type VitalsTab = 'trends' | 'sets';
 
-const NEXT_BUTTON = <NextSectionButton section="vitals" variant="outline" />;
+const INITIAL_SET_COUNT = 4;
 
-function TrendList({
-  vitalSets,
-  header,
-}: {
-  vitalSets: VitalSet[];
-  header: ReactElement;
-}): ReactElement {
+function VitalsNotices(): ReactElement | null {
+  const hasClockChanged = useNote((note) => note.vitalSets.some(hasLoweredSortTime));
+  const hasPendingSet = useNote((note) =>
+    note.pendingEntries.some(({ kind }) => kind === 'vitalSet'),
+  );
+  if (!hasClockChanged && !hasPendingSet) return null;
   return (
-    <ListContent
-      data={METRICS}
-      initialNumToRender={2}
-      keyExtractor={(metric) => metric}
-      renderItem={({ item }) => <TrendCard metric={item} vitalSets={vitalSets} />}
-      ListHeaderComponent={header}
-      ListFooterComponent={NEXT_BUTTON}
-    />
+    <View className="gap-2.5 pb-2.5">
+      <PendingEntryNotices Editor={VitalSetEditor} kinds={['vitalSet']} />
+      {hasClockChanged && <Notice message={strings.noteNotices.clockChanged} />}
+    </View>
   );
 }
 
-function SetList({
-  vitalSets,
-  header,
-}: {
-  vitalSets: VitalSet[];
-  header: ReactElement;
-}): ReactElement {
+const NOTICES = <VitalsNotices />;
+const NEXT_BUTTON = <NextSectionButton section="vitals" variant="outline" />;
+
+function SetList({ vitalSets }: { vitalSets: VitalSet[] }): ReactElement {
   const newestFirst = [...vitalSets].reverse();
+  const scrollProps = useSavedRowInView<VitalSet>(newestFirst);
   return (
     <ListContent
+      {...scrollProps}
+      gap={0}
       data={newestFirst}
-      initialNumToRender={4}
+      initialNumToRender={INITIAL_SET_COUNT}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
-        <VitalSetRow vitalSet={item} previousInstant={newestFirst[index - 1]?.takenAt} />
+        <View className="pb-2.5">
+          <VitalSetRow vitalSet={item} previousInstant={newestFirst[index - 1]?.takenAt} />
+        </View>
       )}
-      ListHeaderComponent={header}
+      ListHeaderComponent={NOTICES}
       ListFooterComponent={NEXT_BUTTON}
     />
   );
@@ -68,33 +67,34 @@ export function VitalsScreen(): ReactElement {
   const vitalSets = useNote((note) => note.vitalSets);
   const { addVitalSet } = useVitalSetSheets();
   const [tab, setTab] = useState<VitalsTab>('trends');
-  const List = tab === 'trends' ? TrendList : SetList;
-
-  const listHeader = (
-    <View className="gap-2">
-      <PendingEntryNotices Editor={VitalSetEditor} kinds={['vitalSet']} />
-      <SegmentedControl<VitalsTab>
-        label={vitals.view}
-        choices={[
-          { value: 'trends', label: vitals.trendsTab },
-          { value: 'sets', label: vitals.setsTab(vitalSets.length) },
-        ]}
-        selectedValue={tab}
-        onSelect={setTab}
-      />
-    </View>
-  );
+  const hasSets = vitalSets.length > 0;
 
   return (
     <NoteScreen
       title={strings.sections.vitals}
+      tabs={
+        hasSets && (
+          <SegmentedControl<VitalsTab>
+            kind="tab"
+            label={vitals.view}
+            choices={[
+              { value: 'trends', label: vitals.trendsTab },
+              { value: 'sets', label: vitals.setsTab(vitalSets.length) },
+            ]}
+            selectedValue={tab}
+            onSelect={setTab}
+          />
+        )
+      }
       footer={<Button label={vitals.addSet} variant="accent" icon={Plus} onPress={addVitalSet} />}
     >
-      {vitalSets.length > 0 ? (
-        <List vitalSets={vitalSets} header={listHeader} />
-      ) : (
-        <ScrollContent gap={8}>
-          <PendingEntryNotices Editor={VitalSetEditor} kinds={['vitalSet']} />
+      {hasSets && tab === 'trends' && (
+        <TrendList vitalSets={vitalSets} header={NOTICES} footer={NEXT_BUTTON} />
+      )}
+      {hasSets && tab === 'sets' && <SetList vitalSets={vitalSets} />}
+      {!hasSets && (
+        <ScrollContent gap={0}>
+          {NOTICES}
           <EmptyState icon={HeartPulse} title={vitals.emptyTitle} body={vitals.emptyBody} />
           {NEXT_BUTTON}
         </ScrollContent>

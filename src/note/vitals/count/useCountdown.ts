@@ -1,7 +1,7 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../../services/ServicesContext';
 
 const POLL_INTERVAL_MS = 100;
 
