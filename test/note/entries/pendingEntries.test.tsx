@@ -172,7 +172,7 @@ it('leaves no pending entry if the sheet is closed with nothing entered', async 
 it('leaves a stored set unchanged while an edit of it is pending', async () => {
   const app = await renderNote({ seed: fillRequiredFields });
   await openVitalSets();
-  await press('Edit set');
+  await press(/^Edit/);
   await press('Delete digit');
 
   await app.relaunch(app.notePath);

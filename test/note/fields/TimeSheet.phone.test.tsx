@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { parseLocalTime } from '../../builders/time';
 import { DEFAULT_NOW } from '../../fakes/fakeClock';
 import { enterDigits, getButton, press } from '../../support/actions';
 import { renderNote } from '../../support/renderApp';
 
-const STORED_ONSET = Date.parse('2027-01-10T09:30-07:00');
+const STORED_ONSET = parseLocalTime('09:30');
 
 async function openOnsetSheet(adjustClock?) {
   const app = await renderNote({
@@ -36,7 +37,9 @@ it.each([
   [['5 min earlier'], '2027-01-10T09:25'],
   [['15 min earlier', '15 min earlier'], '2027-01-10T09:00'],
   [['0', '0', '1', '0', '15 min earlier'], '2027-01-09T23:55'],
-  [['2', '3', '0', '0', 'Previous day'], '2027-01-09T23:00'],
+  [['2', '3', '0', '0'], '2027-01-09T23:00'],
+  [['1', '0', '0', '0', 'Previous day'], '2027-01-09T10:00'],
+  [['Previous day', '2', '3', '0', '0'], '2027-01-09T23:00'],
   [['Previous day', 'Previous day', 'Next day'], '2027-01-09T09:30'],
 ])('stores the keys %j as %s', async (keyNames, expectedTime) => {
   const app = await openOnsetSheet();
@@ -51,7 +54,7 @@ it.each([
   ['1401', 'That time is in the future.'],
   ['2460', 'Enter hours and minutes, 0000 to 2359.'],
   ['12000', 'Enter hours and minutes, 0000 to 2359.'],
-])('refuses %s with "%s"', async (digits, expectedMessage) => {
+])('rejects %s with "%s"', async (digits, expectedMessage) => {
   const app = await openOnsetSheet();
 
   await enterDigits(digits);
@@ -61,11 +64,47 @@ it.each([
   expect(await readOnset(app)).toBe(STORED_ONSET);
 });
 
-it('stores nothing when it is closed', async () => {
+it('stores a keyed time when it is closed', async () => {
   const app = await openOnsetSheet();
   await enterDigits('1200');
 
   await press('Close');
+
+  expect(await readOnset(app)).toBe(parseLocalTime('12:00'));
+});
+
+it('stays open with its message when it is closed with an invalid time', async () => {
+  await openOnsetSheet();
+  await enterDigits('12');
+
+  await press('Close');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter hours and minutes, 0000 to 2359.');
+});
+
+it('leaves a blank time blank when it is closed without input', async () => {
+  await renderNote({ page: 'subjective' });
+  await press('Onset, Not set');
+
+  await press('Close');
+
+  expect(getButton('Onset, Not set')).toBeVisible();
+});
+
+it('asks for no confirmation of a time that is not a time of care', async () => {
+  const app = await openOnsetSheet();
+  await enterDigits('0100');
+
+  await press('Set time');
+
+  expect(await readOnset(app)).toBe(parseLocalTime('01:00'));
+});
+
+it('drops a keyed time on Cancel', async () => {
+  const app = await openOnsetSheet();
+  await enterDigits('1200');
+
+  await press('Cancel');
 
   expect(await readOnset(app)).toBe(STORED_ONSET);
 });
@@ -97,7 +136,7 @@ it('says that the clock of the phone is earlier than the newest entry', async ()
   ).toBeVisible();
 });
 
-it('reports no failed save for an unchanged time that the clock was set back past', async () => {
+it('accepts an unchanged time that is in the future after the clock was set back', async () => {
   await openOnsetSheet((clock) => clock.setNow(STORED_ONSET - 3_600_000));
 
   await press('Set time');
