@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import type { NoteRepository } from '../../../../src/domain/repository';
+import { press } from '../../../support/actions';
+import { renderNote } from '../../../support/renderApp';
+
+async function seedIncident(repository: NoteRepository, noteId: string): Promise<void> {
+  await repository.editNote(noteId, {
+    type: 'setFields',
+    patch: { locationText: 'North bowl', urgency: 'Emergent', chiefComplaint: 'Buried' },
+  });
+  const { id } = await repository.createNote({ providerName: '', sameIncidentAs: noteId });
+  await repository.editNote(id, {
+    type: 'setFields',
+    patch: { urgency: 'Urgent', chiefComplaint: 'Knee pain' },
+  });
+}
+
+it('has a line for another patient of the incident', async () => {
+  await renderNote({ page: 'scene', seed: seedIncident });
+
+  expect(screen.getByText('Urgent. Knee pain.')).toBeVisible();
+});
+
+it('shares the report as a short message', async () => {
+  const app = await renderNote({ page: 'scene', seed: seedIncident });
+
+  await press('Messages');
+  await press('Share 1 of 1');
+
+  expect(app.services.share.messages).toEqual([
+    'Scene 14:00 (1/1) North bowl. 2 patients. Pt1: Emergent. Buried. Pt2: Urgent. Knee pain.',
+  ]);
+});
+
+it('returns to the overview that opened it', async () => {
+  const app = await renderNote({ seed: seedIncident });
+  await press('Scene report');
+
+  await press('Back');
+
+  expect(app.getPathname()).toBe(app.notePath);
+});
+
+it('shows no partial report if another note cannot be read, and offers Retry', async () => {
+  const app = await renderNote({ seed: seedIncident });
+  app.services.driver.injectFailure('read');
+  await press('Scene report');
+  expect(screen.queryByText(/^Scene report at/)).toBeNull();
+  app.services.driver.clearFailures();
+
+  await press('Retry');
+
+  expect(screen.getByText('2 patients.')).toBeVisible();
+});
