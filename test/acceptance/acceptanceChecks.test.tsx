@@ -20,6 +20,7 @@ import {
 import {
   addHeartRate,
   enterMetric,
+  openHandoff,
   openSection,
   openVitalSets,
   shareHandoff,
@@ -131,7 +132,7 @@ it('8. stores 98.6 °F as 37.0 °C and displays it as entered', async () => {
 
 it('9. shares the SOAP text with the vitals table', async () => {
   const app = await renderNote({ seed: fillAndCompleteNote });
-  await press('Handoff summary');
+  await openHandoff();
 
   const text = await shareHandoff(app);
 

@@ -80,7 +80,8 @@ export function createFakeSqlDriver(directory?: string): FakeSqlDriver {
       async query(sql, params) {
         await interceptStatement(sql);
         const statement = database.prepare(sql);
-        if (statement.reader) return statement.raw().all(params);
+        // Array.from moves the result from the native module's realm into that of the test.
+        if (statement.reader) return Array.from(statement.raw().all(params));
         statement.run(params);
         return [];
       },

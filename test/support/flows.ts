@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterDigits, press } from './actions';
+import { enterDigits, press, pressElement } from './actions';
 
 /** From the overview, opens the section whose tile starts with `title`. */
 export function openSection(title: string): Promise<void> {
@@ -31,6 +31,11 @@ export async function correctHeartRate(previousDigits: string, digits: string): 
 export async function openVitalSets(): Promise<void> {
   await openSection('Vitals');
   await press(/^Sets/, 'tab');
+}
+
+/** Presses the header's button, which precedes the overview's row of the same name. */
+export function openHandoff(): Promise<void> {
+  return pressElement(screen.getAllByRole('button', { name: 'Handoff summary' })[0]);
 }
 
 /** Presses "Share as text" on the handoff, and returns what the share sheet received. */

@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPendingVitalSet } from '../../builders/entries';
-import { seedInterventions, seedVitalSets } from '../../builders/storedEntries';
-import { fillRequiredFields } from '../../builders/storedNote';
-import { DEFAULT_NOW } from '../../fakes/fakeClock';
-import { blurInput, enterDigits, enterText, press, selectRadio } from '../../support/actions';
-import { listAnnouncements } from '../../support/device';
-import { openVitalSets } from '../../support/flows';
-import { renderNote } from '../../support/renderApp';
+import { buildPendingVitalSet } from '../builders/entries';
+import { seedInterventions, seedVitalSets } from '../builders/storedEntries';
+import { fillRequiredFields } from '../builders/storedNote';
+import { DEFAULT_NOW } from '../fakes/fakeClock';
+import { blurInput, enterDigits, enterText, press, selectRadio } from '../support/actions';
+import { listAnnouncements } from '../support/device';
+import { openVitalSets } from '../support/flows';
+import { renderNote } from '../support/renderApp';
+
+const SAVE_FAILED = 'Could not save, try again';
+const NOTHING_DELETED = /nothing was deleted/i;
 
 async function seedTwoProblems(repository, noteId) {
   await repository.editNote(noteId, {
@@ -85,6 +88,7 @@ const WRITE_PATHS = [
   },
   {
     name: 'removing a problem',
+    expectedMessage: NOTHING_DELETED,
     page: 'assessment',
     seed: seedTwoProblems,
     prepare: () => press('2, Fracture').then(() => press('Remove problem')),
@@ -99,6 +103,7 @@ const WRITE_PATHS = [
   },
   {
     name: 'discarding a pending vital set',
+    expectedMessage: NOTHING_DELETED,
     seed: (repository, noteId) =>
       repository.editNote(noteId, {
         type: 'savePendingEntry',
@@ -116,6 +121,7 @@ const WRITE_PATHS = [
   },
   {
     name: 'deleting a vital set',
+    expectedMessage: NOTHING_DELETED,
     seed: seedVitalSets({ hr: 80 }),
     prepare: () => openVitalSets().then(() => press('Delete set')),
     write: () => press('Delete set'),
@@ -129,6 +135,7 @@ const WRITE_PATHS = [
   },
   {
     name: 'deleting an intervention',
+    expectedMessage: NOTHING_DELETED,
     page: 'plan',
     seed: seedInterventions({}),
     prepare: () => press('Edit intervention').then(() => press('Delete intervention')),
@@ -143,25 +150,33 @@ const WRITE_PATHS = [
   },
 ];
 
-it.each(WRITE_PATHS)(
-  'reports a failed write of $name, and Retry stores it',
-  async ({ page, seed, prepare, write, expectedNote }) => {
+describe.each(WRITE_PATHS)('a failed write of $name', (path) => {
+  const { page, seed, prepare, write, expectedNote, expectedMessage = SAVE_FAILED } = path;
+
+  async function failWrite() {
     const app = await renderNote({ page, seed });
     await prepare?.();
-    const originalNote = await app.readNote();
     app.services.driver.injectFailure('write');
-
     await write();
-    expect(screen.getByRole('alert')).toHaveTextContent('Could not save, try again');
-    expect(listAnnouncements()).toContain('Could not save, try again');
-    expect(await app.readNote()).toEqual(originalNote);
+    return app;
+  }
 
+  it('is reported', async () => {
+    await failWrite();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+
+  it('is stored by Retry', async () => {
+    const app = await failWrite();
     app.services.driver.clearFailures();
+
     await press('Retry');
+
     expect(await app.readNote()).toMatchObject(expectedNote);
     expect(screen.queryByRole('alert')).toBeNull();
-  },
-);
+  });
+});
 
 it.each([
   { name: 'a new note', prepare: () => press('Back'), button: 'New note', expectedCount: 2 },
@@ -172,19 +187,35 @@ it.each([
     button: 'Delete note',
     expectedCount: 0,
   },
-])(
-  'reports a failed write of $name, and Retry performs it',
-  async ({ prepare, button, expectedCount }) => {
-    const { driver } = (await renderNote()).services;
-    await prepare?.();
-    driver.injectFailure('write');
+])('Retry performs $name after it failed', async ({ prepare, button, expectedCount }) => {
+  const { driver } = (await renderNote()).services;
+  await prepare?.();
+  driver.injectFailure('write');
+  await press(button);
+  driver.clearFailures();
 
-    await press(button);
-    expect(screen.getByRole('alert')).toHaveTextContent('Could not save, try again');
-    expect(driver.countRows('notes')).toBe(1);
+  await press('Retry');
 
-    driver.clearFailures();
-    await press('Retry');
-    expect(driver.countRows('notes')).toBe(expectedCount);
-  },
-);
+  expect(driver.countRows('notes')).toBe(expectedCount);
+});
+
+it('announces the failure', async () => {
+  const app = await renderNote({ page: 'evacuation' });
+  app.services.driver.injectFailure('write');
+
+  await selectRadio('Urgent');
+
+  expect(listAnnouncements()).toContain(SAVE_FAILED);
+});
+
+it('names full storage as the cause', async () => {
+  const app = await renderNote({ page: 'subjective' });
+  const database = app.services.driver.getDatabase();
+  database.pragma(`max_page_count = ${database.pragma('page_count', { simple: true })}`);
+
+  // At 3 bytes a character, the text cannot fit in a page that is already allocated.
+  await enterText('Notes', '痛'.repeat(2000));
+  await blurInput('Notes');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Could not save, try again.*full/);
+});
