@@ -43,6 +43,22 @@ function formatMessages({ sender, time }: RadioReport, statements: Statement[]):
   }
 }
 
+/** Each variant omits more than the one before: the byline, the previous values, the word "Update". */
+function listUpdateVariants(statements: Statement[]): Statement[][] {
+  const marker: Statement = { label: '', text: wording.update };
+  const withoutByline = statements.filter(({ briefText }) => briefText !== '');
+  const briefStatements = withoutByline.map((statement) => ({
+    ...statement,
+    text: statement.briefText ?? statement.text,
+  }));
+  return [
+    [marker, ...statements],
+    [marker, ...withoutByline],
+    [marker, ...briefStatements],
+    briefStatements,
+  ];
+}
+
 /**
  * The messages of `report`, which is in the compact wording and the ASCII notation. An update omits
  * what the receiver already has, such as previous values, if that saves a message.
@@ -55,12 +71,7 @@ export function buildShortMessages(report: RadioReport): string[] {
   ];
   if (!report.isUpdate) return formatMessages(report, statements);
 
-  const fullMessages = formatMessages(report, [{ label: '', text: wording.update }, ...statements]);
-  const briefMessages = formatMessages(
-    report,
-    statements
-      .map((statement) => ({ ...statement, text: statement.briefText ?? statement.text }))
-      .filter(({ text }) => text !== ''),
-  );
-  return briefMessages.length < fullMessages.length ? briefMessages : fullMessages;
+  return listUpdateVariants(statements)
+    .map((variant) => formatMessages(report, variant))
+    .reduce((fewest, variant) => (variant.length < fewest.length ? variant : fewest));
 }
