@@ -1,95 +1,22 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { screen } from '@testing-library/react-native';
 
 import { PAGE_SIZE } from '../../src/stores/noteListStore';
-import { fillAndCompleteNote } from '../builders/completedNote';
-import { createBlankNotes, createLabeledNotes } from '../builders/labeledNotes';
-import { fillRequiredFields } from '../builders/storedNote';
-import {
-  enterText,
-  getButton,
-  getInput,
-  press,
-  queryButton,
-  renderAllListRows,
-  selectRadio,
-} from '../support/actions';
-import { setAppState } from '../support/device';
+import COLORS from '../../src/ui/colors.json';
+import { createBlankNotes } from '../builders/labeledNotes';
+import { enterText, press, renderAllListRows, selectRadio } from '../support/actions';
 import { listNoteTitles, openSection } from '../support/flows';
 import { renderApp } from '../support/renderApp';
-import { advanceTimers, runAndFlush } from '../support/time';
+import { advanceTimers } from '../support/time';
+import { renderOneNote, renderThreeNotes, SEARCH_LABEL } from './renderNoteList';
 
-const SEARCH_LABEL = 'Search label or complaint';
-
-/** "Ridge" and "Creek" are Drafts. "Col" is Complete, with the complaint "Left ankle pain". */
-function renderThreeNotes() {
-  return renderApp({
-    async seed(repository) {
-      const noteIds = await createLabeledNotes(repository, ['Ridge', 'Col', 'Creek']);
-      await fillAndCompleteNote(repository, noteIds[1]);
-    },
-  });
-}
-
-function renderOneNote(fillNote?) {
-  return renderApp({
-    async seed(repository) {
-      const [noteId] = await createLabeledNotes(repository, ['Ridge']);
-      await fillNote?.(repository, noteId);
-    },
-  });
-}
-
-describe('finding a note', () => {
-  it('lists the newest note first', async () => {
+describe('the list', () => {
+  it('has the newest note first', async () => {
     await renderThreeNotes();
 
-    expect(listNoteTitles()).toEqual(['Creek', 'Col', 'Ridge']);
+    expect(listNoteTitles()).toEqual(['Creek · Pt 3', 'Col · Pt 2', 'Ridge · Pt 1']);
   });
 
-  it('searches the chief complaint', async () => {
-    await renderThreeNotes();
-
-    await enterText(SEARCH_LABEL, ' ANKLE ');
-
-    expect(listNoteTitles()).toEqual(['Col']);
-  });
-
-  it.each([
-    ['Draft', ['Creek', 'Ridge']],
-    ['Complete', ['Col']],
-  ])('filters by the status %s', async (status, expectedTitles) => {
-    await renderThreeNotes();
-
-    await selectRadio(status);
-
-    expect(listNoteTitles()).toEqual(expectedTitles);
-  });
-
-  it('offers to show all notes when search and status together match none', async () => {
-    await renderThreeNotes();
-    await selectRadio('Draft');
-    await enterText(SEARCH_LABEL, 'ankle');
-    expect(screen.getByText('No matching notes')).toBeVisible();
-
-    await press('Show all notes');
-
-    expect(listNoteTitles()).toHaveLength(3);
-  });
-
-  it('clears the search when a note is created, so that the note is listed', async () => {
-    await renderThreeNotes();
-    await enterText(SEARCH_LABEL, 'ridge');
-
-    await press('New note');
-    await press('Back');
-
-    expect(getInput(SEARCH_LABEL)).toHaveDisplayValue('');
-    expect(listNoteTitles()).toEqual(['Patient 4', 'Creek', 'Col', 'Ridge']);
-  });
-
-  it('loads the next page at the end of the list', async () => {
+  it('loads the next page at its end', async () => {
     const noteCount = PAGE_SIZE + 2;
     await renderApp({ seed: (repository) => createBlankNotes(repository, noteCount) });
 
@@ -100,7 +27,7 @@ describe('finding a note', () => {
     );
   });
 
-  it('shows an edit whose save finishes after returning to the list', async () => {
+  it('shows an edit whose save finishes after returning to it', async () => {
     const app = await renderOneNote();
     await press(/^Ridge/);
     await openSection('Subjective');
@@ -113,111 +40,76 @@ describe('finding a note', () => {
 
     expect(screen.getByText('Headache')).toBeVisible();
   });
-});
 
-describe('deleting a note', () => {
-  function fireRowEvent(eventName, event?) {
-    return runAndFlush(() => fireEvent(getButton(/^Ridge/), eventName, event));
-  }
-
-  function swipeRow(translationX) {
-    return runAndFlush(() =>
-      fireGestureHandler(getByGestureTestId('swipe-to-delete'), [
-        { state: State.BEGAN, translationX: 0 },
-        { state: State.ACTIVE, translationX },
-        { state: State.END, translationX },
-      ]),
-    );
-  }
-
-  it.each([
-    ['a long press', () => fireRowEvent('longPress')],
-    ['a swipe', () => swipeRow(-100).then(() => press('Delete'))],
-    [
-      'the accessibility action',
-      () => fireRowEvent('accessibilityAction', { nativeEvent: { actionName: 'delete' } }),
-    ],
-  ])('asks for confirmation after %s', async (_, requestDeletion) => {
+  it('returns on Try again after a failed read', async () => {
     const { driver } = (await renderOneNote()).services;
+    driver.injectFailure('read');
+    await selectRadio('Draft');
+    driver.clearFailures();
 
-    await requestDeletion();
-    expect(screen.getByText(/Everything recorded for Ridge will be erased/)).toBeVisible();
-    expect(driver.countRows('notes')).toBe(1);
+    await press('Try again');
 
-    await press('Delete note');
-    expect(screen.getByText('No notes yet')).toBeVisible();
-  });
-
-  it('is offered to screen readers as an action of the row', async () => {
-    await renderOneNote();
-
-    expect(getButton(/^Ridge/)).toHaveProp('accessibilityActions', [
-      { name: 'delete', label: 'Delete' },
-    ]);
-  });
-
-  it('is not offered after a short swipe', async () => {
-    await renderOneNote();
-
-    await swipeRow(-25);
-
-    expect(queryButton('Delete')).toBeNull();
-  });
-
-  it('keeps the note on Cancel', async () => {
-    await renderOneNote();
-    await fireRowEvent('longPress');
-
-    await press('Cancel');
-
-    expect(listNoteTitles()).toEqual(['Ridge']);
-  });
-
-  it('leaves the other notes', async () => {
-    await renderThreeNotes();
-    await fireRowEvent('longPress');
-
-    await press('Delete note');
-
-    expect(listNoteTitles()).toEqual(['Creek', 'Col']);
+    expect(listNoteTitles()).toEqual(['Ridge · Pt 1']);
   });
 });
 
-describe('the times of a row', () => {
-  it('advance each minute', async () => {
-    const app = await renderOneNote(fillRequiredFields);
+describe('the filter', () => {
+  it.each([
+    ['Draft', ['Creek · Pt 3', 'Ridge · Pt 1']],
+    ['Complete', ['Col · Pt 2']],
+  ])('lists the notes with the status %s', async (status, expectedTitles) => {
+    await renderThreeNotes();
 
-    await app.advanceMinutes(1);
+    await selectRadio(status);
 
-    expect(screen.getByText('Today 14:00 · 1 min')).toBeVisible();
-    expect(screen.getByText('Last vitals 1 min ago')).toBeVisible();
+    expect(listNoteTitles()).toEqual(expectedTitles);
   });
 
-  it('stop in the background and are current on return', async () => {
-    const app = await renderOneNote();
-    await setAppState('background');
+  it('says when the search and the status together match no note', async () => {
+    await renderThreeNotes();
 
-    await app.advanceMinutes(75);
-    expect(screen.getByText('Today 14:00 · 0 min')).toBeVisible();
+    await selectRadio('Draft');
+    await enterText(SEARCH_LABEL, 'ankle');
 
-    await setAppState('active');
-    expect(screen.getByText('Today 14:00 · 1 h 15 min')).toBeVisible();
+    expect(screen.getByText('No matching notes')).toBeVisible();
   });
 
-  it('stop at completion', async () => {
-    const app = await renderOneNote(fillAndCompleteNote);
+  it('is dropped by Show all notes', async () => {
+    await renderThreeNotes();
+    await selectRadio('Draft');
+    await enterText(SEARCH_LABEL, 'ankle');
 
-    await app.advanceMinutes(30);
+    await press('Show all notes');
 
-    expect(screen.getByText('Today 14:00 · 0 min')).toBeVisible();
+    expect(listNoteTitles()).toHaveLength(3);
+  });
+});
+
+describe('the theme button', () => {
+  it('switches the theme', async () => {
+    await renderApp();
+
+    await press('Switch to light theme');
+
+    expect(screen.getByText('Notes')).toHaveStyle({ color: COLORS.Light.text });
   });
 
-  it('name the offset of the note if the phone has another', async () => {
-    const app = await renderOneNote();
+  it('switches once on a double tap', async () => {
+    await renderApp();
 
-    app.services.clock.setUtcOffsetMinutes(-480);
-    await app.advanceMinutes(1);
+    await press('Switch to light theme');
+    await advanceTimers(120);
+    await press('Switch to dark theme');
 
-    expect(screen.getByText('Today 14:00 UTC-07:00 · 1 min')).toBeVisible();
+    expect(screen.getByText('Notes')).toHaveStyle({ color: COLORS.Light.text });
+  });
+
+  it('stores the theme for the next launch', async () => {
+    const app = await renderApp();
+    await press('Switch to light theme');
+
+    await app.relaunch();
+
+    expect(screen.getByText('Notes')).toHaveStyle({ color: COLORS.Light.text });
   });
 });

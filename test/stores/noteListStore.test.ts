@@ -19,7 +19,11 @@ function flushPromises() {
 
 async function loadFullPage({ store, requests }) {
   const loading = store.getState().reloadNotes();
-  requests.at(-1).resolve(Array.from({ length: PAGE_SIZE }, (_, index) => ({ id: `${index}` })));
+  requests
+    .at(-1)
+    .resolve(
+      Array.from({ length: PAGE_SIZE }, (_, index) => ({ id: `${index}`, incidentId: null })),
+    );
   await loading;
 }
 
@@ -77,4 +81,15 @@ it('reloads as many rows as are loaded', async () => {
   void store.getState().reloadNotes();
 
   expect(requests[2].query.limit).toBe(PAGE_SIZE + 1);
+});
+
+it('reloads on refreshList only while it is watched', () => {
+  const { store, requests } = createFixture();
+  const stopWatching = store.getState().watchList();
+  store.getState().refreshList();
+
+  stopWatching();
+  store.getState().refreshList();
+
+  expect(requests).toHaveLength(2);
 });

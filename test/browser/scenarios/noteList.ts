@@ -1,21 +1,33 @@
 import { defineState, type Scenario } from '../support/scenario';
 
+const SEARCH_LABEL = 'Search label or complaint';
+
 export const SCENARIOS: Scenario[] = [
   {
     name: 'samples',
     states: [
-      defineState('list', 'Raft guest', (app) => app.launchApp('/?samples')),
+      defineState('list', '2 patients, same incident', (app) => app.launchApp('/?samples')),
       defineState('list-swiped', /^Delete$/, (app) =>
-        app.swipeElementLeft(app.getControl(/^J\.R\./)),
+        app.swipeElementLeft(app.getControl(/^M\.K\./)),
       ),
       defineState('delete-note', 'Delete this note?', (app) => app.tapControl('Delete')),
-      defineState('list-no-match', 'No matching notes', async (app) => {
-        await app.tapControl('Cancel');
-        await app.page.getByLabel('Search label or complaint').fill('shoulder');
+      defineState('delete-failed', 'Nothing was deleted', async (app) => {
+        await app.setWritesFailing(true);
+        await app.tapControl('Delete note');
       }),
-      defineState('list-many', 'Patient 11', async (app) => {
+      defineState('list-search', '1 of 2 patients', async (app) => {
+        await app.setWritesFailing(false);
+        await app.tapControl('Cancel');
+        await app.page.getByLabel(SEARCH_LABEL).fill('wrist');
+      }),
+      defineState('list-no-match', 'No matching notes', (app) =>
+        app.page.getByLabel(SEARCH_LABEL).fill('shoulder'),
+      ),
+      defineState('list-marked', 'A value could not be read', async (app) => {
+        await app.executeSql(`
+          UPDATE notes SET age = '{', utc_offset_minutes = 345 WHERE patient_label = 'M.K.';
+          UPDATE evacuations SET outcome = 'Declined' WHERE urgency = 'NonUrgent'`);
         await app.tapControl('Show all notes');
-        for (let index = 0; index < 8; index++) await app.tapButtons('New note', 'Back');
       }),
     ],
   },
