@@ -138,7 +138,7 @@ const WRITE_PATHS = [
     expectedMessage: NOTHING_DELETED,
     page: 'plan',
     seed: seedInterventions({}),
-    prepare: () => press('Edit intervention').then(() => press('Delete intervention')),
+    prepare: () => press(/^14:00, Splinted/).then(() => press('Delete intervention')),
     write: () => press('Delete intervention'),
     expectedNote: { interventions: [] },
   },

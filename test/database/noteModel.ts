@@ -54,7 +54,7 @@ export function buildNoteEditArbitrary(noteIndex) {
     buildEditArbitrary('saveEntry', { entry: intervention }),
     buildEditArbitrary('deleteEntry', { entryId: fc.oneof(setId, interventionId) }),
     buildEditArbitrary('saveDifferential', {
-      differential: fc.record({ id, text: textArbitrary }),
+      differential: fc.record({ id, text: textArbitrary }, { noNullPrototype: true }),
     }),
     buildEditArbitrary('moveDifferential', {
       differentialId: id,
