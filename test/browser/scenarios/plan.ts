@@ -9,32 +9,43 @@ export const SCENARIOS: Scenario[] = [
         await app.tapButtons('New note', /^Plan/);
       }),
       defineState('intervention-rejected', 'Describe the intervention', (app) =>
-        app.tapButtons('Back', 'Intervention', 'Save'),
+        app.tapButtons('Add', 'Save'),
       ),
-      defineState('plan-pending-entry', 'Unsaved intervention', async (app) => {
-        await app.fillFields({ Description: 'Sling, right arm' });
-        await app.tapButtons('Close', /^Plan/);
+      defineState('intervention-volume', 'mL', async (app) => {
+        await app.fillFields({ Description: 'Warm tea' });
+        await app.tapControl('Fluid in', 'radio');
+        await app.tapControl(/^Volume/);
+        await app.pressKeys('500');
       }),
-      defineState('plan-one-intervention', 'Repeat', (app) =>
-        app.tapButtons('Resume', 'Resume at the current time', 'Save'),
+      defineState('plan-pending-entry', 'Unsaved intervention', (app) =>
+        app.tapButtons('Save', 'Close'),
       ),
+      defineState('plan-two-days', 'All days', async (app) => {
+        await app.tapButtons('Resume', 'Resume at the current time', 'Save');
+        await app.advanceClock(24 * 60 * 60);
+        await app.tapButtons('Repeat', 'Save');
+      }),
     ],
   },
   {
     name: 'samples',
     states: [
-      defineState('plan', 'Splint, left ankle', async (app) => {
+      defineState('plan', 'Newest first', async (app) => {
         await app.launchApp('/?samples');
-        await app.tapButtons(/^J\.R\./, /^Plan/);
+        await app.tapButtons(/^M\.K\./, /^Plan/);
       }),
-      defineState('intervention-edit', 'Delete intervention', (app) =>
-        app.tapControl('Edit intervention'),
-      ),
-      defineState('intervention-delete', /Delete the .* intervention\?/, (app) =>
+      defineState('intervention', 'Earlier in this note', (app) => app.tapControl('Add')),
+      defineState('intervention-repeat', '2 times', (app) => app.tapControl(/^Fentanyl/)),
+      defineState('plan-stopped', 'Stopped at', (app) => app.tapButtons('Save', 'Stop')),
+      defineState('intervention-stopped', 'Stop time', async (app) => {
+        await app.tapControl(/^\d\d:\d\d, Tourniquet/);
+      }),
+      defineState('intervention-response', /^Keep/, async (app) => {
+        await app.tapButtons('Save', /Pain 9 to 6/);
+        await app.fillFields({ Response: 'Pain 9 to 5' });
+      }),
+      defineState('intervention-delete', /Delete the .* entry\?/, (app) =>
         app.tapControl('Delete intervention'),
-      ),
-      defineState('multi-day-plan', 'Second rest day', (app) =>
-        app.tapButtons('Cancel', 'Close', 'Back', 'Back', /^Patient 2/, /^Plan/),
       ),
     ],
   },

@@ -1,112 +1,71 @@
 import { screen } from '@testing-library/react-native';
 
-import { seedInterventions } from '../../builders/storedEntries';
+import { getFields } from '../../../src/domain/fields';
 import { parseLocalTime } from '../../builders/time';
-import { DEFAULT_NOW } from '../../fakes/fakeClock';
-import { enterDigits, enterText, press } from '../../support/actions';
-import { renderNote } from '../../support/renderApp';
+import { blurInput, enterText, getButton } from '../../support/actions';
 import { listTexts } from '../../ui/listTexts';
+import { DOSE, renderPlan, SPLINT, TEA } from './renderPlan';
 
-const SPLINT = { at: parseLocalTime('13:30'), description: 'Splint', response: 'Pain eased' };
-
-const renderPlan = (...interventions) =>
-  renderNote({ page: 'plan', seed: seedInterventions(...interventions) });
-
-it('logs an intervention at the current time, with its response', async () => {
-  const { readNote } = await renderPlan();
-  await press('Add intervention');
-  await enterText('Description', 'Splint');
-  await enterText('Response', 'Pain eased');
-
-  await press('Save');
-
-  expect(screen.getByText('Response: Pain eased')).toBeVisible();
-  expect((await readNote()).interventions).toMatchObject([{ ...SPLINT, at: DEFAULT_NOW }]);
-});
-
-it('refuses an intervention without a description', async () => {
-  const { readNote } = await renderPlan();
-  await press('Add intervention');
-  await enterText('Description', ' ');
-
-  await press('Save');
-
-  expect(screen.getByRole('alert', { name: 'Describe the intervention.' })).toBeVisible();
-  expect((await readNote()).interventions).toEqual([]);
-});
-
-it('places an intervention with an earlier time before the others', async () => {
-  await renderPlan(SPLINT);
-  await press('Add intervention');
-  await enterText('Description', 'Shelter');
-  await press('Time, Today 14:00');
-  await enterDigits('1315');
-  await press('Set time');
-
-  await press('Save');
-
-  expect(listTexts(/^(\d\d:\d\d|Splint|Shelter)$/)).toEqual([
-    '13:15',
-    'Shelter',
-    '13:30',
-    'Splint',
-  ]);
-});
-
-it('keeps the time of an edited intervention', async () => {
-  const { readNote } = await renderPlan(SPLINT);
-  await press('Edit intervention');
-
-  await enterText('Response', 'Toes warm');
-  await press('Save');
-
-  expect((await readNote()).interventions).toMatchObject([{ ...SPLINT, response: 'Toes warm' }]);
-});
-
-it('deletes an intervention after confirmation, with its unsaved edit', async () => {
-  const { readNote } = await renderPlan(SPLINT);
-  await press('Edit intervention');
-  await enterText('Response', 'Toes warm');
-
-  await press('Delete intervention');
-  expect(screen.getByText('Delete the 13:30 intervention?')).toBeVisible();
-  await press('Delete intervention');
-
-  expect(screen.getByText('No interventions logged yet.')).toBeVisible();
-  expect(await readNote()).toMatchObject({ interventions: [], pendingEntries: [] });
-});
-
-describe('Repeat', () => {
-  it('logs the description alone, at the current time', async () => {
-    const { readNote } = await renderPlan(SPLINT);
-
-    await press('Repeat');
-    await press('Save');
-
-    expect((await readNote()).interventions).toMatchObject([
-      SPLINT,
-      { at: DEFAULT_NOW, description: 'Splint', response: '' },
-    ]);
-  });
-
-  it('logs nothing until it is saved', async () => {
-    const { readNote } = await renderPlan(SPLINT);
-
-    await press('Repeat');
-    await press('Close');
-
-    expect((await readNote()).interventions).toHaveLength(1);
-  });
-});
-
-it('has a heading at each change of day', async () => {
+it('lists the newest entry first, with a heading for each day', async () => {
   await renderPlan({ at: parseLocalTime('23:50', 9) }, { at: parseLocalTime('00:10') }, SPLINT);
 
   expect(listTexts(/^(\d\d:\d\d|Yesterday|Today)$/)).toEqual([
+    'Today',
+    '13:30',
+    '00:10',
     'Yesterday',
     '23:50',
-    'Today',
-    '00:10',
-    '13:30',
   ]);
+});
+
+it('numbers repeated entries, and gives the age of the latest', async () => {
+  await renderPlan({ ...DOSE, at: parseLocalTime('12:30') }, DOSE);
+
+  expect(getButton('13:18, Fentanyl 50 mcg, 2nd of 2 · 42 min ago')).toBeVisible();
+  expect(getButton('12:30, Fentanyl 50 mcg, 1st of 2')).toBeVisible();
+});
+
+it('shows a response with its time', async () => {
+  await renderPlan(SPLINT);
+
+  expect(screen.getByText('13:40: Pain eased')).toBeVisible();
+});
+
+it('shows no time for a response that was stored without one', async () => {
+  await renderPlan({ ...SPLINT, responseAt: null });
+
+  expect(screen.getByText('Response: Pain eased')).toBeVisible();
+});
+
+it('calls an entry without a category an intervention', async () => {
+  await renderPlan({ ...DOSE, category: null });
+
+  expect(getButton('13:18, Fentanyl 50 mcg, Intervention')).toBeVisible();
+});
+
+it('totals fluids overall and for each day', async () => {
+  await renderPlan({ ...TEA, at: parseLocalTime('20:00', 9), volumeMl: 300 }, TEA, {
+    ...TEA,
+    category: 'FluidOut',
+    volumeMl: 250,
+  });
+
+  expect(screen.getByText('All days: In 800 mL, out 250 mL')).toBeVisible();
+  expect(screen.getByText('In 500 mL, out 250 mL')).toBeVisible();
+  expect(screen.getByText('In 300 mL')).toBeVisible();
+});
+
+it('says when a total omits an entry without a volume', async () => {
+  await renderPlan(TEA, { ...TEA, volumeMl: null });
+
+  expect(screen.getByText('In 500 mL, 1 entry with no volume')).toBeVisible();
+});
+
+it('saves the monitoring plan', async () => {
+  const { readNote } = await renderPlan();
+
+  await enterText('Monitoring plan', 'Toes every 20 min');
+  await blurInput('Monitoring plan');
+
+  expect(getFields(await readNote()).monitoring).toBe('Toes every 20 min');
 });
