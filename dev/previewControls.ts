@@ -17,15 +17,17 @@ export interface PreviewControls {
   isOpenBlocked: boolean;
 }
 
-let openConnection: SqlConnection | undefined;
+/** The first is that of the active file. Another is open only while a file is being checked. */
+const openConnections: SqlConnection[] = [];
 
 export const previewControls: PreviewControls = {
   isShareFailing: false,
   sqlFailure: null,
   isOpenBlocked: false,
   executeSql(script) {
-    if (!openConnection) throw new Error('executeSql was called before the database was opened');
-    return openConnection.execute(script);
+    const [connection] = openConnections;
+    if (!connection) throw new Error('executeSql was called while no database is open');
+    return connection.execute(script);
   },
 };
 
@@ -41,9 +43,12 @@ export function exposeConnections(driver: SqlDriver): SqlDriver {
     async openFile(fileName) {
       if (previewControls.isOpenBlocked) await new Promise(() => undefined);
       const connection = await driver.openFile(fileName);
-      openConnection = connection;
+      openConnections.push(connection);
       return {
-        close: connection.close,
+        close() {
+          openConnections.splice(openConnections.indexOf(connection), 1);
+          return connection.close();
+        },
         async query(sql, params) {
           throwInjectedFailure(sql);
           return connection.query(sql, params);

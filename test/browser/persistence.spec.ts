@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { FILES_KEY } from '../../src/database/noteStorage';
 import { enterMetrics } from './support/entrySteps';
 import { expect, test } from './support/fixtures';
+import { SMALLEST_PHONE } from './support/phones';
 import type { PreviewApp } from './support/previewApp';
+import { CORRUPT_WRITES, relaunchWithCorruptFile, setSqlFailure } from './support/sqlFailures';
 
 const DELETED_TEXT = 'zqdeletedmarker';
 const RETAINED_TEXT = 'zqretainedmarker';
@@ -34,6 +37,13 @@ async function createNoteWithText(app: PreviewApp, text: string) {
   await expect.poll(() => isTextInFiles(app.page, text)).toBe(true);
 }
 
+async function deleteAllNotes(app: PreviewApp) {
+  await app.tapControl('Delete all notes');
+  await app.fillFields({ 'Type DELETE to confirm': 'DELETE' });
+  await app.getControl('Delete all notes').click();
+  await app.expectText('No notes yet');
+}
+
 test.beforeEach(({ app }) => app.launchApp());
 
 test('a half-entered vital set can be resumed after a reload', async ({ app, page }) => {
@@ -62,10 +72,57 @@ test("a deleted note's text is absent from the database files", async ({ app, pa
 test('Delete all notes leaves no text in the database files', async ({ app, page }) => {
   await createNoteWithText(app, DELETED_TEXT);
 
-  await app.tapButtons('Back', 'Settings', 'Delete all notes');
-  await app.fillFields({ 'Type DELETE to confirm': 'DELETE' });
-  await app.tapControl('Delete all notes');
-  await app.expectText('No notes yet');
+  await app.tapButtons('Back', 'Settings');
+  await deleteAllNotes(app);
 
   expect(await isTextInFiles(page, DELETED_TEXT)).toBe(false);
+});
+
+test('Delete all notes erases a file that does not open', async ({ app, page }) => {
+  await createNoteWithText(app, DELETED_TEXT);
+  await relaunchWithCorruptFile(app);
+
+  await deleteAllNotes(app);
+
+  expect(await isTextInFiles(page, DELETED_TEXT)).toBe(false);
+});
+
+test('a note in file 2 is found after the record of files is lost', async ({ app, page }) => {
+  await relaunchWithCorruptFile(app);
+  await app.tapControl('Continue in a new file');
+  await createNoteWithText(app, RETAINED_TEXT);
+
+  await page.evaluate((key) => localStorage.removeItem(key), FILES_KEY);
+  await page.goto('/');
+
+  await expect(app.getControl(new RegExp(RETAINED_TEXT))).toBeVisible();
+});
+
+test.describe('after a corrupt write of a vital set', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.tapButtons('New note', 'Add vitals');
+    await setSqlFailure(app, CORRUPT_WRITES);
+    await app.tapButtons('9', '2', 'Save set');
+  });
+
+  test('the keyed value is in the new file after a reload', async ({ app, page }) => {
+    await app.tapControl('Use another file');
+    await setSqlFailure(app, null);
+    await app.tapControl('Continue in a new file');
+
+    await page.reload();
+    await app.tapButtons('Resume', 'Resume at 14:52');
+
+    await expect(app.getControl('HR, 92')).toBeVisible();
+  });
+
+  test('the notice leaves the keypad uncovered on the smallest phone', async ({ app }) => {
+    await app.emulatePhone(SMALLEST_PHONE);
+
+    const key = await app.getControl('0').boundingBox();
+    const noticeAction = await app.getControl('New file').boundingBox();
+    const message = await app.page.getByRole('alert').boundingBox();
+
+    expect(key.y + key.height).toBeLessThanOrEqual(Math.min(message.y, noticeAction.y));
+  });
 });

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { FILES_KEY } from '../../src/database/noteStorage';
 import { createFakeServices } from '../fakes/fakeServices';
 import { createFakeSqlDriver } from '../fakes/fakeSqlDriver';
 import { openRepositoryWithNote } from './repositoryFixture';
@@ -80,7 +81,7 @@ describe('openRepository', () => {
     });
   });
 
-  it('reports a damaged table as corrupt when it is read', async () => {
+  it('reports a corrupt table as corrupt when it is read', async () => {
     const { noteStorage, note } = await relaunchWithModifiedFile(overwriteTables);
     const repository = await noteStorage.openRepository();
 
@@ -123,18 +124,15 @@ describe('selectFile', () => {
     expect(await repository.getNote(note.id)).toEqual(note);
   });
 
-  it('is read again on retry after its stored value could not be read', async () => {
-    const { services, keyValueStorage, noteStorage } =
-      await relaunchWithModifiedFile(overwriteHeader);
-    const note = await continueInSecondFile(noteStorage);
-    const relaunchedStorage = services.relaunch().noteStorage;
-    keyValueStorage.injectFailure('read');
-    await expect(relaunchedStorage.openRepository()).rejects.toThrow();
-    keyValueStorage.clearFailures();
+  it('rejects a file that does not open, and keeps the active repository usable', async () => {
+    const { noteStorage } = await relaunchWithModifiedFile(overwriteHeader);
+    await noteStorage.selectFile(2);
+    const repository = await noteStorage.openRepository();
 
-    const repository = await relaunchedStorage.openRepository();
+    await expect(noteStorage.selectFile(1)).rejects.toMatchObject({ reason: 'corrupt' });
 
-    expect(await repository.getNote(note.id)).toEqual(note);
+    expect((await noteStorage.getFiles()).activeFileNumber).toBe(2);
+    expect(await repository.countNotes()).toBe(0);
   });
 
   it('switches back to a file, and keeps both listed', async () => {
@@ -156,41 +154,105 @@ describe('selectFile', () => {
   });
 });
 
-describe('deleteInactiveFiles', () => {
-  it('deletes the inactive file and its journal, and keeps the active file', async () => {
-    const { noteStorage, directory } = await relaunchWithModifiedFile(overwriteHeader);
-    await continueInSecondFile(noteStorage);
-    writeFileSync(join(directory, 'talus-1.db-journal'), 'Journal content');
+const RECORD_FAULTS = [
+  ['is absent', (storage) => storage.items.delete(FILES_KEY)],
+  ['is not JSON', (storage) => storage.items.set(FILES_KEY, '{"fileNum')],
+  [
+    'lists no file',
+    (storage) => storage.items.set(FILES_KEY, '{"fileNumbers":[],"activeFileNumber":1}'),
+  ],
+  ['cannot be read', (storage) => storage.injectFailure('read')],
+];
 
-    await noteStorage.deleteInactiveFiles();
+/** Leaves file 1 corrupt and a note in file 2, calls `corruptRecord`, and relaunches. */
+async function relaunchWithTwoFiles(corruptRecord) {
+  const { services, directory } = await relaunchWithModifiedFile(overwriteHeader);
+  const note = await continueInSecondFile(services.noteStorage);
+  corruptRecord(services.keyValueStorage);
+  return { ...services.relaunch(), directory, note };
+}
 
-    expect(readdirSync(directory)).toEqual(['talus-2.db']);
+describe.each(RECORD_FAULTS)('if the record of files %s', (_name, corruptRecord) => {
+  it('opens the newest file', async () => {
+    const { noteStorage, note } = await relaunchWithTwoFiles(corruptRecord);
+
+    const repository = await noteStorage.openRepository();
+
+    expect(await repository.getNote(note.id)).toEqual(note);
   });
 
-  it('removes the deleted file from the stored list', async () => {
+  it('leaves no database file after deleteAllFiles', async () => {
+    const { noteStorage, directory } = await relaunchWithTwoFiles(corruptRecord);
+
+    await noteStorage.deleteAllFiles();
+
+    expect(readdirSync(directory)).toEqual([]);
+  });
+});
+
+describe('discovering files without a record', () => {
+  it('lists a corrupt file, and a file after a gap in the numbers', async () => {
+    const { noteStorage, directory } = await relaunchWithTwoFiles(({ items }) => items.clear());
+    writeFileSync(join(directory, 'talus-4.db'), 'Not a database');
+
+    expect((await noteStorage.getFiles()).fileNumbers).toEqual([1, 2, 4]);
+  });
+
+  it('leaves one file at first launch', async () => {
+    const directory = createTemporaryDirectory();
+
+    await createFakeServices({ driver: createFakeSqlDriver(directory) }).getRepository();
+
+    expect(readdirSync(directory)).toEqual(['talus-1.db']);
+  });
+
+  it('does not replace a record that could not be read', async () => {
+    const services = createFakeServices();
+    await services.noteStorage.selectFile(2);
+    await services.noteStorage.selectFile(1);
+    services.keyValueStorage.injectFailure('read');
+
+    await services.relaunch().getRepository();
+
+    services.keyValueStorage.clearFailures();
+    expect((await services.relaunch().noteStorage.getFiles()).activeFileNumber).toBe(1);
+  });
+});
+
+describe('deleteAllFiles', () => {
+  it('deletes a journal and a file that the record omits', async () => {
+    const { noteStorage, directory } = await relaunchWithModifiedFile(overwriteHeader);
+    writeFileSync(join(directory, 'talus-1.db-journal'), 'Journal content');
+    writeFileSync(join(directory, 'talus-9.db'), 'Note content');
+
+    await noteStorage.deleteAllFiles();
+
+    expect(readdirSync(directory)).toEqual([]);
+  });
+
+  it('resets the record to one file', async () => {
     const { services, noteStorage } = await relaunchWithModifiedFile(overwriteHeader);
     await continueInSecondFile(noteStorage);
 
-    await noteStorage.deleteInactiveFiles();
+    await noteStorage.deleteAllFiles();
 
-    expect((await services.relaunch().noteStorage.getFiles()).fileNumbers).toEqual([2]);
+    expect((await services.relaunch().noteStorage.getFiles()).fileNumbers).toEqual([1]);
   });
 
-  it('keeps a file listed when it cannot be deleted, so that a retry finds it', async () => {
+  it('keeps a file listed when it cannot be deleted', async () => {
     const { noteStorage, driver } = await relaunchWithModifiedFile(overwriteHeader);
     await continueInSecondFile(noteStorage);
     driver.injectFailure('deleteFile');
 
-    await expect(noteStorage.deleteInactiveFiles()).rejects.toThrow();
+    await expect(noteStorage.deleteAllFiles()).rejects.toThrow();
 
     expect((await noteStorage.getFiles()).fileNumbers).toEqual([1, 2]);
   });
 
-  it('deletes nothing when there is one file', async () => {
-    const { noteStorage, isFileUnchanged } = await relaunchWithModifiedFile(overwriteHeader);
+  it('resolves when only the record cannot be written', async () => {
+    const { noteStorage, keyValueStorage } = await relaunchWithModifiedFile(overwriteHeader);
+    keyValueStorage.injectFailure('write');
 
-    await noteStorage.deleteInactiveFiles();
-
-    expect(isFileUnchanged()).toBe(true);
+    await expect(noteStorage.deleteAllFiles()).resolves.toBeUndefined();
   });
 });

@@ -45,7 +45,7 @@ it('loads a note on Try again after a failed read', async () => {
 });
 
 describe('a render error in a note', () => {
-  async function renderBrokenNote() {
+  async function renderUnformattableNote() {
     const app = await renderNote({
       seed: async (repository, noteId, services) =>
         setNoteColumn(services, 'incident_at', UNFORMATTABLE_INSTANT),
@@ -55,22 +55,22 @@ describe('a render error in a note', () => {
   }
 
   it('shows the recovery screen without the error message', async () => {
-    await renderBrokenNote();
+    await renderUnformattableNote();
 
     expect(screen.getByText('This screen stopped working')).toBeVisible();
     expect(screen.queryByText(/Invalid time value/)).toBeNull();
   });
 
   it('leads back to the notes list', async () => {
-    await renderBrokenNote();
+    await renderUnformattableNote();
 
     await press('Back to notes');
 
     expect(listNoteTitles()).toEqual(['Patient 1']);
   });
 
-  it('renders the note on Try again once the fault is gone', async () => {
-    const { services } = await renderBrokenNote();
+  it('renders the note on Try again once the value is valid', async () => {
+    const { services } = await renderUnformattableNote();
     setNoteColumn(services, 'incident_at', services.clock.getNow());
 
     await press('Try again');

@@ -4,10 +4,11 @@ import { router } from 'expo-router';
 import { SETTINGS_KEY } from '../../src/stores/settingsStore';
 import { createLabeledNotes } from '../builders/labeledNotes';
 import { DEFAULT_NOW } from '../fakes/fakeClock';
-import { getButton, press, queryButton } from '../support/actions';
+import { createFakeServices } from '../fakes/fakeServices';
+import { getButton, getRadio, press, queryButton } from '../support/actions';
 import { listNoteTitles } from '../support/flows';
 import { renderApp, renderNote } from '../support/renderApp';
-import { runAndFlush } from '../support/time';
+import { advanceTimers, runAndFlush } from '../support/time';
 
 function readStoredSettings(app) {
   return JSON.parse(app.services.keyValueStorage.items.get(SETTINGS_KEY));
@@ -64,23 +65,95 @@ describe('the disclaimer', () => {
   });
 });
 
-it.each([
-  ['are not JSON', (storage) => storage.items.set(SETTINGS_KEY, '{"theme":')],
-  ['have an unknown value', (storage) => storage.items.set(SETTINGS_KEY, '{"theme":"Sepia"}')],
-  ['cannot be read', (storage) => storage.injectFailure('read', SETTINGS_KEY)],
-])('applies the defaults and keeps the notes if the settings %s', async (_, damageSettings) => {
-  const app = await renderApp({
-    settings: { theme: 'Light', tempUnit: 'F' },
-    async seed(repository, { keyValueStorage }) {
-      await createLabeledNotes(repository, ['Ridge']);
-      damageSettings(keyValueStorage);
+describe('stored settings', () => {
+  /** Stores the Light theme and °F, calls `corruptSettings` with the storage, and starts the app. */
+  function renderWithSettings(corruptSettings, initialUrl = '/') {
+    return renderApp({
+      initialUrl,
+      settings: { theme: 'Light', tempUnit: 'F' },
+      async seed(repository, { keyValueStorage }) {
+        await createLabeledNotes(repository, ['Ridge']);
+        corruptSettings(keyValueStorage);
+      },
+    });
+  }
+
+  const failReads = (storage) => storage.injectFailure('read', SETTINGS_KEY);
+
+  it.each([
+    ['are not JSON', (storage) => storage.items.set(SETTINGS_KEY, '{"theme":')],
+    ['are not an object', (storage) => storage.items.set(SETTINGS_KEY, 'null')],
+    ['cannot be read', failReads],
+  ])(
+    'are replaced by the defaults, with the disclaimer, if they %s',
+    async (_, corruptSettings) => {
+      const app = await renderWithSettings(corruptSettings);
+
+      await press('I understand');
+
+      expect(app.services.systemAppearances.at(-1)).toMatchObject({ isDark: true });
+      expect(listNoteTitles()).toEqual(['Ridge']);
     },
+  );
+
+  it.each([
+    ['invalid', 'Sepia'],
+    ['absent', undefined],
+  ])('keep their other values if one is %s', async (_, theme) => {
+    const json = JSON.stringify({ theme, tempUnit: 'F', disclaimerAcceptedAt: DEFAULT_NOW });
+
+    await renderWithSettings((storage) => storage.items.set(SETTINGS_KEY, json), '/settings');
+
+    expect(getRadio('Dark')).toBeChecked();
+    expect(getRadio('°F')).toBeChecked();
   });
 
-  await press('I understand');
+  it('are not overwritten while they cannot be read', async () => {
+    const app = await renderWithSettings(failReads);
 
-  expect(readStoredSettings(app)).toMatchObject({ theme: 'Dark', tempUnit: 'C' });
-  expect(listNoteTitles()).toEqual(['Ridge']);
+    await press('I understand');
+
+    expect(readStoredSettings(app)).toMatchObject({ theme: 'Light', tempUnit: 'F' });
+  });
+
+  it('are merged with the changes once they can be read', async () => {
+    const app = await renderWithSettings(failReads);
+    await app.advanceMinutes(1);
+    await press('I understand');
+    app.services.keyValueStorage.clearFailures();
+
+    await press('Retry');
+
+    expect(readStoredSettings(app)).toMatchObject({
+      tempUnit: 'F',
+      disclaimerAcceptedAt: app.services.clock.getNow(),
+    });
+  });
+});
+
+describe('a slow migration', () => {
+  const MIGRATION_DURATION_MS = 5000;
+
+  function renderDuringMigration() {
+    const services = createFakeServices();
+    services.driver.setWriteDelay(MIGRATION_DURATION_MS);
+    return renderApp({ services });
+  }
+
+  it('shows that the notes are opening', async () => {
+    await renderDuringMigration();
+
+    expect(screen.getByText('Opening your notes…')).toBeVisible();
+  });
+
+  it('ends on the notes list', async () => {
+    await renderDuringMigration();
+
+    await advanceTimers(MIGRATION_DURATION_MS);
+
+    expect(screen.getByText('No notes yet')).toBeVisible();
+    expect(screen.queryByText('Opening your notes…')).toBeNull();
+  });
 });
 
 it('draws the first screen in the stored theme, with no frame in the default one', async () => {
