@@ -26,7 +26,7 @@ export function useShare<Parameters extends unknown[] = []>(
     [setFailure],
   );
 
-  const runShare = useCommand(async (parameters: Parameters, retry: () => void) => {
+  async function shareBuiltText(parameters: Parameters, retry: () => void): Promise<void> {
     const share = { isCurrent: true, hasFailed: false };
     lastShare.current.isCurrent = false;
     lastShare.current = share;
@@ -39,11 +39,15 @@ export function useShare<Parameters extends unknown[] = []>(
       share.hasFailed = true;
       setFailure({ error, message, retry });
     });
-  }, message);
-
-  function startSharing(...parameters: Parameters): void {
-    runShare(parameters, () => startSharing(...parameters));
   }
 
-  return startSharing;
+  const runShare = useCommand(shareBuiltText, message);
+  // A share can reject at once, and runShare would ignore its Retry as a double tap.
+  const runRetry = useCommand(shareBuiltText, message);
+
+  function retrySharing(parameters: Parameters): void {
+    runRetry(parameters, () => retrySharing(parameters));
+  }
+
+  return (...parameters) => runShare(parameters, () => retrySharing(parameters));
 }

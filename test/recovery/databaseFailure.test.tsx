@@ -55,7 +55,7 @@ describe('a database that cannot be opened', () => {
 
     await press('Try again');
 
-    expect(listNoteTitles()).toEqual(['Ridge']);
+    expect(listNoteTitles()).toEqual(['Ridge · Pt 1']);
   });
 
   it('reports a failure to switch to a new file', async () => {
@@ -104,7 +104,7 @@ describe('continuing in a new file', () => {
     await press('Close');
     await press('Back');
 
-    expect(listNoteTitles()).toEqual(['Ridge']);
+    expect(listNoteTitles()).toEqual(['Ridge · Pt 1']);
   });
 
   it('stays in the new file, and says why, if the old one still fails', async () => {
@@ -129,7 +129,7 @@ describe('continuing in a new file', () => {
 
     await press('Continue in file 1');
 
-    expect(listNoteTitles()).toEqual(['Ridge']);
+    expect(listNoteTitles()).toEqual(['Ridge · Pt 1']);
   });
 });
 
@@ -147,6 +147,6 @@ describe('a notes list that cannot be read', () => {
 
     await press('Try again');
 
-    expect(listNoteTitles()).toEqual(['Ridge']);
+    expect(listNoteTitles()).toEqual(['Ridge · Pt 1']);
   });
 });

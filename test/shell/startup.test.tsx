@@ -92,7 +92,7 @@ describe('stored settings', () => {
       await press('I understand');
 
       expect(app.services.systemAppearances.at(-1)).toMatchObject({ isDark: true });
-      expect(listNoteTitles()).toEqual(['Ridge']);
+      expect(listNoteTitles()).toEqual(['Ridge · Pt 1']);
     },
   );
 
@@ -168,6 +168,6 @@ it('shows the linked note when a link arrives while another note is open', async
 
   await runAndFlush(() => router.navigate(`/note/${linkedNoteId}/subjective`));
 
-  expect(screen.getByText('Ridge')).toBeVisible();
+  expect(screen.getByText('Ridge · Pt 2')).toBeVisible();
   expect(screen.queryByText('Patient 1')).toBeNull();
 });
