@@ -1,9 +1,22 @@
+import { screen } from '@testing-library/react-native';
+
+import { createBlankVitalSet, type VitalSet } from '../../../src/domain/vitalSet';
+import { DEFAULT_NOW } from '../../fakes/fakeClock';
 import { enterDigits, press } from '../../support/actions';
 import { renderNote, type NoteApp, type RenderNoteOptions } from '../../support/renderApp';
+import { advanceTimers } from '../../support/time';
 
 export async function openNewSet(options: RenderNoteOptions = {}): Promise<NoteApp> {
   const app = await renderNote({ page: 'vitals', ...options });
   await press('Add set');
+  return app;
+}
+
+/** `options.seed` must store exactly one set. */
+export async function openStoredSet(options: RenderNoteOptions): Promise<NoteApp> {
+  const app = await renderNote({ page: 'vitals', ...options });
+  await press('Sets (1)', 'tab');
+  await press('Edit set');
   return app;
 }
 
@@ -13,4 +26,18 @@ export async function enterValues(textsByCell: Record<string, string>): Promise<
     await press(new RegExp(`^${label}`));
     await enterDigits(text);
   }
+}
+
+/** A set with any id, at the time that the sheet opened, which is blank except for `values`. */
+export function buildExpectedSet(values: Partial<VitalSet>): VitalSet {
+  return { ...createBlankVitalSet(expect.any(String), values.takenAt ?? DEFAULT_NOW), ...values };
+}
+
+/** Presses `firstName`, and 120 ms later `secondName` unless an overlay absorbs that touch. */
+export async function doubleTapButtons(firstName: string, secondName: string): Promise<void> {
+  await advanceTimers(1000);
+  await press(firstName);
+  await advanceTimers(120);
+  const guards = screen.queryAllByTestId('double-tap-guard', { includeHiddenElements: true });
+  if (guards.length === 0) await press(secondName);
 }
