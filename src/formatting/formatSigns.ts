@@ -1,4 +1,3 @@
-import { formatQuantity } from './formatPatient';
 import type { VitalsNotation } from './vitalsNotation';
 import { formatTemperature } from '../domain/temperature';
 import { hasContent } from '../domain/text';
@@ -39,7 +38,7 @@ function createObservationFormat(
 }
 
 function formatTemperatureWithUnit(tempC: number, notation: VitalsNotation): string {
-  return `${formatTemperature(tempC, notation.tempUnit)} ${notation.tempSymbol}`;
+  return `${formatTemperature(tempC, notation.tempUnit)}${notation.unitSeparator}${notation.tempSymbol}`;
 }
 
 /** In reading order. */
@@ -61,7 +60,11 @@ const SIGN_FORMATS: { [Name in SignName]: SignFormat<SignValues[Name]> } = {
   },
   orientation: { getLabel: () => null, formatValue: getObservationLabel },
   gcs: { getLabel: () => shortNames.gcs, formatValue: String },
-  glucose: { getLabel: () => shortNames.glucose, formatValue: formatQuantity },
+  glucose: {
+    getLabel: () => shortNames.glucose,
+    formatValue: ({ value, unit }, { unitSeparator }) =>
+      `${value}${unitSeparator}${strings.patient.units[unit]}`,
+  },
   pulseStrength: createObservationFormat(observations.pulse, 'pulse'),
   pulseRhythm: createObservationFormat(observations.pulse, 'pulse'),
   radialPulse: createObservationFormat(observations.names.radialPulse),

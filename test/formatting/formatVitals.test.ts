@@ -10,9 +10,9 @@ const describeValues = (values, notation = getScreenNotation('C')) =>
   describeVitalSet(buildVitalSet(values), notation);
 
 describe('describeVitalSet', () => {
-  it('uses symbols on screen', () => {
+  it('uses symbols and a no-break space on screen', () => {
     expect(describeValues(ALL_METRICS)).toBe(
-      'Alert. HR 104, RR 20, BP 118/78, SpO₂ 96%, Temp 37.0 °C.',
+      'Alert. HR 104, RR 20, BP 118/78, SpO₂ 96%, Temp 37.0\u00a0°C.',
     );
   });
 
@@ -30,8 +30,8 @@ describe('describeVitalSet', () => {
     [{ orientation: 0, painScore: 0 }, 'A+Ox0. Pain 0/10.'],
     [{ pulseStrength: 'Weak', pulseRhythm: 'Irregular' }, 'Pulse weak, irregular.'],
     [{ breathingEffort: 'Labored', breathingDepth: 'Shallow' }, 'Breathing labored, shallow.'],
-    [{ gcs: 13, glucose: { value: 4.2, unit: 'mmol/L' } }, 'GCS 13. Glucose 4.2 mmol/L.'],
-    [{ hr: 30, outOfRangeTempC: 23.5 }, 'HR 30, Temp 23.5 °C (outside the charted range).'],
+    [{ gcs: 13, glucose: { value: 4.2, unit: 'mmol/L' } }, 'GCS 13. Glucose 4.2\u00a0mmol/L.'],
+    [{ hr: 30, outOfRangeTempC: 23.5 }, 'HR 30, Temp 23.5\u00a0°C (outside the charted range).'],
     [{ skin: 'Hives' }, 'Skin Hives.'],
     [{ pupils: 'Perrl' }, 'Pupils PERRL.'],
     [{ skinColor: 'Pale', skinMoisture: 'Moist', skin: 'Hives' }, 'Skin pale, moist; Hives.'],

@@ -7,9 +7,9 @@ import CircleStop from 'lucide-react-native/icons/circle-stop';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Flag from 'lucide-react-native/icons/flag';
-import Handshake from 'lucide-react-native/icons/handshake';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Milestone from 'lucide-react-native/icons/milestone';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Radio from 'lucide-react-native/icons/radio';
 import Route from 'lucide-react-native/icons/route';
@@ -43,7 +43,7 @@ const EVENT_ICONS: Record<TimelineEventKind, LucideIcon> = {
   urgencyChange: Route,
   modeChange: Route,
   report: Radio,
-  outcome: Handshake,
+  outcome: Milestone,
   completion: CircleCheck,
   amendment: FilePen,
 };

@@ -91,7 +91,7 @@ describe('a sign without an arrow', () => {
     ['pupils', { pupils: 'Perrl' }, { pupils: 'Unequal' }, 'Pupils unequal, from PERRL'],
     ['gcs', { gcs: 15 }, { gcs: 12 }, 'GCS 12, from 15'],
     ['painScore', { painScore: 6 }, { painScore: 0 }, 'Pain 0/10, from 6/10'],
-    ['glucose', { hr: 80 }, { glucose: { value: 54, unit: 'mg/dL' } }, 'Glucose 54 mg/dL'],
+    ['glucose', { hr: 80 }, { glucose: { value: 54, unit: 'mg/dL' } }, 'Glucose 54\u00a0mg/dL'],
   ])('states the latest %s with its change', (name, firstSet, secondSet, expectedText) => {
     expect(findSign(name, firstSet, secondSet).spokenText).toBe(expectedText);
   });

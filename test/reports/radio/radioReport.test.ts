@@ -169,7 +169,7 @@ describe('signs', () => {
         saveSet('18:30', { avpu: 'P', pupils: 'Unequal' }),
       ),
     ).toEqual([
-      'Signs at 18:00 | BP 120/80. Temp 36.5 °C.',
+      'Signs at 18:00 | BP 120/80. Temp 36.5\u00a0°C.',
       'Signs at 18:30 | Responds to pain (from Alert). Pupils unequal from PERRL.',
     ]);
   });
@@ -225,7 +225,7 @@ describe('signs', () => {
   it('reads an out-of-range reading as the temperature at its time', () => {
     expect(
       listSignLines(saveSet('18:00', { tempC: 26 }), saveSet('18:10', { outOfRangeTempC: 23.5 })),
-    ).toEqual(['Signs at 18:10 | Temp 23.5 °C from 26.0 °C.']);
+    ).toEqual(['Signs at 18:10 | Temp 23.5\u00a0°C from 26.0\u00a0°C.']);
   });
 
   it('ends on the set that was saved last after the clock was set back', () => {
