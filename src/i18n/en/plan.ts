@@ -16,7 +16,7 @@ export const PLAN_STRINGS = {
     allDays: (totals: string) => `All days: ${totals}`,
     occurrence: (position: number, count: number) => `${formatOrdinal(position)} of ${count}`,
     add: 'Add',
-    edit: 'Edit intervention',
+    edit: (category: string) => `Edit ${category.toLowerCase()}`,
     repeat: 'Repeat',
     delete: 'Delete intervention',
     volume: 'Volume',

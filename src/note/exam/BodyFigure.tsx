@@ -80,7 +80,7 @@ function describeExam(exam: Exam): string {
   return [strings.exam.figure, ...stateDescriptions].join('. ');
 }
 
-/** Front and back views with their legend. `children` is shown above the legend. */
+/** Front and back views with their legend. `children` is shown beside the views. */
 export function BodyFigure({
   exam,
   children,
@@ -91,35 +91,35 @@ export function BodyFigure({
   const { front, back, patientLeft, patientRight, regions } = strings.exam;
   const { contentWidth, textScale } = useLayout();
   const isSideBySide = contentWidth >= FIGURES_WIDTH + LEGEND_WIDTH * textScale;
+  const legend = <ExamLegend isHorizontal={!isSideBySide} />;
   return (
-    <View className={`items-center justify-around gap-2 ${isSideBySide ? 'flex-row' : ''}`}>
-      <View accessible role="img" aria-label={describeExam(exam)} className="items-center gap-1">
-        <View className="flex-row gap-1">
-          <FigureView
-            exam={exam}
-            title={front}
-            shapes={FRONT_SHAPES}
-            sides={[patientRight, patientLeft]}
-          />
-          <FigureView
-            exam={exam}
-            title={back}
-            shapes={BACK_SHAPES}
-            sides={[patientLeft, patientRight]}
-          />
-        </View>
-        <Swatch state={exam.skin.state} label={regions.skin} />
-      </View>
+    <View className="gap-3">
       <View
-        className={
-          isSideBySide
-            ? 'shrink gap-3'
-            : 'flex-row flex-wrap items-center justify-around gap-2 self-stretch'
-        }
+        className={`flex-row items-center justify-around gap-2 ${isSideBySide ? '' : 'flex-wrap'}`}
       >
-        {children}
-        <ExamLegend />
+        <View accessible role="img" aria-label={describeExam(exam)} className="items-center gap-1">
+          <View className="flex-row gap-1">
+            <FigureView
+              exam={exam}
+              title={front}
+              shapes={FRONT_SHAPES}
+              sides={[patientRight, patientLeft]}
+            />
+            <FigureView
+              exam={exam}
+              title={back}
+              shapes={BACK_SHAPES}
+              sides={[patientLeft, patientRight]}
+            />
+          </View>
+          <Swatch state={exam.skin.state} label={regions.skin} />
+        </View>
+        <View className="shrink gap-3">
+          {children}
+          {isSideBySide && legend}
+        </View>
       </View>
+      {!isSideBySide && legend}
     </View>
   );
 }

@@ -18,11 +18,14 @@ const SWATCH_CLASSES: Record<ExamState, string> = {
 const LEGEND_STATES: ExamState[] = ['Findings', 'NoFindings', 'NotExamined', 'UnableToExamine'];
 
 /** Explains the figure's fills and the icons of the region rows together. */
-export function ExamLegend(): ReactElement {
+export function ExamLegend({ isHorizontal }: { isHorizontal: boolean }): ReactElement {
   return (
-    <View aria-hidden className="max-w-full gap-1.5">
+    <View
+      aria-hidden
+      className={`gap-y-1.5 ${isHorizontal ? 'flex-row flex-wrap gap-x-4 px-2' : ''}`}
+    >
       {LEGEND_STATES.map((state) => (
-        <View key={state} className="flex-row items-center gap-2">
+        <View key={state} className="max-w-full flex-row items-center gap-2">
           <View
             className={`h-7 w-7 items-center justify-center rounded-full ${SWATCH_CLASSES[state]}`}
           >

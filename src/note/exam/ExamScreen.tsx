@@ -25,17 +25,19 @@ import { Notice } from '../../ui/Notice';
 import { ScrollContent, type ScrollContentRef } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useLayout } from '../../ui/useLayout';
 import { HistoryEntryEditor } from '../entries/HistoryEntryEditor';
 import { PendingEntryNotices } from '../entries/PendingEntryNotices';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
 
 function ExamSummary(): ReactElement {
   const exam = useNote((note) => note.exam);
+  const { isNarrow } = useLayout();
   return (
     <Card className="px-2 py-3">
       <BodyFigure exam={exam}>
         <View accessible>
-          <Text variant="title">
+          <Text variant={isNarrow ? 'heading' : 'title'}>
             {strings.exam.progress(countExaminedRegions(exam), EXAM_REGIONS.length)}
           </Text>
           <Text color="textSecondary">{strings.exam.examined}</Text>

@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,7 +13,6 @@ import { strings } from '../../i18n/en';
 import { useNote } from '../../stores/NoteContext';
 import { useNow } from '../../stores/StoresContext';
 import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
 import { useSheets } from '../../ui/SheetHost';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -38,10 +36,10 @@ function HistoryRow({ instant, text, ...props }: HistoryRowProps): ReactElement 
   return (
     <Touchable
       aria-label={time === null ? text : `${time}, ${text}`}
-      className="flex-row items-center gap-1 rounded-control bg-background py-2 pl-3 pr-1.5"
+      className="justify-center rounded-control bg-background px-3 py-2"
       {...props}
     >
-      <View className={`flex-1 ${isTimeBesideText ? 'flex-row gap-2.5' : ''}`}>
+      <View className={isTimeBesideText ? 'flex-row gap-2' : ''}>
         {time !== null && (
           <Text variant="label" color="accent" className="min-w-[50px]">
             {time}
@@ -49,7 +47,6 @@ function HistoryRow({ instant, text, ...props }: HistoryRowProps): ReactElement 
         )}
         <Text className="shrink">{text}</Text>
       </View>
-      <Icon icon={ChevronRight} color="textSecondary" />
     </Touchable>
   );
 }

@@ -61,7 +61,7 @@ export function RegionRow({ region, onSelect }: RegionRowProps): ReactElement {
 
   return (
     <>
-      <View className={isNarrow ? 'gap-2 py-3' : '-mr-1.5 flex-row items-center gap-1 py-1.5'}>
+      <View className={isNarrow ? 'gap-2 py-3' : '-mr-1.5 flex-row items-center gap-2.5 py-1.5'}>
         <View className={isNarrow ? 'flex-row flex-wrap justify-between gap-x-3' : 'flex-1'}>
           <Text role="heading" variant="label">
             {regions[region]}

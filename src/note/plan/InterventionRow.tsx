@@ -7,6 +7,7 @@ import { listDetailLines } from './formatLog';
 import type { Occurrence } from './logRows';
 import { useInterventionSheets } from './useInterventionSheets';
 import type { Intervention } from '../../domain/intervention';
+import { getCategoryLabel } from '../../formatting/formatIntervention';
 import { strings } from '../../i18n/en';
 import { useNow } from '../../stores/StoresContext';
 import { IconButton } from '../../ui/Button';
@@ -43,7 +44,7 @@ export function InterventionRow({
     <View className="-mr-1.5 flex-row items-start gap-1.5">
       <Touchable
         aria-label={[formatTime(at), description, ...lines].join(', ')}
-        accessibilityHint={strings.plan.edit}
+        accessibilityHint={strings.plan.edit(getCategoryLabel(intervention))}
         className={`flex-1 py-3 ${isNarrow ? '' : 'flex-row gap-3'}`}
         onPress={() => editIntervention(intervention)}
       >

@@ -28,7 +28,7 @@ function createStopEdits(
   return [stopEdit, { type: 'savePendingEntry', pendingEntry: { ...pending, record } }];
 }
 
-/** After Stop, the card stays until the screen closes and offers Undo, so no other card moves. */
+/** After Stop, the card stays until the screen closes and offers Undo. */
 function OngoingCard({ intervention }: { intervention: Intervention }): ReactElement | null {
   const { clock, playHaptic } = useServices();
   const { editNote, getNote } = useNoteCommands();
@@ -47,7 +47,7 @@ function OngoingCard({ intervention }: { intervention: Intervention }): ReactEle
 
   if (!isRunning && !wasStopPressed) return null;
   const timeText = isRunning
-    ? strings.plan.since(formatRecentTime(at))
+    ? `${strings.plan.since(formatRecentTime(at))} · ${elapsedText}`
     : strings.entryText.stoppedAt(formatRecentTime(stoppedAt));
   return (
     <Card
@@ -57,7 +57,7 @@ function OngoingCard({ intervention }: { intervention: Intervention }): ReactEle
       <View accessible className={isLargeText ? '' : 'flex-1'}>
         <Text variant="label">{description}</Text>
         <Text variant="label" color={isRunning ? 'accent' : 'textSecondary'}>
-          {`${timeText} · ${elapsedText}`}
+          {timeText}
         </Text>
       </View>
       <InlineButton

@@ -21,13 +21,14 @@ export function formatTotalsLabel(totals: FluidTotals): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** Null for a repeated treatment or medication, whose row states its occurrence instead. */
+/** Null for a repeated or Ongoing treatment or medication, whose icon states the category. */
 function formatCategoryLine(intervention: Intervention, isRepeated: boolean): string | null {
-  const { category, volumeMl } = intervention;
+  const { category, volumeMl, isOngoing } = intervention;
   const label = getCategoryLabel(intervention);
   if (isFluid(intervention) && volumeMl !== null)
     return `${label}, ${joinNumbersToUnits(strings.entryText.volume(volumeMl))}`;
-  return isRepeated && (category === 'Treatment' || category === 'Medication') ? null : label;
+  const isCare = category === 'Treatment' || category === 'Medication';
+  return isCare && (isRepeated || isOngoing) ? null : label;
 }
 
 /** "2nd of 2 · 42 min ago". The latest of a repeated entry or of a medication has its age. */
