@@ -11,7 +11,6 @@ export const VITALS_STRINGS = {
     chartSummary: (name: string, count: number, latestValues: string[]) =>
       `${name} chart, ${formatCount(count, 'value')}${latestValues.length < count ? ', ending with' : ':'} ${latestValues.join(', ')}`,
     timeAxis: (start: string, end: string) => `Charts from ${start} to ${end}`,
-    otherSigns: 'Other signs',
     latestChanges: (count: number, totalCount: number) => `Last ${count} of ${totalCount} changes`,
     markers: 'Interventions',
     marker: (markerNumber: number) => `Marker ${markerNumber}`,
@@ -41,8 +40,8 @@ export const VITALS_STRINGS = {
     secondsLeft: (seconds: number) => `${formatCount(seconds, 'second')} left`,
     dial: 'Tap to count',
     tapHints: {
-      hr: 'Tap for each beat, or count in your head.',
-      rr: 'Tap for each breath, or count in your head.',
+      hr: 'Tap for each beat, or count in your head',
+      rr: 'Tap for each breath, or count in your head',
     },
     restart: 'Start over',
     timeIsUp: 'Time is up',

@@ -79,7 +79,7 @@ export function VitalSetRow({ vitalSet, previousInstant }: VitalSetRowProps): Re
     >
       {cells.some(({ value }) => value !== null) && (
         <View className="mt-1.5 border-t border-divider pt-2">
-          <Grid isDense maxColumnCount={3} minColumnWidth={86} inset={30}>
+          <Grid isDense maxColumnCount={3} minColumnWidth={96} inset={30}>
             {cells.map(({ label, value }) => (
               <View key={label} accessible className="pb-1">
                 <Text color="textSecondary">{label}</Text>

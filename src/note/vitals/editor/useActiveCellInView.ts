@@ -3,6 +3,9 @@ import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
 import { useStableCallback } from '../../../ui/useStableCallback';
 
+/** The gap between the rows of a Grid. */
+const ROW_GAP = 8;
+
 interface ActiveCellScrolling {
   scrollRef: RefObject<ScrollView | null>;
   scrollToActiveRow(): void;
@@ -17,7 +20,8 @@ export function useActiveCellInView(rowIndex: number, rowCount: number): ActiveC
   const gridFrame = useRef({ y: 0, height: 0 });
 
   const scrollToActiveRow = useStableCallback(() => {
-    const rowBottom = gridFrame.current.y + (gridFrame.current.height * (rowIndex + 1)) / rowCount;
+    const { y, height } = gridFrame.current;
+    const rowBottom = y + ((height + ROW_GAP) * (rowIndex + 1)) / rowCount - ROW_GAP;
     scrollRef.current?.scrollTo({
       y: Math.max(0, rowBottom - viewportHeight.current),
       animated: false,

@@ -7,7 +7,6 @@ import type { Intervention } from '../../../domain/intervention';
 import { formatInterventionText } from '../../../formatting/formatIntervention';
 import { strings } from '../../../i18n/en';
 import { InlineButton } from '../../../ui/Button';
-import { GroupedCard } from '../../../ui/Card';
 import { SectionHeading } from '../../../ui/Field';
 import { ListContent } from '../../../ui/ScrollContent';
 import { Sheet } from '../../../ui/Sheet';
@@ -43,7 +42,7 @@ function LegendRow({ marker, markerSize }: { marker: Marker; markerSize: number 
   const { openSheet } = useSheets();
   const { markerNumber, interventions } = marker;
   return (
-    <View className="flex-row gap-3 py-3">
+    <View className="flex-row gap-3">
       <MarkerBadge markerNumber={markerNumber} size={markerSize} />
       <View className="flex-1 gap-1.5 pt-0.5">
         {interventions.slice(0, MAX_LISTED_COUNT).map((intervention) => (
@@ -69,16 +68,13 @@ interface MarkerLegendProps {
 }
 
 /** Names the interventions of each marker. Its length does not grow with the log's. */
-export function MarkerLegend({ markers, markerSize }: MarkerLegendProps): ReactElement | null {
-  if (markers.length === 0) return null;
+export function MarkerLegend({ markers, markerSize }: MarkerLegendProps): ReactElement {
   return (
-    <View className="gap-2 pt-4">
+    <View className="gap-2.5 pb-4 pt-3">
       <SectionHeading title={strings.vitals.markers} />
-      <GroupedCard>
-        {markers.map((marker) => (
-          <LegendRow key={marker.markerNumber} marker={marker} markerSize={markerSize} />
-        ))}
-      </GroupedCard>
+      {markers.map((marker) => (
+        <LegendRow key={marker.markerNumber} marker={marker} markerSize={markerSize} />
+      ))}
     </View>
   );
 }

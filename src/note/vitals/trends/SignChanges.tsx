@@ -10,28 +10,32 @@ import { formatReadingTime } from '../../../formatting/formatTrend';
 import { getScreenNotation } from '../../../formatting/vitalsNotation';
 import { strings } from '../../../i18n/en';
 import { useSetting } from '../../../stores/StoresContext';
-import { GroupedCard } from '../../../ui/Card';
-import { SectionHeading } from '../../../ui/Field';
 import { Text } from '../../../ui/Text';
 import { useNoteTimeFormat } from '../../useNoteFormat';
 
-const SIGN_NAMES = ['orientation', 'pupils', 'gcs', 'painScore', 'glucose'] as const;
+/** The signs that have no chart, and whose changes are listed instead. */
+export const LISTED_SIGNS = ['orientation', 'pupils', 'gcs', 'painScore', 'glucose'] as const;
+
+export type ListedSign = (typeof LISTED_SIGNS)[number];
+
 const SIGN_TITLES = { ...strings.observations.names, ...strings.metrics.names };
 const MAX_CHANGE_COUNT = 6;
 
-interface SignRowProps {
-  name: (typeof SIGN_NAMES)[number];
+interface SignChangesProps {
+  name: ListedSign;
   vitalSets: VitalSet[];
 }
 
-function SignRow({ name, vitalSets }: SignRowProps): ReactElement {
+/** The latest value of the sign `name`, and the times at which it changed. */
+export function SignChanges({ name, vitalSets }: SignChangesProps): ReactElement {
   const { formatRecentTime } = useNoteTimeFormat();
   const notation = getScreenNotation(useSetting('tempUnit'));
   const formatValue = (vitalSet: VitalSet): string | null =>
     formatSignValue(name, vitalSet, notation);
   const summary = findLatestValues(vitalSets, formatValue);
   const readingTime = formatReadingTime(summary, formatRecentTime);
-  const previousValue = summary.previous ? strings.trend.from(summary.previous) : null;
+  const { latest, previous } = summary;
+  const previousValue = previous && previous !== latest ? strings.trend.from(previous) : null;
   const changes = sortByRecency(vitalSets)
     .map((vitalSet) => ({ vitalSet, text: formatValue(vitalSet) }))
     .filter(({ text }) => text !== null)
@@ -41,10 +45,10 @@ function SignRow({ name, vitalSets }: SignRowProps): ReactElement {
     <View className="gap-2 py-3">
       <SignSummary
         name={SIGN_TITLES[name]}
-        accessibleName={[SIGN_TITLES[name], summary.latest, readingTime, previousValue]
+        accessibleName={[SIGN_TITLES[name], latest, readingTime, previousValue]
           .filter(Boolean)
           .join(' ')}
-        value={summary.latest ?? null}
+        value={latest ?? null}
         readingTime={readingTime}
         previousValue={previousValue}
       />
@@ -67,22 +71,6 @@ function SignRow({ name, vitalSets }: SignRowProps): ReactElement {
           {strings.vitals.latestChanges(MAX_CHANGE_COUNT, changes.length)}
         </Text>
       )}
-    </View>
-  );
-}
-
-/** The uncharted signs that have a value, each with the times at which it changed. */
-export function SignChanges({ vitalSets }: { vitalSets: VitalSet[] }): ReactElement | null {
-  const names = SIGN_NAMES.filter((name) => vitalSets.some((vitalSet) => vitalSet[name] !== null));
-  if (names.length === 0) return null;
-  return (
-    <View className="gap-2 pt-4">
-      <SectionHeading title={strings.vitals.otherSigns} />
-      <GroupedCard>
-        {names.map((name) => (
-          <SignRow key={name} name={name} vitalSets={vitalSets} />
-        ))}
-      </GroupedCard>
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ListRenderItemInfo } from 'react-native';
 
 import { MAX_LABEL_SCALE } from './labelLayout';
 import { MarkerLegend } from './MarkerLegend';
 import { MetricTrend } from './MetricTrend';
-import { SignChanges } from './SignChanges';
+import { LISTED_SIGNS, SignChanges, type ListedSign } from './SignChanges';
 import { createTimeAxis, getMarkerSize, groupIntoMarkers, listMarkerLines } from './timeAxis';
 import { TimeAxisHeader } from './TimeAxisHeader';
 import type { VitalSet } from '../../../domain/vitalSet';
@@ -21,9 +21,7 @@ const INITIAL_ROW_COUNT = 5;
 /** The index of the time axis among the list's children, where the header has index 0. */
 const STICKY_INDICES = [1];
 
-type TrendRow = 'timeAxis' | MetricGroup | 'signChanges' | 'legend';
-
-const ROWS: TrendRow[] = ['timeAxis', ...METRIC_GROUPS, 'signChanges', 'legend'];
+type TrendRow = 'timeAxis' | MetricGroup | ListedSign | 'legend';
 
 interface TrendListProps {
   vitalSets: VitalSet[];
@@ -42,38 +40,44 @@ export function TrendList({ vitalSets, header, footer }: TrendListProps): ReactE
   const markers = groupIntoMarkers(axis, interventions);
   const markerLines = listMarkerLines(axis, markers);
 
-  function renderRow({ item: row }: { item: TrendRow }): ReactElement {
-    switch (row) {
-      case 'timeAxis':
-        return (
-          <View className="bg-background">
-            <GroupedListRow isFirst isLast={false}>
-              <TimeAxisHeader axis={axis} setTimes={setTimes} markers={markers} />
-            </GroupedListRow>
-          </View>
-        );
-      case 'signChanges':
-        return <SignChanges vitalSets={vitalSets} />;
-      case 'legend':
-        return <MarkerLegend markers={markers} markerSize={getMarkerSize(axis)} />;
-      default:
-        return (
-          <GroupedListRow isFirst={false} isLast={row === METRIC_GROUPS.at(-1)}>
-            <MetricTrend
-              metrics={row}
-              vitalSets={vitalSets}
-              axis={axis}
-              markerLines={markerLines}
-            />
+  const rows: TrendRow[] = [
+    'timeAxis',
+    ...METRIC_GROUPS,
+    ...LISTED_SIGNS.filter((name) => vitalSets.some((vitalSet) => vitalSet[name] !== null)),
+    ...(markers.length > 0 ? ['legend' as const] : []),
+  ];
+
+  function renderRowContent(row: Exclude<TrendRow, 'timeAxis'>): ReactElement {
+    if (row === 'legend')
+      return <MarkerLegend markers={markers} markerSize={getMarkerSize(axis)} />;
+    if (typeof row === 'string') return <SignChanges name={row} vitalSets={vitalSets} />;
+    return (
+      <MetricTrend metrics={row} vitalSets={vitalSets} axis={axis} markerLines={markerLines} />
+    );
+  }
+
+  function renderRow({ item: row, index }: ListRenderItemInfo<TrendRow>): ReactElement {
+    if (row === 'timeAxis')
+      return (
+        <View className="bg-background">
+          <GroupedListRow isFirst isLast={false}>
+            <TimeAxisHeader axis={axis} setTimes={setTimes} markers={markers} />
+            {/* Lies on the next row's divider, and is the edge of the axis once rows scroll under it. */}
+            <View className="absolute inset-x-4 -bottom-px h-px bg-divider" />
           </GroupedListRow>
-        );
-    }
+        </View>
+      );
+    return (
+      <GroupedListRow isFirst={false} isLast={index === rows.length - 1}>
+        {renderRowContent(row)}
+      </GroupedListRow>
+    );
   }
 
   return (
     <ListContent
       gap={0}
-      data={ROWS}
+      data={rows}
       initialNumToRender={INITIAL_ROW_COUNT}
       keyExtractor={String}
       renderItem={renderRow}
