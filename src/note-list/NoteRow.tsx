@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import Flag from 'lucide-react-native/icons/flag';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement, ReactNode } from 'react';
@@ -61,6 +62,7 @@ export function NoteRow({ note }: { note: NoteSummary }): ReactElement {
   const deviceUtcOffsetMinutes = useDeviceUtcOffset();
   const hasFailedSave = useHasFailedSave(note.id);
   const row = describeNoteRow(note, { now, deviceUtcOffsetMinutes, hasFailedSave });
+  const { draftStatus } = row;
   const confirmDeletion = (): void =>
     openSheet(<DeleteNoteSheet noteId={note.id} patientTitle={row.uniqueTitle} />);
 
@@ -93,15 +95,22 @@ export function NoteRow({ note }: { note: NoteSummary }): ReactElement {
         >
           {row.complaint}
         </Text>
-        {row.vitalsAge !== null && (
+        {draftStatus?.outcome && <Detail icon={Flag} text={draftStatus.outcome} tone="strong" />}
+        {draftStatus && (
           <SplitLine>
-            {row.evacuation !== null && <Detail icon={Route} text={row.evacuation} tone="strong" />}
-            <Detail icon={HeartPulse} text={row.vitalsAge} />
+            {draftStatus.urgency && (
+              <Detail icon={Route} text={draftStatus.urgency} tone="strong" />
+            )}
+            <Detail icon={HeartPulse} text={draftStatus.vitalsAge} />
           </SplitLine>
         )}
         <SplitLine>
           <Detail icon={Clock} text={row.times} />
-          {row.numberTag !== null && <Text color="textSecondary">{row.numberTag}</Text>}
+          {row.numberTag !== null && (
+            <Text color="textSecondary" className="ml-auto">
+              {row.numberTag}
+            </Text>
+          )}
         </SplitLine>
         {row.warnings.map((warning) => (
           <Detail key={warning} icon={CircleAlert} text={warning} tone="error" />

@@ -1,5 +1,5 @@
 import type { NoteSummary } from '../domain/note';
-import { formatEvacuationStatus } from '../formatting/formatEvacuation';
+import { formatEvacuationStatus, formatRowUrgency } from '../formatting/formatEvacuation';
 import {
   formatPatientNumberTag,
   formatPatientTitle,
@@ -27,10 +27,8 @@ export interface NoteRowText {
   /** `title` with `numberTag`. */
   uniqueTitle: string;
   complaint: string;
-  /** The outcome and the urgency. Null for a Complete note. */
-  evacuation: string | null;
-  /** "6 min ago" or "No vitals yet". Null for a Complete note. */
-  vitalsAge: string | null;
+  /** Null for a Complete note. `vitalsAge` is "6 min ago" or "No vitals yet". */
+  draftStatus: { outcome: string | null; urgency: string | null; vitalsAge: string } | null;
   /** "Today 13:08 · 1 h 44 min" */
   times: string;
   warnings: string[];
@@ -49,9 +47,13 @@ export function describeNoteRow(note: NoteSummary, context: RowContext): NoteRow
   const isDraft = note.status === 'Draft';
   const uniqueTitle = formatUniquePatientTitle(note, note.patientNumber);
   const complaint = note.chiefComplaint.trim() || noteList.noComplaint;
-  const evacuation = isDraft ? formatEvacuationStatus(note) : null;
   const timeAgo = note.lastVitalsAt === null ? null : formatTimeAgo(note.lastVitalsAt, context.now);
   const spokenVitalsAge = timeAgo === null ? noteList.noVitals : noteList.lastVitals(timeAgo);
+  const draftStatus = {
+    outcome: note.outcome && strings.evacuation.outcomes[note.outcome],
+    urgency: note.urgency && formatRowUrgency(note.urgency),
+    vitalsAge: timeAgo ?? noteList.noVitals,
+  };
   const times = formatTimes(note, context);
   const warnings: string[] = [];
   if (context.hasFailedSave) warnings.push(noteList.hasUnsavedChange);
@@ -62,16 +64,14 @@ export function describeNoteRow(note: NoteSummary, context: RowContext): NoteRow
     numberTag: formatPatientNumberTag(note.patientLabel, note.patientNumber),
     uniqueTitle,
     complaint,
-    evacuation,
-    vitalsAge: isDraft ? (timeAgo ?? noteList.noVitals) : null,
+    draftStatus: isDraft ? draftStatus : null,
     times,
     warnings,
     accessibleName: [
       uniqueTitle,
       strings.statuses[note.status],
       complaint,
-      evacuation,
-      isDraft && spokenVitalsAge,
+      ...(isDraft ? [formatEvacuationStatus(note), spokenVitalsAge] : []),
       times,
       ...warnings,
     ]

@@ -26,7 +26,7 @@ describe('a Draft row', () => {
   it('shows the outcome before the urgency', async () => {
     await renderNotesWithFields({ urgency: 'Emergent', outcome: 'HandedOver' });
 
-    expect(screen.getByText('Handed over · Emergent')).toBeVisible();
+    expect(getButton(/Handed over, Emergent/)).toHaveTextContent(/Handed overEmergent/);
   });
 
   it('names the field of the urgency None', async () => {

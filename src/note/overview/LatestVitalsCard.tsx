@@ -17,7 +17,7 @@ import { useNoteTimeFormat } from '../useNoteFormat';
  * fit moves to the next row whole, so a number does not break.
  */
 const CELL_CLASSES: Partial<Record<SignDisplay['name'], string>> = {
-  spo2: 'min-w-[37%]',
+  spo2: 'min-w-[37%] pr-2',
   bloodPressure: 'min-w-[50%] grow pr-2',
   dbp: 'min-w-[31%] grow pr-2',
   tempC: 'min-w-[38%]',

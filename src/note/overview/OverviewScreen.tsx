@@ -7,46 +7,21 @@ import { LatestVitalsCard } from './LatestVitalsCard';
 import { NoteActions } from './NoteActions';
 import { NoteNotices } from './NoteNotices';
 import { OutcomeCard } from './OutcomeCard';
+import { OverviewHeader } from './OverviewHeader';
 import { PatientCard } from './PatientCard';
 import { SectionTile } from './SectionTile';
 import { SECTIONS } from '../../domain/completion';
-import { formatElapsed } from '../../formatting/formatTime';
 import { strings } from '../../i18n/en';
-import { openNotePage, returnToNoteList } from '../../shell/navigation';
-import { useNote, useNoteId } from '../../stores/NoteContext';
-import { useNow } from '../../stores/StoresContext';
-import { BackButton } from '../../ui/BackButton';
+import { useNote } from '../../stores/NoteContext';
 import { Button } from '../../ui/Button';
 import { ButtonPair, Grid } from '../../ui/Grid';
-import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
-import { HandoffButton } from '../NoteScreen';
 import { OngoingList } from '../plan/OngoingList';
 import { useInterventionSheets } from '../plan/useInterventionSheets';
-import { usePatientHeader } from '../useNoteFormat';
 import { useVitalSetSheets } from '../vitals/useVitalSetSheets';
 
 const { overview } = strings;
-
-function OverviewHeader(): ReactElement {
-  const noteId = useNoteId();
-  const { label: patientTitle, caption } = usePatientHeader();
-  const now = useNow();
-  const statusLine = useNote(
-    ({ status, createdAt, completedAt }) =>
-      `${strings.statuses[status]} · ${formatElapsed(createdAt, completedAt ?? now)}`,
-  );
-  return (
-    <Header
-      label={statusLine}
-      title={patientTitle}
-      caption={caption}
-      leading={<BackButton onPress={returnToNoteList} />}
-      trailing={<HandoffButton onPress={() => openNotePage(noteId, 'handoff')} />}
-    />
-  );
-}
 
 function EntryButtons(): ReactElement {
   const { addVitalSet } = useVitalSetSheets();
@@ -68,7 +43,6 @@ function EntryButtons(): ReactElement {
 export function OverviewScreen(): ReactElement {
   const completedAt = useNote((note) => note.completedAt);
   const outcome = useNote((note) => note.evacuation.outcome);
-
   return (
     <Screen header={<OverviewHeader />} footer={<EntryButtons />}>
       <ScrollContent gap={10}>

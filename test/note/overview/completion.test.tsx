@@ -83,6 +83,12 @@ describe('a Complete note', () => {
     await openSection('Subjective');
     await press('Back');
 
+    expect(screen.queryByText(/Edited after completion/)).toBeNull();
+  });
+
+  it('shows when it was completed', async () => {
+    await renderNote({ seed: fillAndCompleteNote });
+
     expect(screen.getByText('Completed 14:00')).toBeVisible();
   });
 
@@ -92,7 +98,7 @@ describe('a Complete note', () => {
 
     await addHeartRate('88');
 
-    expect(screen.getByText('Completed 14:00 Edited after completion, 14:25')).toBeVisible();
+    expect(screen.getByText('Edited after completion, 14:25')).toBeVisible();
   });
 
   it('lists required data that was removed', async () => {
