@@ -16,3 +16,8 @@ export function joinSentences(parts: (string | null)[]): string {
 export function formatLabeledText(label: string, text: string): string | null {
   return text.trim() === '' ? null : `${label}: ${text}`;
 }
+
+/** Replaces the space after each digit with a no-break space. For the screen, not for shared text. */
+export function joinNumbersToUnits(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}

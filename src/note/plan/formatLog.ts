@@ -7,13 +7,9 @@ import {
   formatOngoingState,
   getCategoryLabel,
 } from '../../formatting/formatIntervention';
+import { joinNumbersToUnits } from '../../formatting/formatText';
 import { formatTimeAgo, type InstantFormatter } from '../../formatting/formatTime';
 import { strings } from '../../i18n/en';
-
-/** Replaces the space after each digit with a no-break space. Not for the provider's text. */
-export function joinNumbersToUnits(text: string): string {
-  return text.replace(/(\d) /g, '$1\u00a0');
-}
 
 /** "In 500 mL, out 250 mL". Empty without fluid entries. */
 export function formatTotalsLabel(totals: FluidTotals): string {
