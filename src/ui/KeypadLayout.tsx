@@ -75,7 +75,7 @@ export function KeypadReadout({
       accessible
       role="status"
       aria-label={[label, caption, text].filter(Boolean).join(', ')}
-      className={`min-h-[68px] items-center justify-center rounded-control border-2 px-1 ${isInvalid ? 'border-danger bg-dangerSubtle' : 'border-accent bg-accentSubtle'}`}
+      className={`min-h-[68px] items-center justify-center rounded-control border-2 px-1 ${caption ? 'pb-1' : ''} ${isInvalid ? 'border-danger bg-dangerSubtle' : 'border-accent bg-accentSubtle'}`}
     >
       {caption && (
         <Text variant="label" color="accent" className="text-center">
