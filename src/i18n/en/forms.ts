@@ -68,7 +68,6 @@ export const FORMS_STRINGS = {
       Declined: 'Declined care or evacuation',
       Died: 'Died',
     },
-    since: (time: string) => `Since ${time}`,
     changes: 'Urgency and mode history',
     changeOutcome: 'Change outcome',
     replacesOutcome: (outcome: string, time: string) =>

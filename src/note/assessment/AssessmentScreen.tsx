@@ -56,7 +56,7 @@ export function AssessmentScreen(): ReactElement {
         }
         ListEmptyComponent={<EmptyListHint>{strings.assessment.empty}</EmptyListHint>}
         ListFooterComponent={
-          <View className="pt-4">
+          <View className="pt-5">
             <NoteTextField name="anticipated" />
           </View>
         }

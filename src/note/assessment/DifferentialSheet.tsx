@@ -13,10 +13,10 @@ import { useNoteCommands } from '../../stores/NoteContext';
 import { Button } from '../../ui/Button';
 import { useCommand } from '../../ui/CommandRunner';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
-import { ScrollContent } from '../../ui/ScrollContent';
 import { Sheet } from '../../ui/Sheet';
 import { useSheets } from '../../ui/SheetHost';
 import { AutosavedTextField } from '../fields/AutosavedTextField';
+import { FormContent } from '../fields/FormContent';
 import { usePatientHeader } from '../useNoteFormat';
 
 const { assessment } = strings;
@@ -78,7 +78,7 @@ export function DifferentialSheet({
         <Button label={strings.common.done} variant="accent" icon={Check} onPress={finishEditing} />
       }
     >
-      <ScrollContent>
+      <FormContent>
         <AutosavedTextField
           isSingleLine
           autoFocus={isNew}
@@ -97,7 +97,7 @@ export function DifferentialSheet({
             onPress={confirmRemoval}
           />
         )}
-      </ScrollContent>
+      </FormContent>
     </Sheet>
   );
 }

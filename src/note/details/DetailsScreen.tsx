@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ChangeableField } from './ChangeableField';
+import { CurrentValuesCard } from './CurrentValuesCard';
 import { QuantityField } from './QuantityField';
 import { SEXES } from '../../domain/fields';
 import { AGE_UNITS, WEIGHT_UNITS } from '../../domain/quantity';
@@ -11,10 +12,10 @@ import { Button } from '../../ui/Button';
 import { createChoices } from '../../ui/ChoiceGroup';
 import { RuledHeading } from '../../ui/Field';
 import { Grid } from '../../ui/Grid';
-import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 import { NoteTextField } from '../fields/AutosavedTextField';
 import { ChoiceField } from '../fields/ChoiceField';
+import { FormContent } from '../fields/FormContent';
 import { TimeField } from '../fields/TimeField';
 import { useNoteField } from '../fields/useNoteField';
 import { NoteScreen } from '../NoteScreen';
@@ -48,6 +49,7 @@ function SexField(): ReactElement {
       label={strings.fields.sex}
       choices={SEX_CHOICES}
       selectedValue={field.value}
+      minColumnWidth={92}
       onSelect={field.setValue}
       onClear={() => field.setValue(null)}
     />
@@ -77,7 +79,8 @@ export function DetailsScreen(): ReactElement {
         />
       }
     >
-      <ScrollContent>
+      <FormContent>
+        <CurrentValuesCard />
         <NoteTextField name="patientLabel" isSingleLine />
         <AgeAndWeightFields />
         <SexField />
@@ -87,7 +90,7 @@ export function DetailsScreen(): ReactElement {
         <ChangeableField name="locationText" />
         <RuledHeading>{strings.details.careGroup}</RuledHeading>
         <ChangeableField name="providerName" />
-      </ScrollContent>
+      </FormContent>
     </NoteScreen>
   );
 }

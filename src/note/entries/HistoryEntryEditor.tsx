@@ -21,6 +21,7 @@ import { Sheet } from '../../ui/Sheet';
 import { useSheets } from '../../ui/SheetHost';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { useClockSetBackNotice } from '../fields/useClockSetBackNotice';
 import { usePatientHeader } from '../useNoteFormat';
 
 interface EntryText {
@@ -71,6 +72,7 @@ export function HistoryEntryEditor({
   const [entry, setEntry] = useState(initialEntry);
   const [issue, setIssue] = useState<ValidationError | null>(null);
   const { isStored, saveEntry } = useEntryPersistence(entry, setIssue);
+  const clockNotice = useClockSetBackNotice();
   const { record } = entry;
   const description = describeHistoryEntry(record);
   const entryText = getEntryText(record);
@@ -89,10 +91,7 @@ export function HistoryEntryEditor({
         <EntryTimeButton instant={record.at} onSet={(at) => setRecord(setEntryTime(record, at))} />
       }
       footer={
-        <>
-          {issue && <Notice isError message={describeEntryIssue(issue, entry)} />}
-          <Button label={strings.common.save} variant="accent" icon={Check} onPress={saveEntry} />
-        </>
+        <Button label={strings.common.save} variant="accent" icon={Check} onPress={saveEntry} />
       }
     >
       <ScrollContent>
@@ -112,6 +111,7 @@ export function HistoryEntryEditor({
             <Text variant="handoff">{description.text}</Text>
           </Card>
         )}
+        {issue ? <Notice isError message={describeEntryIssue(issue, entry)} /> : clockNotice}
         {(record.kind === 'urgencyChange' || record.kind === 'modeChange') && (
           <Text color="textSecondary">{strings.entries.choiceUnaffected}</Text>
         )}

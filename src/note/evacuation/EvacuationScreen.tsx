@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { OutcomeFields } from './OutcomeFields';
@@ -11,12 +12,12 @@ import { useNote } from '../../stores/NoteContext';
 import { GroupedCard } from '../../ui/Card';
 import { createChoices } from '../../ui/ChoiceGroup';
 import { RuledHeading } from '../../ui/Field';
-import { ScrollContent } from '../../ui/ScrollContent';
 import { HistoryEntryEditor } from '../entries/HistoryEntryEditor';
 import { HistoryEntryRow } from '../entries/HistoryEntryRow';
 import { PendingEntryNotices } from '../entries/PendingEntryNotices';
 import { NoteTextField } from '../fields/AutosavedTextField';
 import { ChoiceField } from '../fields/ChoiceField';
+import { FormContent } from '../fields/FormContent';
 import { useNoteField } from '../fields/useNoteField';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
 import { useNoteTimeFormat } from '../useNoteFormat';
@@ -32,7 +33,7 @@ function useSinceText(getCurrent: (note: Note) => CurrentValue<unknown>): string
   const { value, since } = useNote(useShallow(getCurrent));
   const { formatRecentTime } = useNoteTimeFormat();
   if (value === null || since === null) return undefined;
-  return strings.evacuation.since(formatRecentTime(since));
+  return strings.time.since(formatRecentTime(since));
 }
 
 function UrgencyField(): ReactElement {
@@ -71,14 +72,14 @@ function ChangeList(): ReactElement | null {
   const changes = useNote(useShallow((note) => listEntries(note, 'urgencyChange', 'modeChange')));
   if (changes.length === 0) return null;
   return (
-    <>
+    <View className="gap-3">
       <RuledHeading>{strings.evacuation.changes}</RuledHeading>
       <GroupedCard>
         {changes.map((entry) => (
           <HistoryEntryRow key={entry.id} entry={entry} />
         ))}
       </GroupedCard>
-    </>
+    </View>
   );
 }
 
@@ -88,7 +89,7 @@ export function EvacuationScreen(): ReactElement {
       title={strings.sections.evacuation}
       footer={<NextSectionButton section="evacuation" />}
     >
-      <ScrollContent>
+      <FormContent>
         <PendingEntryNotices Editor={HistoryEntryEditor} kinds={['urgencyChange', 'modeChange']} />
         <UrgencyField />
         <ModeField />
@@ -97,7 +98,7 @@ export function EvacuationScreen(): ReactElement {
         <NoteTextField name="destination" isSingleLine />
         <OutcomeFields />
         <ChangeList />
-      </ScrollContent>
+      </FormContent>
     </NoteScreen>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { OutcomeTimeSheet } from './OutcomeTimeSheet';
 import { OUTCOMES, type Outcome } from '../../domain/fields';
@@ -67,16 +68,18 @@ export function OutcomeFields(): ReactElement {
 
   return (
     <>
-      <RuledHeading>{strings.fields.outcome}</RuledHeading>
-      <ChoiceGroup
-        label={strings.fields.outcome}
-        choices={OUTCOME_CHOICES}
-        selectedValue={outcome}
-        maxColumnCount={2}
-        minColumnWidth={140}
-        onSelect={selectOutcome}
-        onClear={clearOutcome}
-      />
+      <View className="gap-3">
+        <RuledHeading>{strings.fields.outcome}</RuledHeading>
+        <ChoiceGroup
+          label={strings.fields.outcome}
+          choices={OUTCOME_CHOICES}
+          selectedValue={outcome}
+          maxColumnCount={2}
+          minColumnWidth={140}
+          onSelect={selectOutcome}
+          onClear={clearOutcome}
+        />
+      </View>
       {outcome !== null && (
         <OptionalTimeField isTimeOfCare label={strings.fields.outcomeAt} field={timeField} />
       )}

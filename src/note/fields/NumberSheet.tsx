@@ -49,6 +49,7 @@ export function NumberSheet<Unit extends NumberUnit>({
   const [unit, setUnit] = useState(quantity?.unit ?? defaultUnit);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const isUnitChanged = quantity !== null && quantity.unit !== unit;
+  const isUnitRejected = errorMessage !== null && unit === null;
   const savedText = quantity && !isUnitChanged ? String(quantity.value) : '';
 
   function handleKey(key: KeypadKey): void {
@@ -80,8 +81,7 @@ export function NumberSheet<Unit extends NumberUnit>({
 
   /** On a small phone, a message leaves room for either the number or the units. */
   function scrollToRejectedInput(): void {
-    if (errorMessage === strings.validation.unitMissing)
-      scrollRef.current?.scrollToEnd({ animated: false });
+    if (isUnitRejected) scrollRef.current?.scrollToEnd({ animated: false });
     else scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
@@ -118,7 +118,7 @@ export function NumberSheet<Unit extends NumberUnit>({
           caption={unit && units.length === 1 ? UNIT_LABELS[unit] : undefined}
           text={keyedText ?? savedText}
           isTextSelected={keyedText === null}
-          isInvalid={errorMessage !== null}
+          isInvalid={errorMessage !== null && !isUnitRejected}
         />
         {units.length > 1 && (
           <SegmentedControl

@@ -135,16 +135,18 @@ export function TimeSheet({
             onPress={() => selection.shiftDays(1)}
           />
         </View>
-        <Grid maxColumnCount={3} minColumnWidth={92}>
-          <Button label={strings.time.now} onPress={selection.selectNow} />
-          {EARLIER_STEPS_MINUTES.map((minutes) => (
-            <Button
-              key={minutes}
-              label={strings.time.minutesEarlier(minutes)}
-              onPress={() => selection.shiftMinutes(-minutes)}
-            />
-          ))}
-        </Grid>
+        <View className="pb-1">
+          <Grid maxColumnCount={3} minColumnWidth={92}>
+            <Button label={strings.time.now} onPress={selection.selectNow} />
+            {EARLIER_STEPS_MINUTES.map((minutes) => (
+              <Button
+                key={minutes}
+                label={strings.time.minutesEarlier(minutes)}
+                onPress={() => selection.shiftMinutes(-minutes)}
+              />
+            ))}
+          </Grid>
+        </View>
         {selectedInstant !== null && <DeviceTimeHint instant={selectedInstant} />}
         {onClear && instant !== null && (
           <Button label={strings.time.clear} variant="dangerOutline" onPress={clearTime} />

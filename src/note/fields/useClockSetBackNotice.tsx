@@ -2,14 +2,19 @@ import type { ReactElement } from 'react';
 
 import type { Note } from '../../domain/note';
 import { isInLaterMinute } from '../../domain/time';
+import { getEntryTime } from '../../domain/timedEntry';
 import { strings } from '../../i18n/en';
 import { useServices } from '../../services/ServicesContext';
 import { useNote } from '../../stores/NoteContext';
 import { Notice } from '../../ui/Notice';
 import { useNoteTimeFormat } from '../useNoteFormat';
 
-function getNewestEntryTime({ createdAt, vitalSets, interventions }: Note): number {
-  return Math.max(createdAt, vitalSets.at(-1)?.takenAt ?? 0, interventions.at(-1)?.at ?? 0);
+function getNewestEntryTime(note: Note): number {
+  const { createdAt, vitalSets, interventions, historyEntries } = note;
+  const lastEntries = [vitalSets, interventions, historyEntries].flatMap(
+    (list) => list.at(-1) ?? [],
+  );
+  return Math.max(createdAt, ...lastEntries.map(getEntryTime));
 }
 
 /** Returns null unless the phone's clock is earlier than the note's newest entry. */

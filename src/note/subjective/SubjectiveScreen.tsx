@@ -7,9 +7,9 @@ import { strings } from '../../i18n/en';
 import { Button } from '../../ui/Button';
 import { RuledHeading } from '../../ui/Field';
 import { ButtonPair } from '../../ui/Grid';
-import { ScrollContent } from '../../ui/ScrollContent';
 import { NoteTextField } from '../fields/AutosavedTextField';
 import { ChoiceField } from '../fields/ChoiceField';
+import { FormContent } from '../fields/FormContent';
 import { OptionalTimeField } from '../fields/TimeField';
 import { useNoteField } from '../fields/useNoteField';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
@@ -63,7 +63,7 @@ export function SubjectiveScreen(): ReactElement {
       title={strings.sections.subjective}
       footer={<NextSectionButton section="subjective" />}
     >
-      <ScrollContent>
+      <FormContent>
         <NoteTextField name="chiefComplaint" isRequired />
         <MechanismField />
         <NoteTextField name="positionFound" />
@@ -77,7 +77,7 @@ export function SubjectiveScreen(): ReactElement {
         <NoteTextField name="lastIntake" />
         <NoteTextField name="events" />
         <NoteTextField name="notes" />
-      </ScrollContent>
+      </FormContent>
     </NoteScreen>
   );
 }

@@ -71,6 +71,12 @@ describe.each([
     );
   });
 
+  it('states since when the current value holds', async () => {
+    await renderDetails({ '13:30': 'Second', '13:50': 'Third' });
+
+    expect(screen.getByText(/^Since /)).toHaveTextContent('Since 13:50');
+  });
+
   it('edits an entry', async () => {
     const { readNote } = await renderDetails({ '13:30': 'Second' });
 

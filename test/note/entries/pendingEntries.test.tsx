@@ -12,7 +12,7 @@ import {
   renderAllListRows,
   selectRadio,
 } from '../../support/actions';
-import { enterMetric, openVitalSets, shareHandoff } from '../../support/flows';
+import { enterMetric, shareHandoff } from '../../support/flows';
 import { renderNote } from '../../support/renderApp';
 
 const PENDING_SET_MESSAGE = 'An unsaved vital set exists and is not included.';
@@ -171,7 +171,8 @@ it('leaves no pending entry if the sheet is closed with nothing entered', async 
 
 it('leaves a stored set unchanged while an edit of it is pending', async () => {
   const app = await renderNote({ seed: fillRequiredFields });
-  await openVitalSets();
+  await press(/^Vitals, /);
+  await press('Sets (1)', 'tab');
   await press(/^Edit/);
   await press('Delete digit');
 
