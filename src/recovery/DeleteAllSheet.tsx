@@ -29,9 +29,10 @@ function DeletionScope(): ReactElement {
   return (
     <View className="gap-1 rounded-card bg-dangerSubtle p-4">
       <Text variant="label" color="danger">
-        {labels.scope(noteCount)}
+        {keptFileCount > 0
+          ? labels.scopeWithKeptFiles(noteCount, keptFileCount)
+          : labels.scope(noteCount)}
       </Text>
-      {keptFileCount > 0 && <Text>{labels.keptFiles(keptFileCount)}</Text>}
       <Text>{labels.body}</Text>
     </View>
   );

@@ -60,8 +60,8 @@ it('says that a period has no notes', async () => {
     },
   });
 
-  expect(screen.getByText('No notes were started in this period.')).toBeVisible();
-  expect(getButton('Share 0 notes')).toBeDisabled();
+  expect(screen.getByText('None started in this period.')).toBeVisible();
+  expect(getButton('Nothing to share')).toBeDisabled();
 });
 
 it('says that a kept file is not included', async () => {

@@ -29,8 +29,9 @@ export const APP_STRINGS = {
       'Notes are not backed up, and they do not move to a new phone. Deleting Talus deletes them.',
     sharingTitle: 'You choose what leaves',
     sharingBody: 'Talus uses no network. To keep notes elsewhere, share them as text.',
-    visibilityTitle: 'Your phone’s lock is the lock',
-    visibilityBody: 'Talus has no passcode of its own. The app switcher shows the open screen.',
+    visibilityTitle: 'No passcode of its own',
+    visibilityBody:
+      'Anyone who can unlock this phone can read the notes. The app switcher shows the open screen.',
     files: 'Notes file in use',
     filesBody: 'Talus kept a file that had a problem. The list shows one file at a time.',
     fileName: (fileNumber: number) => `File ${fileNumber}`,
@@ -44,13 +45,14 @@ export const APP_STRINGS = {
     periodWithCount: (period: string, count: number) => `${period} (${count})`,
     since: (date: string) => `Since ${date}`,
     allNotes: 'From the first note on',
-    contents: 'Each in full, oldest first, with patient details.',
-    emptyPeriod: 'No notes were started in this period.',
+    contents: 'In full, oldest first.',
+    emptyPeriod: 'None started in this period.',
     emptyTitle: 'No notes to share',
     emptyBody: 'Once you have notes, you can hand them in together from here.',
     keptFilesOmitted: (count: number) =>
       `The notes in ${formatCount(count, 'kept file')} are not included.`,
-    shareNotes: (count: number) => `Share ${formatCount(count, 'note')}`,
+    shareNotes: (count: number) =>
+      count === 0 ? 'Nothing to share' : `Share ${formatCount(count, 'note')}`,
     partsBody: (partCount: number) =>
       `The text is too long to share at once, so it is in ${partCount} parts of whole notes.`,
     part: (position: number, total: number) => `Part ${position} of ${total}`,
@@ -66,8 +68,8 @@ export const APP_STRINGS = {
     title: 'Delete all notes?',
     scope: (noteCount: number | null) =>
       `Erases ${noteCount === null ? 'every note' : formatCount(noteCount, 'note')} from this phone`,
-    keptFiles: (count: number) =>
-      `It also erases ${formatCount(count, 'kept file')}, with every note in ${count === 1 ? 'it' : 'them'}.`,
+    scopeWithKeptFiles: (noteCount: number | null, keptFileCount: number) =>
+      `Erases ${noteCount === null ? 'this file' : formatCount(noteCount, 'note')}, plus every note in ${formatCount(keptFileCount, 'kept file')}`,
     body: 'Your settings are kept. This cannot be undone.',
     confirmationWord: 'DELETE',
     confirmationField: 'Type DELETE to confirm',
@@ -92,9 +94,9 @@ export const APP_STRINGS = {
     },
     continueTitle: 'With a patient now?',
     continueBody: 'Record in a new file. This one is kept, and Settings can switch back to it.',
-    copyTitle: 'Your open note comes with you',
+    copyTitle: 'Your work comes with you',
     copyBody:
-      'It is copied into the new file with its unsaved changes, as is any other note that has some. The rest stay in this file, and Settings can switch back to it.',
+      'Any open note is copied into the new file with its unsaved changes. The others stay in this file, and Settings can switch back to it.',
     continueInNewFile: 'Continue in a new file',
     continueInFile: (fileNumber: number) => `Continue in file ${fileNumber}`,
     switchFailed: 'Could not switch files',

@@ -42,7 +42,7 @@ export const SCENARIOS: Scenario[] = [
         await setSqlFailure(app, CORRUPT_WRITES);
         await app.tapControl('Retry');
       }),
-      defineState('recovery', 'Your open note', (app) => app.tapControl('Use another file')),
+      defineState('recovery', 'Your work comes', (app) => app.tapControl('Use another file')),
       defineState('switch', 'Could not switch files', async (app) => {
         await setSqlFailure(app, DISK_FULL_WRITES);
         await app.tapControl('Continue in a new file');
@@ -86,7 +86,7 @@ export const SCENARIOS: Scenario[] = [
         await setSqlFailure(app, null);
         await app.tapButtons('Continue in a new file', 'Settings');
       }),
-      defineState('kept-file-delete-all', 'It also erases', (app) =>
+      defineState('kept-file-delete-all', 'plus every note', (app) =>
         app.tapControl('Delete all notes'),
       ),
       defineState('kept-file-switch', 'Could not switch files', async (app) => {

@@ -21,7 +21,7 @@ export const SCENARIOS: Scenario[] = [
         await app.getControl(/^Share 1 of/).click();
         await app.readSharedText();
       }),
-      defineState('share-empty-period', 'No notes were started', async (app) => {
+      defineState('share-empty-period', 'None started', async (app) => {
         await app.tapButtons('Close', 'Close');
         await app.executeSql('UPDATE notes SET created_at = created_at - 864000000');
         await app.tapControl(/^Share notes/);
