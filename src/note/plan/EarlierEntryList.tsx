@@ -5,9 +5,9 @@ import { Keyboard, View } from 'react-native';
 
 import { getCategoryIcon } from './categoryIcons';
 import { listEarlierEntries, type EarlierEntry } from './earlierEntries';
-import { joinNumbersToUnits } from './formatLog';
 import type { Intervention } from '../../domain/intervention';
 import { getCategoryLabel } from '../../formatting/formatIntervention';
+import { joinNumbersToUnits } from '../../formatting/formatText';
 import { formatTimeAgo } from '../../formatting/formatTime';
 import { strings } from '../../i18n/en';
 import { useNote } from '../../stores/NoteContext';

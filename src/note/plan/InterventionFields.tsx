@@ -1,11 +1,11 @@
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 
-import { joinNumbersToUnits } from './formatLog';
 import { changeResponseText } from './responseTime';
 import type { Intervention } from '../../domain/intervention';
 import { TEXT_LIMITS } from '../../domain/limits';
 import { hasContent } from '../../domain/text';
+import { joinNumbersToUnits } from '../../formatting/formatText';
 import { strings } from '../../i18n/en';
 import { useServices } from '../../services/ServicesContext';
 import { useNote } from '../../stores/NoteContext';
