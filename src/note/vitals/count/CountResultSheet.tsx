@@ -9,7 +9,7 @@ import { KEYED_SIGNS } from '../../../domain/metrics';
 import { findNumberIssue } from '../../../domain/number';
 import { describeNumberIssue } from '../../../formatting/formatIssue';
 import { strings } from '../../../i18n/en';
-import { Button, IconButton } from '../../../ui/Button';
+import { Button } from '../../../ui/Button';
 import { ButtonPair } from '../../../ui/Grid';
 import { applyKeypadKey, Keypad, type KeypadKey } from '../../../ui/Keypad';
 import { KeypadLayout, KeypadReadout } from '../../../ui/KeypadLayout';
@@ -67,13 +67,6 @@ export function CountResultSheet({ session, tapCount }: CountResultSheetProps): 
       {...usePatientHeader()}
       isFullHeight
       title={count.titles[metric]}
-      trailing={
-        <IconButton
-          label={count.restart}
-          icon={RotateCcw}
-          onPress={() => replaceSheet(session.restartSheet)}
-        />
-      }
       footer={
         <ButtonPair>
           <Button label={strings.common.cancel} onPress={closeSheet} />
@@ -97,6 +90,11 @@ export function CountResultSheet({ session, tapCount }: CountResultSheetProps): 
             {statusText}
           </Text>
         </View>
+        <Button
+          label={count.restart}
+          icon={RotateCcw}
+          onPress={() => replaceSheet(session.restartSheet)}
+        />
       </KeypadLayout>
     </Sheet>
   );

@@ -14,7 +14,6 @@ import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
 import { useNoteTimeFormat } from '../../useNoteFormat';
 
-const MAX_DOT_COUNT = 24;
 const MAX_SPOKEN_READING_COUNT = 6;
 const DASH_PATTERNS: Partial<Record<Metric, number[]>> = { dbp: [7, 5] };
 
@@ -35,12 +34,15 @@ export function TrendChart({ seriesList, axis, markerLines }: TrendChartProps): 
   const { formatRecentTime } = useNoteTimeFormat();
   const formatValue = (value: number): string =>
     formatReading(seriesList[0].metric, value, tempUnit);
-  const { height, edgeValues, pointLists, labels } = layOutChart(seriesList, axis, formatValue);
+  const { height, edgeValues, pointLists, isDense, labels } = layOutChart(
+    seriesList,
+    axis,
+    formatValue,
+  );
   const [data, secondData] = pointLists.map((points) =>
     points.map(({ x, value }) => ({ x, value, labelComponent: renderNoLabel })),
   );
   const [dashPattern, secondDashPattern] = seriesList.map(({ metric }) => DASH_PATTERNS[metric]);
-  const isDense = pointLists.some((points) => points.length > MAX_DOT_COUNT);
 
   const describeSeries = ({ metric, readings }: Series): string =>
     strings.vitals.chartSummary(

@@ -12,6 +12,8 @@ import { AVPU_LEVELS } from '../../../domain/vitalSet';
 
 /** For all series of a chart together. gifted-charts mounts several views for each point. */
 const MAX_POINT_COUNT = 60;
+/** A series with more points is dense: it has no dots, and labels only at its ends and extremes. */
+const MAX_SPARSE_POINT_COUNT = 24;
 const PLOT_HEIGHTS = { single: 40, paired: 64 };
 export const POINT_RADIUS = 5;
 
@@ -41,6 +43,7 @@ export interface ChartLayout {
   edgeValues: ValueRange;
   /** The points of each series. */
   pointLists: ChartPoint[][];
+  isDense: boolean;
   labels: ValueLabel[];
 }
 
@@ -69,9 +72,9 @@ export function downsampleReadings(readings: Reading[], maxCount: number): Readi
   return readings.filter((reading) => retainedReadings.has(reading));
 }
 
-/** The last point, the extremes, the first point, and then all from the last backwards. */
-function sortByLabelPriority(points: ChartPoint[]): ChartPoint[] {
-  const newestFirst = [...points].reverse();
+/** In priority order: the last point, the extremes, the first point, and the rest backwards. */
+function listLabeledPoints(points: ChartPoint[], isDense: boolean): ChartPoint[] {
+  const newestFirst = isDense ? [] : [...points].reverse();
   return [...points.slice(-1), ...findExtremes(points), ...points.slice(0, 1), ...newestFirst];
 }
 
@@ -104,11 +107,12 @@ export function layOutChart(
     })),
   );
 
+  const isDense = pointLists.some((points) => points.length > MAX_SPARSE_POINT_COUNT);
   const pointBoxes = pointLists
     .flat()
     .map(({ x, y }) => ({ left: x, top: y, width: 0, height: 0 }));
   const candidateLabels = pointLists.flatMap((points, seriesIndex) =>
-    sortByLabelPriority(points).map(({ x, y, value }) => {
+    listLabeledPoints(points, isDense).map(({ x, y, value }) => {
       const text = formatValue(value);
       const top = seriesIndex === 0 ? y - topMargin : y + POINT_RADIUS;
       return { text, box: createLabelBox([text], x, top, axis) };
@@ -122,6 +126,7 @@ export function layOutChart(
 
   return {
     pointLists,
+    isDense,
     labels: labels.sort((first, second) => first.box.left - second.box.left),
     height: topMargin + plotHeight + bottomMargin,
     edgeValues: { min: min - bottomMargin * valuePerPoint, max: max + topMargin * valuePerPoint },

@@ -4,6 +4,8 @@ export const MAX_LABEL_SCALE = 1.3;
 const LINE_HEIGHT = 24;
 /** The width of the widest digit of the `label` variant. */
 const CHARACTER_WIDTH = 11.5;
+/** Shorter labels take this width too, so that two neighbors do not read as one number. */
+const MIN_CHARACTER_COUNT = 3;
 
 export interface LabelBox {
   left: number;
@@ -29,7 +31,7 @@ export function createLabelBox(
   top: number,
   frame: ChartFrame,
 ): LabelBox {
-  const characterCount = Math.max(...lines.map((line) => line.length));
+  const characterCount = Math.max(MIN_CHARACTER_COUNT, ...lines.map((line) => line.length));
   const width = Math.ceil(characterCount * CHARACTER_WIDTH * frame.labelScale) + 2;
   const left = Math.max(0, Math.min(x - width / 2, frame.width - width));
   return { left, top, width, height: lines.length * getLabelHeight(frame) };

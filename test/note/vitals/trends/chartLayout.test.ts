@@ -70,8 +70,14 @@ describe('layOutChart', () => {
     expect(labels.map(({ text }) => text)).toEqual(['128', '80', '120', '78', '104', '70']);
   });
 
+  it('labels only the ends and the extremes of a dense series', () => {
+    const values = Array.from({ length: 50 }, (_, index) => (index === 25 ? 190 : 80 + index));
+
+    expect(layOutValues(values).labels.map(({ text }) => text)).toEqual(['80', '190', '129']);
+  });
+
   it('omits labels that would overlap, but not that of the last point', () => {
-    const { labels } = layOutValues([...Array(29).fill(100), 101]);
+    const { labels } = layOutValues([...Array(19).fill(100), 101]);
 
     const gaps = labels.slice(1).map(({ box }, index) => box.left - labels[index].box.left);
 
