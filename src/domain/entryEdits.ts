@@ -62,7 +62,12 @@ function lowerFutureSortTimes(note: Note, now: number, cutoff: number): Note {
   );
 }
 
-/** After `entry` was added or deleted, a region is resolved if its latest entry is a resolution. */
+function getLatestRegionEntryId(note: Note, entry: TimedEntry): string | undefined {
+  if (!isRegionEntry(entry)) return undefined;
+  return listRegionEntries(note.historyEntries, entry.region).at(-1)?.id;
+}
+
+/** After a change to `entry`, its region is resolved if the latest entry is a resolution. */
 function updateRegionState(note: Note, entry: TimedEntry): Note {
   if (!isRegionEntry(entry)) return note;
   const latestEntry = listRegionEntries(note.historyEntries, entry.region).at(-1);
@@ -86,7 +91,8 @@ export function saveEntry(note: Note, entry: TimedEntry, now: number, openedAt =
   const isNew = !findEntry(note, entry.id);
   const base = isNew ? lowerFutureSortTimes(note, now, Math.min(now, openedAt)) : note;
   const saved = { ...deletePendingEntry(base, entry.id), ...putEntryInList(base, entry) };
-  return isNew ? updateRegionState(saved, entry) : saved;
+  const isReordered = getLatestRegionEntryId(note, entry) !== getLatestRegionEntryId(saved, entry);
+  return isNew || isReordered ? updateRegionState(saved, entry) : saved;
 }
 
 export function deleteEntry(note: Note, entryId: string): Note {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_NOW } from '../../fakes/fakeClock';
-import { enterText, getButton, press } from '../../support/actions';
-import { RECHECK, renderLegFinding } from './renderExam';
+import { enterDigits, enterText, getButton, getRadio, press } from '../../support/actions';
+import { RECHECK, renderLegFinding, RESOLUTION } from './renderExam';
 
 it('appends a timed text and overwrites nothing', async () => {
   const { readNote } = await renderLegFinding([RECHECK]);
@@ -44,4 +44,16 @@ it('deletes a recheck after confirmation', async () => {
   await press('Delete entry');
 
   expect((await readNote()).historyEntries).toEqual([]);
+});
+
+it('returns the region to Findings when a recheck is moved after the resolution', async () => {
+  await renderLegFinding([RECHECK, RESOLUTION]);
+  await press('13:40, Foot cold');
+
+  await press('Time, 13:40');
+  await enterDigits('1355');
+  await press('Set time');
+  await press('Save');
+
+  expect(getRadio('Left leg: Findings')).toBeChecked();
 });
