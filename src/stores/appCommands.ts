@@ -7,6 +7,8 @@ export interface AppCommands extends Pick<SettingsState, 'updateSettings'> {
   /** Loads the settings and opens the database. */
   startApp(): void;
   enterForeground(): void;
+  /** Reads the clock now, without waiting for the next minute. */
+  refreshClock(): void;
   /** Saves all input and stops the clock. */
   leaveForeground(): Promise<void>;
   /** Also erases the remnants of deleted notes. After a failure, the next call tries again. */
@@ -63,6 +65,7 @@ export function createAppCommands(
     retrySaving,
     leaveForeground,
     enterForeground: startTicking,
+    refreshClock: startTicking,
 
     startApp() {
       void loadSettings();

@@ -1,5 +1,4 @@
 import { COMPACT_WORDING, SPOKEN_WORDING } from './radioWording';
-import { formatCount } from '../formatCount';
 
 export const RADIO_STRINGS = {
   radio: {
@@ -32,7 +31,8 @@ export const RADIO_STRINGS = {
     correctedSubject: (subject: string) => `Corr. ${subject}`,
     replacedSubject: (subject: string) => `Wrong, ${subject}`,
     title: 'Short messages',
-    summary: (count: number) => `${formatCount(count, 'message')}. Share each in turn.`,
+    summary: (count: number) =>
+      count === 1 ? '1 message.' : `${count} messages. Share each in turn.`,
     share: (position: number, total: number) => `Share ${position} of ${total}`,
     size: (length: number, limit: number) => `${length}/${limit}`,
     opened: 'Opened',

@@ -5,7 +5,7 @@ import { formatOrdinal } from '../formatOrdinal';
 /** The wording of a report that is read aloud. */
 export const SPOKEN_WORDING = {
   patient: (patientNumber: number): string => `Patient ${patientNumber}`,
-  incidentPosition: (position: number, total: number): string => `${position} of ${total}`,
+  incidentPosition: (position: number, total: number): string => `${position} of ${total} patients`,
   provider: (name: string): string => `From ${name}`,
   update: 'Update',
   nothingNew: (time: string): string => `Nothing new since ${time}`,
@@ -50,6 +50,8 @@ export const SPOKEN_WORDING = {
     anticipated: 'Anticipated problems',
     reasons: "Provider's reasons",
   },
+  /** The lead reads this field without its label. */
+  conditionsLabel: '',
   noteStarted: 'Recording started',
   incidentLocation: 'Incident location',
   firstProvider: 'First provider',
@@ -118,7 +120,6 @@ export type RadioWording = typeof SPOKEN_WORDING;
 export const COMPACT_WORDING: RadioWording = {
   ...SPOKEN_WORDING,
   patient: (patientNumber) => `Pt${patientNumber}`,
-  incidentPosition: (position, total) => `Patient ${position} of ${total} in this incident`,
   subjectAt: (subject, time) => `${subject} ${time}`,
   correction: (subject) => `Correction, ${subject}`,
   fields: {
@@ -133,6 +134,7 @@ export const COMPACT_WORDING: RadioWording = {
     reasons: 'Reasons',
   },
   modes: { ...SPOKEN_WORDING.modes, Undecided: 'mode TBD' },
+  conditionsLabel: 'Conditions',
   evacuation: 'Evac',
   sexesAfterAge: { Female: ' F', Male: ' M', Other: ', sex other' },
   age: {

@@ -104,13 +104,14 @@ export function listOngoingStatements(context: RadioContext): Statement[] {
   });
 }
 
-/** "in 1500 mL, out 250 mL", since the first fluid entry. */
+/** "In 1500 mL, out 250 mL", since the first fluid entry. */
 export function listFluidTotalStatements(context: RadioContext): Statement[] {
   const { note, wording, formatInstant } = context;
   const firstFluid = note.interventions.find(isFluid);
   if (!firstFluid) return [];
   const label = wording.since(wording.fluidTotals, formatInstant(firstFluid.at));
-  const text = formatFluidTotals(sumFluids(note.interventions));
+  const totals = formatFluidTotals(sumFluids(note.interventions));
+  const text = totals.charAt(0).toUpperCase() + totals.slice(1);
   return [{ label, subject: wording.fluidTotals, text }];
 }
 

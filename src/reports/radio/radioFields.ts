@@ -71,18 +71,23 @@ export function formatField(name: RadioFieldName, context: RadioContext): string
   return hasContent(text) ? text : null;
 }
 
+function getFieldLabel(name: RadioFieldName, { note, wording }: RadioContext): string {
+  // Until it is entered, incidentAt is the time at which recording started.
+  if (name === 'incidentAt' && !note.isIncidentTimeEntered) return wording.noteStarted;
+  return name === 'conditions' ? wording.conditionsLabel : wording.fields[name];
+}
+
 /** One statement per filled field of `names`. */
 export function listFieldStatements(names: RadioFieldName[], context: RadioContext): Statement[] {
   const { note, wording } = context;
   return names.flatMap((name) => {
     const text = formatField(name, context);
     if (text === null) return [];
-    // Until it is entered, incidentAt is the time at which recording started.
-    const isDefaultTime = name === 'incidentAt' && !note.isIncidentTimeEntered;
     const isKey = name === 'chiefComplaint' && listFilledDifferentials(note).length === 0;
     return {
       heading: FIELD_PARTS[name] === 'history' ? wording.historyHeading : wording.patientHeading,
-      label: isDefaultTime ? wording.noteStarted : wording.fields[name],
+      label: getFieldLabel(name, context),
+      subject: wording.fields[name],
       text,
       isKey,
       isMovable: !isKey,

@@ -75,7 +75,7 @@ export const SCENARIOS: Scenario[] = [
         await fillToLimit(app, 'reasons', 'conditions', 'destination', 'handoverTo');
       }),
       defineState('handoff', 'Share as text', (app) => app.tapControl('Handoff summary')),
-      defineState('radio', 'Age and sex', (app) => app.tapControl('Radio', 'tab')),
+      defineState('radio', /report at/, (app) => app.tapControl('Radio', 'tab')),
       defineState('timeline', 'Note started', (app) => app.tapControl('Timeline', 'tab')),
       defineState('overview', 'Latest vitals', (app) => app.tapControl('Back')),
       defineState('delete-note', 'Delete this note?', (app) => app.tapControl('Delete')),

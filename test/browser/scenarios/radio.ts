@@ -63,7 +63,7 @@ export const SCENARIOS: Scenario[] = [
         await app.launchApp('/?samples');
         await app.tapControl('Scene report');
       }),
-      defineState('scene-messages', /Share each in turn/, (app) => app.tapControl('Messages')),
+      defineState('scene-messages', 'Short messages', (app) => app.tapControl('Messages')),
     ],
   },
 ];

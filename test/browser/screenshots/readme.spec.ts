@@ -20,7 +20,7 @@ const README_SCENARIO: Scenario = {
     ),
     defineState('exam', '9 of 13', (app) => app.tapButtons('Back', /^Exam/)),
     defineState('handoff', 'Share as text', (app) => app.tapButtons('Back', 'Handoff summary')),
-    defineState('radio', 'Age and sex', (app) => app.tapControl('Radio', 'tab')),
+    defineState('radio', /report at/, (app) => app.tapControl('Radio', 'tab')),
   ],
 };
 

@@ -134,7 +134,7 @@ describe('news', () => {
       saveCare(time, 'Tea', { category: 'FluidIn', volumeMl: 250 });
 
     expect(listNews([saveFluid('18:00')], [saveFluid('18:40')]).at(-1)).toBe(
-      'Fluid totals since 18:00 | in 500 mL.',
+      'Fluid totals since 18:00 | In 500 mL.',
     );
   });
 

@@ -22,5 +22,5 @@ export function BatchNotice({ batch }: { batch: MessageBatch }): ReactElement {
     messages.batchProgress(countOpenedMessages(batch), batch.messages.length),
     ...(hasChangedSinceBatch(note, batch) ? [messages.batchOutdated] : []),
   ];
-  return <Notice icon={Clock} message={sentences.join(' ')} />;
+  return <Notice icon={Clock} message={sentences.join('\n')} />;
 }

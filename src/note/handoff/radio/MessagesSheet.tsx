@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { BatchNotice } from './BatchNotice';
 import { MarkReportedButton } from './MarkReportedButton';
 import { MessageList } from './MessageList';
+import { useRadioInput } from './useRadioInput';
 import type { MarkListenerProps } from './useReportMarking';
-import { getAsciiNotation } from '../../../formatting/vitalsNotation';
 import { strings } from '../../../i18n/en';
 import {
   countOpenedMessages,
@@ -20,7 +20,6 @@ import { ButtonPair } from '../../../ui/Grid';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { usePatientHeader } from '../../useNoteFormat';
-import { useHandoffInput } from '../useHandoffInput';
 
 /** Shows the fixed batch if the note has one. Until then, the messages follow the note and the clock. */
 export function MessagesSheet({
@@ -29,7 +28,7 @@ export function MessagesSheet({
 }: MarkListenerProps & { scope: ReportScope }): ReactElement {
   const { createId } = useServices();
   const { getNote, stageEdit } = useNoteCommands();
-  const input = useHandoffInput(getAsciiNotation);
+  const input = useRadioInput();
   const batch = input.note.messageBatch;
   const messages = batch?.messages ?? createUnopenedMessages(buildMessages(input, scope));
 

@@ -6,8 +6,8 @@ import { BatchNotice } from './BatchNotice';
 import { MarkReportedButton } from './MarkReportedButton';
 import { MessagesSheet } from './MessagesSheet';
 import { ScriptView } from './ScriptView';
+import { useRadioInput } from './useRadioInput';
 import type { ReportMark } from './useReportMarking';
-import { getScreenNotation } from '../../../formatting/vitalsNotation';
 import { strings } from '../../../i18n/en';
 import { buildScript, type ReportScope } from '../../../reports/radio/radioText';
 import { useNoteCommands } from '../../../stores/NoteContext';
@@ -19,7 +19,6 @@ import { Notice } from '../../../ui/Notice';
 import { useSheets } from '../../../ui/SheetHost';
 import { NoteScreen } from '../../NoteScreen';
 import { useNoteTimeFormat } from '../../useNoteFormat';
-import { useHandoffInput } from '../useHandoffInput';
 
 const { radio } = strings;
 
@@ -45,7 +44,7 @@ function UndoNotice({ mark }: { mark: ReportMark }): ReactElement {
 
 /** `tabs` is the handoff's tab control. */
 export function RadioTab({ tabs }: { tabs: ReactElement }): ReactElement {
-  const input = useHandoffInput(getScreenNotation);
+  const input = useRadioInput();
   const { openSheet } = useSheets();
   const { formatRecentTime } = useNoteTimeFormat();
   const [scope, setScope] = useState<ReportScope>('update');

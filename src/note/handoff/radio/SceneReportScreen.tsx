@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { MessageList } from './MessageList';
 import { ScriptView } from './ScriptView';
 import { useOtherNotes } from './useOtherNotes';
-import { getScreenNotation } from '../../../formatting/vitalsNotation';
+import { useRadioInput } from './useRadioInput';
 import { strings } from '../../../i18n/en';
 import { createUnopenedMessages, setMessageOpened } from '../../../reports/radio/messageBatch';
 import { buildSceneMessages, buildSceneScript } from '../../../reports/radio/radioText';
@@ -20,7 +20,6 @@ import { useSheets } from '../../../ui/SheetHost';
 import { Text } from '../../../ui/Text';
 import { useWakeLock } from '../../../ui/useWakeLock';
 import { usePatientHeader } from '../../useNoteFormat';
-import { useHandoffInput } from '../useHandoffInput';
 
 const { scene } = strings;
 
@@ -41,7 +40,7 @@ function SceneMessagesSheet({ texts }: { texts: string[] }): ReactElement {
 }
 
 export function SceneReportScreen(): ReactElement {
-  const input = useHandoffInput(getScreenNotation);
+  const input = useRadioInput();
   const { state, retry } = useOtherNotes();
   const { openSheet } = useSheets();
   const { caption } = usePatientHeader();

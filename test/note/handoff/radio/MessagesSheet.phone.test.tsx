@@ -34,6 +34,15 @@ describe('sharing', () => {
     ]);
   });
 
+  it('takes its time from a clock that was just changed', async () => {
+    const app = await renderRadioTab();
+    app.services.clock.advanceMinutes(20);
+
+    await press('Messages');
+
+    expect(screen.getByText(/^Pt1 14:20 \(1/)).toBeVisible();
+  });
+
   it('shares while the database rejects writes', async () => {
     const app = await renderRadioTab({ conditions: LONG_CONDITIONS });
     app.services.driver.injectFailure('write');
@@ -66,9 +75,7 @@ describe('the batch', () => {
     await press('Messages');
     await press('Share 2 of 2');
 
-    expect(app.services.share.messages.at(-1)).toMatch(
-      /^Pt1 14:00 \(2\/2\) .*Allergies: Bees/,
-    );
+    expect(app.services.share.messages.at(-1)).toMatch(/^Pt1 14:00 \(2\/2\) .*Allergies: Bees/);
   });
 
   it('states its age, its progress and that the note has changed', async () => {
