@@ -58,7 +58,7 @@ export function DisclaimerScreen(): ReactElement {
         <Card tone="deep" className="mt-1 grow justify-between gap-3 overflow-hidden p-5">
           <ContourLines />
           <View className="flex-row items-center gap-2">
-            <BrandMark size={isShort ? 40 : 56} />
+            <BrandMark isOnDeep size={isShort ? 40 : 56} />
             <Text variant="heading" color="onDeepAccent">
               {strings.common.appName}
             </Text>

@@ -54,7 +54,7 @@ export function SettingsScreen(): ReactElement {
           <LinkRow
             icon={ScrollText}
             title={labels.disclaimer}
-            subtitle={strings.disclaimer.documentationTitle}
+            subtitle={labels.disclaimerSummary}
             onPress={() => openSheet(<DisclaimerSheet />)}
           />
         </GroupedCard>

@@ -5,7 +5,13 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { useColors } from './theme';
 import mark from '../../assets/images/mark.json';
 
-export function BrandMark({ size }: { size: number }): ReactElement {
+interface BrandMarkProps {
+  size: number;
+  /** On a deep card, the mark has no tile of its own. */
+  isOnDeep?: boolean;
+}
+
+export function BrandMark({ size, isOnDeep }: BrandMarkProps): ReactElement {
   const colors = useColors();
   return (
     <View aria-hidden>
@@ -14,7 +20,7 @@ export function BrandMark({ size }: { size: number }): ReactElement {
           width={mark.boxSize}
           height={mark.boxSize}
           rx={mark.boxSize / 4}
-          fill={colors.markBackground}
+          fill={isOnDeep ? 'none' : colors.markBackground}
         />
         <Path
           d={mark.path}

@@ -6,6 +6,7 @@ import { View, type ViewProps } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useLayout } from './useLayout';
 
 const TONE_CLASSES = {
   surface: 'border border-divider bg-surface',
@@ -146,12 +147,13 @@ interface StatementRowProps {
 }
 
 export function StatementRow({ icon, title, body }: StatementRowProps): ReactElement {
+  const { isLargeText } = useLayout();
   return (
-    <View className="flex-row gap-3.5 py-4">
+    <View className={`gap-3.5 py-4 ${isLargeText ? '' : 'flex-row'}`}>
       <View className="h-12 w-12 items-center justify-center rounded-full bg-accentSubtle">
         <Icon icon={icon} color="accent" size={24} />
       </View>
-      <View className="flex-1 gap-0.5">
+      <View className={`gap-0.5 ${isLargeText ? '' : 'flex-1'}`}>
         <Text variant="label">{title}</Text>
         <Text color="textSecondary">{body}</Text>
       </View>

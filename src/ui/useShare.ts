@@ -8,6 +8,7 @@ import { useServices } from '../services/ServicesContext';
  * Returns an event handler that runs `buildText` as a command and opens the share sheet with the
  * result. A failure of either is shown in the pinned notice, whose Retry builds the text again.
  * A null result shares nothing. Success is never reported, because the app cannot know it.
+ * `onShareFailed` is called when the share sheet rejects.
  */
 export function useShare<Parameters extends unknown[] = []>(
   buildText: (...parameters: Parameters) => Promise<string | null> | string | null,

@@ -19,6 +19,7 @@ export const APP_STRINGS = {
     temperature: 'Temperature',
     defaultProvider: 'Your name or initials',
     disclaimer: 'Disclaimer',
+    disclaimerSummary: 'What Talus is for',
     data: 'Your data',
     noteCount: (count: number) => formatCount(count, 'note'),
     noNoteCount: 'Notes',
@@ -69,7 +70,7 @@ export const APP_STRINGS = {
     scope: (noteCount: number | null) =>
       `Erases ${noteCount === null ? 'every note' : formatCount(noteCount, 'note')} from this phone`,
     scopeWithKeptFiles: (noteCount: number | null, keptFileCount: number) =>
-      `Erases ${noteCount === null ? 'this file' : formatCount(noteCount, 'note')}, plus every note in ${formatCount(keptFileCount, 'kept file')}`,
+      `Erases ${noteCount === null ? 'this file' : formatCount(noteCount, 'note')}, plus every note in ${formatCount(keptFileCount, 'kept file').replace(' ', '\u00a0')}`,
     body: 'Your settings are kept. This cannot be undone.',
     confirmationWord: 'DELETE',
     confirmationField: 'Type DELETE to confirm',
@@ -105,7 +106,7 @@ export const APP_STRINGS = {
       corrupt: 'File is damaged.',
       diskFull: 'Storage is full.',
       newerVersion: 'It needs a newer Talus.',
-      unknown: null,
+      unknown: '',
     },
     useAnotherFile: 'Use another file',
     newFile: 'New file',
