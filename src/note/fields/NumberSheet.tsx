@@ -1,15 +1,13 @@
-import Check from 'lucide-react-native/icons/check';
 import { useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
+import { KeypadFooter } from './KeypadFooter';
 import { VOLUME_RANGE_ML } from '../../domain/limits';
 import { findNumberIssue, parseKeypadNumber } from '../../domain/number';
 import { QUANTITY_RANGES, type AgeUnit, type WeightUnit } from '../../domain/quantity';
 import { describeNumberIssue } from '../../formatting/formatIssue';
 import { strings } from '../../i18n/en';
-import { Button } from '../../ui/Button';
 import { createChoices } from '../../ui/ChoiceGroup';
-import { ButtonPair } from '../../ui/Grid';
 import { applyKeypadKey, Keypad, type KeypadKey } from '../../ui/Keypad';
 import { KeypadLayout, KeypadReadout } from '../../ui/KeypadLayout';
 import { Notice } from '../../ui/Notice';
@@ -79,32 +77,16 @@ export function NumberSheet<Unit extends NumberUnit>({
     closeSheet();
   }
 
-  /** On a small phone, a message leaves room for either the number or the units. */
-  function scrollToRejectedInput(): void {
-    if (isUnitRejected) scrollRef.current?.scrollToEnd({ animated: false });
-    else scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }
-
   return (
     <Sheet
       {...usePatientHeader()}
       title={label}
       onDismiss={keyedText ? submitNumber : closeSheet}
-      footer={
-        <ButtonPair>
-          <Button label={strings.common.cancel} onPress={closeSheet} />
-          <Button
-            label={strings.common.save}
-            variant="accent"
-            icon={Check}
-            onPress={submitNumber}
-          />
-        </ButtonPair>
-      }
+      footer={<KeypadFooter submitLabel={strings.common.save} onSubmit={submitNumber} />}
     >
       <KeypadLayout
         scrollRef={scrollRef}
-        onViewportLayout={scrollToRejectedInput}
+        onViewportLayout={() => scrollRef.current?.scrollTo({ y: 0, animated: false })}
         message={errorMessage && <Notice isError message={errorMessage} />}
         keypad={
           <Keypad
@@ -113,21 +95,26 @@ export function NumberSheet<Unit extends NumberUnit>({
           />
         }
       >
-        <KeypadReadout
-          label={label}
-          caption={unit && units.length === 1 ? UNIT_LABELS[unit] : undefined}
-          text={keyedText ?? savedText}
-          isTextSelected={keyedText === null}
-          isInvalid={errorMessage !== null && !isUnitRejected}
-        />
-        {units.length > 1 && (
-          <SegmentedControl
-            label={strings.number.unit}
-            choices={createChoices<Unit>(units, UNIT_LABELS)}
-            selectedValue={unit}
-            onSelect={selectUnit}
-          />
-        )}
+        {/* Two units fit beside the number, where a message on a small phone hides neither. */}
+        <View className={`gap-2 ${units.length === 2 ? 'flex-row items-center' : ''}`}>
+          <View className="shrink grow">
+            <KeypadReadout
+              label={label}
+              caption={unit && units.length === 1 ? UNIT_LABELS[unit] : undefined}
+              text={keyedText ?? savedText}
+              isTextSelected={keyedText === null}
+              isInvalid={errorMessage !== null && !isUnitRejected}
+            />
+          </View>
+          {units.length > 1 && (
+            <SegmentedControl
+              label={strings.number.unit}
+              choices={createChoices<Unit>(units, UNIT_LABELS)}
+              selectedValue={unit}
+              onSelect={selectUnit}
+            />
+          )}
+        </View>
       </KeypadLayout>
     </Sheet>
   );

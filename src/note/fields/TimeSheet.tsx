@@ -1,9 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 
+import { KeypadFooter } from './KeypadFooter';
 import { TimeGapSheet } from './TimeGapSheet';
 import { useClockSetBackNotice } from './useClockSetBackNotice';
 import { useTimeSelection } from './useTimeSelection';
@@ -15,7 +15,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useNote } from '../../stores/NoteContext';
 import { useDeviceUtcOffset, useNow } from '../../stores/StoresContext';
 import { Button, IconButton } from '../../ui/Button';
-import { ButtonPair, Grid } from '../../ui/Grid';
+import { Grid } from '../../ui/Grid';
 import { Keypad } from '../../ui/Keypad';
 import { KeypadLayout, KeypadReadout } from '../../ui/KeypadLayout';
 import { Notice } from '../../ui/Notice';
@@ -102,12 +102,7 @@ export function TimeSheet({
       {...usePatientHeader()}
       title={label}
       onDismiss={selection.hasInput ? submitTime : closeSheet}
-      footer={
-        <ButtonPair>
-          <Button label={strings.common.cancel} onPress={closeSheet} />
-          <Button label={strings.time.set} variant="accent" icon={Check} onPress={submitTime} />
-        </ButtonPair>
-      }
+      footer={<KeypadFooter submitLabel={strings.time.set} onSubmit={submitTime} />}
     >
       <KeypadLayout
         scrollRef={scrollRef}
