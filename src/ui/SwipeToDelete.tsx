@@ -14,7 +14,7 @@ const ACTION_WIDTH = 112;
 const TIMING = { duration: 160 };
 
 /**
- * Swiping left reveals a Delete button, which is mounted only while the row is moved aside.
+ * A left swipe on a row of a card reveals a Delete button, mounted only while the row is aside.
  * ReanimatedSwipeable keeps its actions mounted at opacity 0, where Android's screen reader finds a
  * Delete button behind every row, and its pan worklet cannot read the input lock.
  */
@@ -50,27 +50,25 @@ export function SwipeToDelete({
   return (
     <GestureDetector gesture={swipe}>
       <View collapsable={false} className="overflow-hidden">
-        <Animated.View
-          style={[{ flexDirection: 'row', marginRight: isRevealed ? -ACTION_WIDTH : 0 }, rowStyle]}
-        >
-          <View className="flex-1">{children}</View>
-          {isRevealed && (
-            <View className="py-1 pl-2" style={{ width: ACTION_WIDTH }}>
-              <Touchable
-                aria-label={strings.common.delete}
-                className="grow items-center justify-center gap-1 rounded-control bg-danger"
-                onPress={() => {
-                  setRowOpen(false);
-                  onDelete();
-                }}
-              >
-                <Icon icon={Trash} color="onDanger" size={26} />
-                <Text variant="label" color="onDanger" maxFontSizeMultiplier={1.5}>
-                  {strings.common.delete}
-                </Text>
-              </Touchable>
-            </View>
-          )}
+        {isRevealed && (
+          <View className="absolute inset-y-0 right-0 py-2 pl-2" style={{ width: ACTION_WIDTH }}>
+            <Touchable
+              aria-label={strings.common.delete}
+              className="grow items-center justify-center gap-1 rounded-control bg-danger"
+              onPress={() => {
+                setRowOpen(false);
+                onDelete();
+              }}
+            >
+              <Icon icon={Trash} color="onDanger" size={26} />
+              <Text variant="label" color="onDanger" maxFontSizeMultiplier={1.5}>
+                {strings.common.delete}
+              </Text>
+            </Touchable>
+          </View>
+        )}
+        <Animated.View style={rowStyle}>
+          <View className="bg-surface">{children}</View>
         </Animated.View>
       </View>
     </GestureDetector>
