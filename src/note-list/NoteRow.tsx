@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { describeNoteRow } from './describeNoteRow';
 import type { NoteSummary } from '../domain/note';
 import { hasContent } from '../domain/text';
+import { joinNumbersToUnits } from '../formatting/formatText';
 import { strings } from '../i18n/en';
 import { DeleteNoteSheet } from '../note/DeleteNoteSheet';
 import { openNote } from '../shell/navigation';
@@ -41,7 +42,7 @@ function Detail({ icon, text, tone = 'plain' }: DetailProps): ReactElement {
     <View className="max-w-full flex-row items-center gap-1.5">
       <Icon icon={icon} color={iconColor} size={20} />
       <Text {...textProps} className="shrink">
-        {text}
+        {joinNumbersToUnits(text)}
       </Text>
     </View>
   );
@@ -80,7 +81,7 @@ export function NoteRow({ note }: { note: NoteSummary }): ReactElement {
       >
         <SplitLine>
           <Text variant="heading" className="max-w-full">
-            {row.title}
+            {joinNumbersToUnits(row.title)}
           </Text>
           {note.status === 'Complete' ? (
             <Badge label={strings.statuses.Complete} tone="subtle" icon={Check} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { describeLatestVitals, type SignDisplay } from './latestVitals';
 import { sortByRecency } from '../../domain/timedEntry';
+import { joinNumbersToUnits } from '../../formatting/formatText';
 import { formatTimeAgo } from '../../formatting/formatTime';
 import { strings } from '../../i18n/en';
 import { openNotePage } from '../../shell/navigation';
@@ -10,6 +11,7 @@ import { useNote, useNoteId } from '../../stores/NoteContext';
 import { useNow, useSetting } from '../../stores/StoresContext';
 import { CardButton } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { useLayout } from '../../ui/useLayout';
 import { useNoteTimeFormat } from '../useNoteFormat';
 
 /**
@@ -75,6 +77,7 @@ export function LatestVitalsCard(): ReactElement | null {
   const tempUnit = useSetting('tempUnit');
   const now = useNow();
   const { formatRecentTime } = useNoteTimeFormat();
+  const { isLargeText } = useLayout();
   const latestSet = sortByRecency(vitalSets).at(-1);
   if (!latestSet) return null;
 
@@ -98,10 +101,10 @@ export function LatestVitalsCard(): ReactElement | null {
           {title}
         </Text>
         <Text color="onDeepSecondary" className="max-w-full">
-          {timeAgo}
+          {joinNumbersToUnits(timeAgo)}
         </Text>
       </View>
-      <View className="flex-row flex-wrap gap-y-2">
+      <View className={`flex-row flex-wrap gap-y-2 ${isLargeText ? 'gap-x-4' : ''}`}>
         {primarySigns.map((sign) => (
           <PrimarySign key={sign.name} sign={sign} />
         ))}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { formatPatientNumberTag, formatPatientTitle } from '../../formatting/formatPatient';
+import { joinNumbersToUnits } from '../../formatting/formatText';
 import { formatElapsed } from '../../formatting/formatTime';
 import { strings } from '../../i18n/en';
 import { openNotePage, returnToNoteList } from '../../shell/navigation';
@@ -25,7 +26,7 @@ export function OverviewHeader(): ReactElement {
   );
   const title = useNote(({ details, patientNumber }) =>
     appendDetail(
-      formatPatientTitle(details, patientNumber),
+      joinNumbersToUnits(formatPatientTitle(details, patientNumber)),
       formatPatientNumberTag(details.patientLabel, patientNumber),
     ),
   );
