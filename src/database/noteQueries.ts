@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import * as v from 'valibot';
 
 import { parseRow } from './parseRow';
@@ -15,7 +15,7 @@ import {
   subjectives,
   vitalSets,
 } from './schema';
-import type { Database } from './session';
+import { cachePerDatabase, type Database } from './session';
 import { NOTE_HEADER_SCHEMA, selectOtherPatients } from './summaryQueries';
 import { AMENDMENT_SCHEMA } from '../domain/amendment';
 import { DIFFERENTIAL_SCHEMA } from '../domain/differential';
@@ -35,51 +35,73 @@ const METADATA_SCHEMA = v.object({
   unitemizedEditAt: v.optional(v.nullable(v.number()), null),
 });
 
-async function selectRows(database: Database, noteId: string) {
-  const [groups] = await database
+const NOTE_ID = sql.placeholder('noteId');
+
+const getNoteQueries = cachePerDatabase((database) => ({
+  groups: database
     .select()
     .from(notes)
     .innerJoin(subjectives, eq(subjectives.noteId, notes.id))
     .innerJoin(assessments, eq(assessments.noteId, notes.id))
     .innerJoin(planExtras, eq(planExtras.noteId, notes.id))
     .innerJoin(evacuations, eq(evacuations.noteId, notes.id))
-    .where(eq(notes.id, noteId));
+    .where(eq(notes.id, NOTE_ID))
+    .prepare(),
+  findings: database.select().from(examFindings).where(eq(examFindings.noteId, NOTE_ID)).prepare(),
+  vitalSets: database
+    .select()
+    .from(vitalSets)
+    .where(eq(vitalSets.noteId, NOTE_ID))
+    .orderBy(vitalSets.entryOrder)
+    .prepare(),
+  interventions: database
+    .select()
+    .from(interventions)
+    .where(eq(interventions.noteId, NOTE_ID))
+    .orderBy(interventions.entryOrder)
+    .prepare(),
+  differentials: database
+    .select()
+    .from(differentials)
+    .where(eq(differentials.noteId, NOTE_ID))
+    .orderBy(differentials.order)
+    .prepare(),
+  pendingEntries: database
+    .select()
+    .from(pendingEntries)
+    .where(eq(pendingEntries.noteId, NOTE_ID))
+    .orderBy(pendingEntries.entryOrder)
+    .prepare(),
+  items: database
+    .select()
+    .from(noteItems)
+    .where(eq(noteItems.noteId, NOTE_ID))
+    .orderBy(noteItems.entryOrder)
+    .prepare(),
+}));
+
+/** The queries start together, so that their round trips to the SQLite thread overlap. */
+async function selectRows(database: Database, noteId: string) {
+  const queries = getNoteQueries(database);
+  const [[groups], findings, vitalSets, interventions, differentials, pendingEntries, items] =
+    await Promise.all([
+      queries.groups.all({ noteId }),
+      queries.findings.all({ noteId }),
+      queries.vitalSets.all({ noteId }),
+      queries.interventions.all({ noteId }),
+      queries.differentials.all({ noteId }),
+      queries.pendingEntries.all({ noteId }),
+      queries.items.all({ noteId }),
+    ]);
   if (!groups) return null;
-  return {
-    note: {
-      ...groups.subjectives,
-      ...groups.assessments,
-      ...groups.plan_extras,
-      ...groups.evacuations,
-      ...groups.notes,
-    },
-    findings: await database.select().from(examFindings).where(eq(examFindings.noteId, noteId)),
-    vitalSets: await database
-      .select()
-      .from(vitalSets)
-      .where(eq(vitalSets.noteId, noteId))
-      .orderBy(vitalSets.entryOrder),
-    interventions: await database
-      .select()
-      .from(interventions)
-      .where(eq(interventions.noteId, noteId))
-      .orderBy(interventions.entryOrder),
-    differentials: await database
-      .select()
-      .from(differentials)
-      .where(eq(differentials.noteId, noteId))
-      .orderBy(differentials.order),
-    pendingEntries: await database
-      .select()
-      .from(pendingEntries)
-      .where(eq(pendingEntries.noteId, noteId))
-      .orderBy(pendingEntries.entryOrder),
-    items: await database
-      .select()
-      .from(noteItems)
-      .where(eq(noteItems.noteId, noteId))
-      .orderBy(noteItems.entryOrder),
+  const note = {
+    ...groups.subjectives,
+    ...groups.assessments,
+    ...groups.plan_extras,
+    ...groups.evacuations,
+    ...groups.notes,
   };
+  return { note, findings, vitalSets, interventions, differentials, pendingEntries, items };
 }
 
 type NoteRows = NonNullable<Awaited<ReturnType<typeof selectRows>>>;

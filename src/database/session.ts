@@ -26,6 +26,18 @@ export function createDatabase(connection: SqlConnection): Database {
   );
 }
 
+/** Calls `prepareQueries` once for each database, because Drizzle builds SQL slower than it runs. */
+export function cachePerDatabase<Queries>(
+  prepareQueries: (database: Database) => Queries,
+): (database: Database) => Queries {
+  const cache = new WeakMap<Database, Queries>();
+  return (database) => {
+    const queries = cache.get(database) ?? prepareQueries(database);
+    cache.set(database, queries);
+    return queries;
+  };
+}
+
 export function createDatabaseSession(connection: SqlConnection): DatabaseSession {
   const database = createDatabase(connection);
   let queueTail: Promise<unknown> = Promise.resolve();
