@@ -11,6 +11,7 @@ import { createChoices } from '../../ui/ChoiceGroup';
 import { applyKeypadKey, Keypad, type KeypadKey } from '../../ui/Keypad';
 import { KeypadLayout, KeypadReadout } from '../../ui/KeypadLayout';
 import { Notice } from '../../ui/Notice';
+import { PinnedRegion } from '../../ui/PinnedRegion';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
 import { useSheets } from '../../ui/SheetHost';
@@ -95,26 +96,28 @@ export function NumberSheet<Unit extends NumberUnit>({
           />
         }
       >
-        {/* Two units fit beside the number, where a message on a small phone hides neither. */}
-        <View className={`gap-2 ${units.length === 2 ? 'flex-row items-center' : ''}`}>
-          <View className="shrink grow">
-            <KeypadReadout
-              label={label}
-              caption={unit && units.length === 1 ? UNIT_LABELS[unit] : undefined}
-              text={keyedText ?? savedText}
-              isTextSelected={keyedText === null}
-              isInvalid={errorMessage !== null && !isUnitRejected}
-            />
+        <PinnedRegion>
+          {/* Two units fit beside the number, where a message on a small phone hides neither. */}
+          <View className={`gap-2 ${units.length === 2 ? 'flex-row items-center' : ''}`}>
+            <View className="shrink grow">
+              <KeypadReadout
+                label={label}
+                caption={unit && units.length === 1 ? UNIT_LABELS[unit] : undefined}
+                text={keyedText ?? savedText}
+                isTextSelected={keyedText === null}
+                isInvalid={errorMessage !== null && !isUnitRejected}
+              />
+            </View>
+            {units.length > 1 && (
+              <SegmentedControl
+                label={strings.number.unit}
+                choices={createChoices<Unit>(units, UNIT_LABELS)}
+                selectedValue={unit}
+                onSelect={selectUnit}
+              />
+            )}
           </View>
-          {units.length > 1 && (
-            <SegmentedControl
-              label={strings.number.unit}
-              choices={createChoices<Unit>(units, UNIT_LABELS)}
-              selectedValue={unit}
-              onSelect={selectUnit}
-            />
-          )}
-        </View>
+        </PinnedRegion>
       </KeypadLayout>
     </Sheet>
   );

@@ -19,6 +19,7 @@ import { Grid } from '../../ui/Grid';
 import { Keypad } from '../../ui/Keypad';
 import { KeypadLayout, KeypadReadout } from '../../ui/KeypadLayout';
 import { Notice } from '../../ui/Notice';
+import { PinnedRegion } from '../../ui/PinnedRegion';
 import { Sheet } from '../../ui/Sheet';
 import { useSheets } from '../../ui/SheetHost';
 import { usePatientHeader } from '../useNoteFormat';
@@ -109,27 +110,29 @@ export function TimeSheet({
         message={errorMessage ? <Notice isError message={errorMessage} /> : clockNotice}
         keypad={<Keypad onKey={selection.applyKey} />}
       >
-        <View className="flex-row items-center gap-2">
-          <IconButton
-            label={strings.time.previousDay}
-            icon={ChevronLeft}
-            onPress={() => selection.shiftDays(-1)}
-          />
-          <View className="flex-1">
-            <KeypadReadout
-              label={strings.time.title}
-              caption={selection.dayText}
-              text={selection.timeText}
-              isTextSelected={selection.isTextSelected}
-              isInvalid={errorMessage !== null}
+        <PinnedRegion>
+          <View className="flex-row items-center gap-2">
+            <IconButton
+              label={strings.time.previousDay}
+              icon={ChevronLeft}
+              onPress={() => selection.shiftDays(-1)}
+            />
+            <View className="flex-1">
+              <KeypadReadout
+                label={strings.time.title}
+                caption={selection.dayText}
+                text={selection.timeText}
+                isTextSelected={selection.isTextSelected}
+                isInvalid={errorMessage !== null}
+              />
+            </View>
+            <IconButton
+              label={strings.time.nextDay}
+              icon={ChevronRight}
+              onPress={() => selection.shiftDays(1)}
             />
           </View>
-          <IconButton
-            label={strings.time.nextDay}
-            icon={ChevronRight}
-            onPress={() => selection.shiftDays(1)}
-          />
-        </View>
+        </PinnedRegion>
         <View className="pb-1">
           <Grid maxColumnCount={3} minColumnWidth={92}>
             <Button label={strings.time.now} onPress={selection.selectNow} />
