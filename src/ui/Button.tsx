@@ -1,10 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useColors } from './theme';
 import { Touchable } from './Touchable';
 import { useLayout } from './useLayout';
 
@@ -30,7 +28,6 @@ interface ButtonProps {
   accessibleName?: string;
   accessibilityHint?: string;
   disabled?: boolean;
-  isBusy?: boolean;
 }
 
 export function Button({
@@ -38,21 +35,17 @@ export function Button({
   variant = 'outline',
   icon,
   accessibleName = label,
-  isBusy,
   ...props
 }: ButtonProps): ReactElement {
   const { className, color } = props.disabled ? DISABLED_APPEARANCE : VARIANTS[variant];
   const { isNarrow } = useLayout();
-  const colors = useColors();
   return (
     <Touchable
       aria-label={accessibleName}
-      aria-busy={isBusy}
       className={`min-h-button flex-row items-center justify-center gap-1.5 rounded-[30px] border px-2 py-1 ${className}`}
       {...props}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isNarrow && !isBusy && <Icon icon={icon} color={color} />}
+      {icon && !isNarrow && <Icon icon={icon} color={color} />}
       <Text variant="label" color={color} className="shrink text-center">
         {label}
       </Text>

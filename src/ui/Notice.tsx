@@ -7,10 +7,8 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import type { Action } from './useAction';
 import { useAnnouncement } from './useAnnouncement';
 import { useLayout } from './useLayout';
-import { strings } from '../i18n/en';
 
 /** The `numberOfLines` of a message. It is undefined, and so unlimited, by default. */
 export const NoticeLineLimitContext = createContext<number | undefined>(undefined);
@@ -56,21 +54,5 @@ export function Notice({ message, isError = false, icon, action }: NoticeProps):
         </Touchable>
       )}
     </View>
-  );
-}
-
-interface FailureNoticeProps extends Pick<Action<[]>, 'hasFailed' | 'retry'> {
-  message?: string;
-}
-
-/** Renders nothing unless `hasFailed` is true. */
-export function FailureNotice({
-  hasFailed,
-  retry,
-  message = strings.common.saveFailed,
-}: FailureNoticeProps): ReactElement | null {
-  if (!hasFailed) return null;
-  return (
-    <Notice isError message={message} action={{ label: strings.common.retry, onPress: retry }} />
   );
 }
