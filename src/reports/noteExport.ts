@@ -1,5 +1,3 @@
-import { formatHandoffText } from './handoffText';
-import type { ReportInput } from './reportInput';
 import { strings } from '../i18n/en';
 
 /** Android passes shared text between apps in a buffer of limited size. */
@@ -30,11 +28,10 @@ function groupByLength(texts: string[], maxLength: number): string[][] {
 }
 
 /**
- * The full notes of `inputs`, in order, as one text or as numbered parts. A note is never split,
+ * `texts`, each a full note, in order, as one text or as numbered parts. A note is never split,
  * so a part exceeds `MAX_PART_LENGTH` only if its one note does.
  */
-export function formatNoteExport(inputs: ReportInput[]): string[] {
-  const texts = inputs.map(formatHandoffText);
+export function formatNoteExport(texts: string[]): string[] {
   const groups = groupByLength(texts, MAX_PART_LENGTH);
   if (groups.length <= 1) return groups.map((group) => group.join(NOTE_SEPARATOR));
   const maxHeadingLength = formatPartHeading(texts.length, texts.length).length;

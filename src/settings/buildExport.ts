@@ -15,17 +15,13 @@ interface ExportOptions extends Pick<ReportInput, 'notation' | 'now'> {
 }
 
 /** Null if the note cannot be read or formatted. */
-async function readReportInput(
+async function readNoteText(
   noteId: string,
   { readNotes, ...options }: ExportOptions,
-): Promise<ReportInput | null> {
+): Promise<string | null> {
   try {
     const [result] = await readNotes([noteId]);
-    if (!result) return null;
-    const input = { ...result, ...options };
-    // A stored value that makes formatting throw would otherwise fail the whole export.
-    formatHandoffText(input);
-    return input;
+    return result ? formatHandoffText({ ...result, ...options }) : null;
   } catch {
     return null;
   }
@@ -33,15 +29,15 @@ async function readReportInput(
 
 /** Omits each note that is unreadable, and ends the last part with their count. */
 export async function buildExport(noteIds: string[], options: ExportOptions): Promise<NoteExport> {
-  const inputs: ReportInput[] = [];
+  const texts: string[] = [];
   for (const noteId of noteIds) {
-    const input = await readReportInput(noteId, options);
-    if (input) inputs.push(input);
+    const text = await readNoteText(noteId, options);
+    if (text !== null) texts.push(text);
   }
-  const unreadableNoteCount = noteIds.length - inputs.length;
+  const unreadableNoteCount = noteIds.length - texts.length;
   const omissionLine =
     unreadableNoteCount > 0 ? `\n\n${strings.noteExport.unreadableNotes(unreadableNoteCount)}` : '';
-  const parts = formatNoteExport(inputs).map((part, index, { length }) =>
+  const parts = formatNoteExport(texts).map((part, index, { length }) =>
     index === length - 1 ? part + omissionLine : part,
   );
   return { parts, unreadableNoteCount };

@@ -17,7 +17,10 @@ async function storeVitalSet(input: InputCounter, values: string[]) {
   await input.tapControl('Save set');
 }
 
-test(`the reference task takes at most ${MAX_REFERENCE_INPUT_COUNT} inputs`, async ({ app, page }) => {
+test(`the reference task takes at most ${MAX_REFERENCE_INPUT_COUNT} inputs`, async ({
+  app,
+  page,
+}) => {
   await app.launchApp();
   const input = new InputCounter(app);
 
@@ -70,7 +73,8 @@ test(`a reassessment takes at most ${MAX_REASSESSMENT_INPUT_COUNT} inputs`, asyn
   await recordReportedPatient(app);
   const input = new InputCounter(app);
 
-  for (const name of ['Add vitals', ...'112', 'Next', ...'22', 'More signs']) await input.tapControl(name);
+  for (const name of ['Add vitals', ...'112', 'Next', ...'22', 'More signs'])
+    await input.tapControl(name);
   await input.tapControl('A+Ox3', 'radio');
   await input.tapControl('Unequal', 'radio');
   await input.tapControl('Save set');

@@ -1,7 +1,7 @@
 import { strings } from '../../src/i18n/en';
 
 const ADVICE_OR_JUDGMENT =
-  /\b(?:should|ought|recommend|suggest|advis|advice|consider|diagnos|(?:ab)?normal|(?:un)?stable|critical|danger|warning|elevated|too (?:high|low|fast|slow)|improv|worse|deteriorat|concern|healthy|severe|reassess|administer|dose|mg\b|e\.g\.|for example|such as|brady|tachy|hypo|hyper|fever|shock)/i;
+  /\b(?:should|ought|recommend|suggest|advis|advice|consider|diagnos|(?:ab)?normal|(?:un)?stable|critical|danger|warning|elevated|too (?:high|low|fast|slow)|improv|worse|deteriorat|concern|healthy|severe|reassess|administer|dose|mg\b(?!\/dL)|e\.g\.|for example|such as|brady|tachy|hypo|hyper|fever|shock)/i;
 
 /** Returns [key path, text] pairs. A template is called with placeholder arguments. */
 function listTexts(value, path) {

@@ -13,7 +13,7 @@ it('has no part for no notes', () => {
 });
 
 it('is one unnumbered text for notes within the limit', () => {
-  expect(formatNoteExport(buildInputs(3, 10))).toEqual([
+  expect(formatNoteExport(buildInputs(3, 10).map(formatHandoffText))).toEqual([
     expect.stringMatching(/^SOAP NOTE.*Patient 1.*Patient 2.*Patient 3/s),
   ]);
 });
@@ -21,12 +21,14 @@ it('is one unnumbered text for notes within the limit', () => {
 it('gives a note above the limit a part of its own', () => {
   const inputs = [...buildInputs(1, MAX_PART_LENGTH), ...buildInputs(1, 10)];
 
-  expect(formatNoteExport(inputs)[0]).toBe(`PART 1 OF 2\n\n${formatHandoffText(inputs[0])}`);
+  expect(formatNoteExport(inputs.map(formatHandoffText))[0]).toBe(
+    `PART 1 OF 2\n\n${formatHandoffText(inputs[0])}`,
+  );
 });
 
 describe('for notes that exceed the limit together', () => {
   const inputs = buildInputs(100, 2000);
-  const parts = formatNoteExport(inputs);
+  const parts = formatNoteExport(inputs.map(formatHandoffText));
 
   it('numbers the parts', () => {
     expect(parts.map((part) => part.split('\n')[0])).toEqual([

@@ -8,7 +8,6 @@ import { InterventionRow } from './InterventionRow';
 import { createLogRows, type LogRow } from './logRows';
 import { OngoingCards } from './OngoingCards';
 import { useInterventionSheets } from './useInterventionSheets';
-import { useSavedRowInView } from './useSavedRowInView';
 import { sumFluids } from '../../domain/interventionSummary';
 import { strings } from '../../i18n/en';
 import { useNote } from '../../stores/NoteContext';
@@ -20,6 +19,7 @@ import { SectionHeading } from '../../ui/Field';
 import { ButtonPair } from '../../ui/Grid';
 import { ListContent } from '../../ui/ScrollContent';
 import { PendingEntryNotices } from '../entries/PendingEntryNotices';
+import { useSavedRowInView } from '../entries/useSavedRowInView';
 import { NoteTextField } from '../fields/AutosavedTextField';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
 import { useNoteTimeFormat } from '../useNoteFormat';
@@ -97,7 +97,7 @@ export function PlanScreen(): ReactElement {
   const utcOffsetMinutes = useNote((note) => note.utcOffsetMinutes);
   const rows = createLogRows(interventions, utcOffsetMinutes);
   const isMultiDay = rows.filter(({ isFirstOfDay }) => isFirstOfDay).length > 1;
-  const scrollProps = useSavedRowInView(rows);
+  const scrollProps = useSavedRowInView<LogRow>(rows.map(({ intervention }) => intervention));
   return (
     <NoteScreen title={strings.sections.plan} footer={<PlanFooter />}>
       <ListContent

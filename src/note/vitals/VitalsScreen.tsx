@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TrendList } from './trends/TrendList';
-import { useSavedRowInView } from './useSavedRowInView';
 import { useVitalSetSheets } from './useVitalSetSheets';
 import { VitalSetEditor } from './VitalSetEditor';
 import { VitalSetRow } from './VitalSetRow';
@@ -18,6 +17,7 @@ import { Notice } from '../../ui/Notice';
 import { ListContent, ScrollContent } from '../../ui/ScrollContent';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { PendingEntryNotices } from '../entries/PendingEntryNotices';
+import { useSavedRowInView } from '../entries/useSavedRowInView';
 import { NextSectionButton, NoteScreen } from '../NoteScreen';
 
 type VitalsTab = 'trends' | 'sets';

@@ -16,7 +16,9 @@ const README_SCENARIO: Scenario = {
       await app.tapControl('Next');
     }),
     defineState('more-signs', 'Pupils', (app) => app.tapControl('More signs')),
-    defineState('vitals-trends', 'Heart rate', (app) => app.tapButtons('Close', 'Resume', 'Discard', /^Vitals/)),
+    defineState('vitals-trends', 'Heart rate', (app) =>
+      app.tapButtons('Close', 'Resume', 'Discard', /^Vitals/),
+    ),
     defineState('exam', 'Recheck', (app) => app.tapButtons('Back', /^Exam/)),
     defineState('plan', 'Newest first', (app) => app.tapButtons('Back', /^Plan/)),
     defineState('handoff', 'Share as text', (app) => app.tapControl('Handoff summary')),

@@ -1,8 +1,7 @@
-import { readStoredJson } from '../../src/domain/keyValueStorage';
-import { DEFAULT_SETTINGS, SETTINGS_SCHEMA } from '../../src/domain/settings';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+import { createSettingsStore, SETTINGS_KEY } from '../../src/stores/settingsStore';
 import { createFakeKeyValueStorage } from '../fakes/fakeKeyValueStorage';
 
-const KEY = 'settings';
 const STORED_SETTINGS = {
   theme: 'Light',
   tempUnit: 'F',
@@ -12,11 +11,15 @@ const STORED_SETTINGS = {
 
 function createStorageWith(json) {
   const storage = createFakeKeyValueStorage();
-  storage.items.set(KEY, json);
+  storage.items.set(SETTINGS_KEY, json);
   return storage;
 }
 
-const readSettings = (storage) => readStoredJson(storage, KEY, SETTINGS_SCHEMA, DEFAULT_SETTINGS);
+async function readSettings(storage) {
+  const store = createSettingsStore(storage);
+  await store.getState().loadSettings();
+  return store.getState().settings;
+}
 
 it('defaults to Dark, °C, no name and an unaccepted disclaimer', async () => {
   expect(await readSettings(createFakeKeyValueStorage())).toEqual({
