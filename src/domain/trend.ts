@@ -4,6 +4,10 @@ import { getAvpuRank, type VitalSet } from './vitalSet';
 
 const TREND_THRESHOLD_PERCENT = 5;
 
+/** The signs without a chart or an arrow whose changes the overview and Trends list. */
+export const LISTED_SIGNS = ['orientation', 'pupils', 'gcs', 'painScore', 'glucose'] as const;
+
+export type ListedSign = (typeof LISTED_SIGNS)[number];
 export type Trend = 'up' | 'down' | 'level';
 
 /** One non-null value of a metric: °C for temperature, rank for AVPU. */

@@ -18,7 +18,6 @@ export const OVERVIEW_STRINGS = {
     problemCount: (count: number) => formatCount(count, 'problem'),
     interventionCount: (count: number) => `${count} logged`,
     handoff: 'Handoff summary',
-    viewHandoff: 'View handoff summary',
     markComplete: 'Mark complete',
     urgencyNotSet: 'Urgency not set',
     anotherPatient: 'Another patient, same incident',

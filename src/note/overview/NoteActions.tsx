@@ -26,7 +26,7 @@ function HandoffActions(): ReactElement {
     <GroupedCard>
       <ActionRow
         icon={FileText}
-        label={overview.viewHandoff}
+        label={overview.handoff}
         onPress={() => openNotePage(noteId, 'handoff')}
       />
       {isDraft && <MarkCompleteRow />}

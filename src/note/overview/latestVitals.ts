@@ -1,6 +1,6 @@
 import type { Metric } from '../../domain/metrics';
 import type { TempUnit } from '../../domain/temperature';
-import { findLatestValues, summarizeMetric, type MetricSummary } from '../../domain/trend';
+import { findLatestValues, LISTED_SIGNS, summarizeMetric, type MetricSummary } from '../../domain/trend';
 import type { SignName, VitalSet } from '../../domain/vitalSet';
 import { formatBloodPressure, formatSignValue, getSignLabel } from '../../formatting/formatSigns';
 import type { InstantFormatter } from '../../formatting/formatTime';
@@ -16,9 +16,6 @@ import { getScreenNotation } from '../../formatting/vitalsNotation';
 import { strings } from '../../i18n/en';
 
 const { metrics } = strings;
-
-/** The signs without an arrow that the card shows once they have a value. */
-const UNCHARTED_SIGN_NAMES: SignName[] = ['orientation', 'pupils', 'gcs', 'painScore', 'glucose'];
 
 export interface VitalsFormat {
   tempUnit: TempUnit;
@@ -148,7 +145,7 @@ export function describeLatestVitals(vitalSets: VitalSet[], format: VitalsFormat
     ],
     secondarySigns: [
       describeMetric('avpu'),
-      ...UNCHARTED_SIGN_NAMES.flatMap(
+      ...LISTED_SIGNS.flatMap(
         (name) => createUnchartedDisplay(vitalSets, name, format) ?? [],
       ),
     ],

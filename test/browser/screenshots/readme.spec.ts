@@ -27,8 +27,8 @@ const README_SCENARIO: Scenario = {
 };
 
 const STATE_NAMES_BY_THEME = {
-  Dark: ['list', 'overview', 'add-vitals', 'vitals-trends', 'radio'],
-  Light: ['overview', 'more-signs', 'vitals-trends', 'exam', 'plan', 'handoff'],
+  Dark: ['list', 'overview', 'vitals-trends', 'radio'],
+  Light: ['overview', 'add-vitals', 'more-signs', 'exam', 'plan'],
 };
 
 test.use({ deviceScaleFactor: 2 });

@@ -45,7 +45,7 @@ export class InputCounter {
   }
 
   async tapControl(name: ControlName, role?: ControlRole) {
-    const target = this.app.getControl(name, role);
+    const target = this.app.getControl(name, role).first();
     await this.scrollIntoView(target);
     const { x, y } = await this.app.getCenter(target);
     await this.app.page.touchscreen.tap(x, y);

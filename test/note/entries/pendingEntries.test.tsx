@@ -12,7 +12,7 @@ import {
   renderAllListRows,
   selectRadio,
 } from '../../support/actions';
-import { enterMetric, shareHandoff } from '../../support/flows';
+import { openHandoff, enterMetric, shareHandoff } from '../../support/flows';
 import { renderNote } from '../../support/renderApp';
 
 const PENDING_SET_MESSAGE = 'An unsaved vital set exists and is not included.';
@@ -119,7 +119,7 @@ describe('a half-entered vital set whose sheet was closed', () => {
     const app = await startVitalSet();
     await press('Close');
 
-    await press('Handoff summary');
+    await openHandoff();
     await renderAllListRows();
     const text = await shareHandoff(app);
 

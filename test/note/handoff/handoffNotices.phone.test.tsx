@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fillAndCompleteNote } from '../../builders/completedNote';
 import { blurInput, enterText, press, renderAllListRows } from '../../support/actions';
+import { openHandoff } from '../../support/flows';
 import { renderNote } from '../../support/renderApp';
 
 const NOT_SAVED = 'Includes a change that is not saved on the phone.';
@@ -9,7 +10,7 @@ const NOT_SAVED = 'Includes a change that is not saved on the phone.';
 async function enterAllergyAndOpenHandoff() {
   await enterText('Allergies', 'Sulfa');
   await blurInput('Allergies');
-  await press('Handoff summary');
+  await openHandoff();
 }
 
 describe('after a save fails', () => {

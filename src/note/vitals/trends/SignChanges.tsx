@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { SignSummary } from './SignSummary';
 import { sortByRecency } from '../../../domain/timedEntry';
-import { findLatestValues } from '../../../domain/trend';
+import { findLatestValues, type ListedSign } from '../../../domain/trend';
 import type { VitalSet } from '../../../domain/vitalSet';
 import { formatSignValue } from '../../../formatting/formatSigns';
 import { formatReadingTime } from '../../../formatting/formatTrend';
@@ -12,11 +12,6 @@ import { strings } from '../../../i18n/en';
 import { useSetting } from '../../../stores/StoresContext';
 import { Text } from '../../../ui/Text';
 import { useNoteTimeFormat } from '../../useNoteFormat';
-
-/** The signs that have no chart, and whose changes are listed instead. */
-export const LISTED_SIGNS = ['orientation', 'pupils', 'gcs', 'painScore', 'glucose'] as const;
-
-export type ListedSign = (typeof LISTED_SIGNS)[number];
 
 const SIGN_TITLES = { ...strings.observations.names, ...strings.metrics.names };
 const MAX_CHANGE_COUNT = 6;
