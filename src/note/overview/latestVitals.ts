@@ -1,6 +1,11 @@
 import type { Metric } from '../../domain/metrics';
 import type { TempUnit } from '../../domain/temperature';
-import { findLatestValues, LISTED_SIGNS, summarizeMetric, type MetricSummary } from '../../domain/trend';
+import {
+  findLatestValues,
+  LISTED_SIGNS,
+  summarizeMetric,
+  type MetricSummary,
+} from '../../domain/trend';
 import type { SignName, VitalSet } from '../../domain/vitalSet';
 import { formatBloodPressure, formatSignValue, getSignLabel } from '../../formatting/formatSigns';
 import type { InstantFormatter } from '../../formatting/formatTime';
@@ -145,9 +150,7 @@ export function describeLatestVitals(vitalSets: VitalSet[], format: VitalsFormat
     ],
     secondarySigns: [
       describeMetric('avpu'),
-      ...LISTED_SIGNS.flatMap(
-        (name) => createUnchartedDisplay(vitalSets, name, format) ?? [],
-      ),
+      ...LISTED_SIGNS.flatMap((name) => createUnchartedDisplay(vitalSets, name, format) ?? []),
     ],
   };
 }

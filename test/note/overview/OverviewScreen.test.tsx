@@ -83,15 +83,16 @@ it('shows an ongoing treatment', async () => {
   expect(getButton(/Tourniquet/)).toBeVisible();
 });
 
-it.each([
-  [/^Details/, 'details'],
-])('opens the screen of the button %s', async (name, expectedPage) => {
-  const app = await renderNote();
+it.each([[/^Details/, 'details']])(
+  'opens the screen of the button %s',
+  async (name, expectedPage) => {
+    const app = await renderNote();
 
-  await press(name);
+    await press(name);
 
-  expect(app.getPathname()).toBe(`${app.notePath}/${expectedPage}`);
-});
+    expect(app.getPathname()).toBe(`${app.notePath}/${expectedPage}`);
+  },
+);
 
 it('returns to the list after the note is deleted', async () => {
   await renderNote();
