@@ -26,13 +26,14 @@ import { createBlankIntervention, INTERVENTION_SCHEMA } from '../domain/interven
 import type { Note, UnreadableValue } from '../domain/note';
 import { PENDING_ENTRY_SCHEMA } from '../domain/pendingEntry';
 import { MESSAGE_BATCH_SCHEMA, REPORT_CHECKPOINT_SCHEMA } from '../domain/reportCheckpoint';
+import { INSTANT_SCHEMA } from '../domain/time';
 import { sortByTime } from '../domain/timedEntry';
 import { createBlankVitalSet, VITAL_SET_SCHEMA } from '../domain/vitalSet';
 
 const METADATA_SCHEMA = v.object({
   ...NOTE_HEADER_SCHEMA.entries,
-  updatedAt: v.optional(v.number(), 0),
-  unitemizedEditAt: v.optional(v.nullable(v.number()), null),
+  updatedAt: v.optional(INSTANT_SCHEMA, 0),
+  unitemizedEditAt: v.optional(v.nullable(INSTANT_SCHEMA), null),
 });
 
 const NOTE_ID = sql.placeholder('noteId');

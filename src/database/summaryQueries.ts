@@ -8,13 +8,14 @@ import { FIELDS_SCHEMA } from '../domain/fields';
 import { NOTE_STATUSES, type NoteSummary } from '../domain/note';
 import type { NoteQuery } from '../domain/repository';
 import { parseSearchQuery, type SearchTerm } from '../domain/search';
+import { INSTANT_SCHEMA, UTC_OFFSET_SCHEMA } from '../domain/time';
 
 /** The columns of `notes` that a note and its summary share. The defaults replace unreadable values. */
 export const NOTE_HEADER_SCHEMA = v.object({
   status: v.optional(v.picklist(NOTE_STATUSES), 'Draft'),
-  createdAt: v.optional(v.number(), 0),
-  completedAt: v.optional(v.nullable(v.number()), null),
-  utcOffsetMinutes: v.optional(v.number(), 0),
+  createdAt: v.optional(INSTANT_SCHEMA, 0),
+  completedAt: v.optional(v.nullable(INSTANT_SCHEMA), null),
+  utcOffsetMinutes: v.optional(UTC_OFFSET_SCHEMA, 0),
 });
 
 const SUMMARY_VALUES_SCHEMA = v.object({
@@ -28,7 +29,7 @@ const SUMMARY_VALUES_SCHEMA = v.object({
     'urgency',
     'outcome',
   ]).entries,
-  lastVitalsAt: v.optional(v.nullable(v.number()), null),
+  lastVitalsAt: v.optional(v.nullable(INSTANT_SCHEMA), null),
 });
 
 const SUMMARY_COLUMNS = {

@@ -2,11 +2,12 @@ import isDeepEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 
 import { FACT_CHANGE_SCHEMA, type FactChange } from './fact';
+import { INSTANT_SCHEMA } from './time';
 
 /** A change to a Complete note. Its id is shared by the autosaves of one visit to a field. */
 export const AMENDMENT_SCHEMA = v.object({
   id: v.string(),
-  at: v.number(),
+  at: INSTANT_SCHEMA,
   ...FACT_CHANGE_SCHEMA.entries,
 });
 

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { INSTANT_SCHEMA } from './time';
+
 // There is no spine region: a receiver could read "Spine: no findings" as a cleared spine.
 export const EXAM_REGIONS = [
   'head',
@@ -29,7 +31,7 @@ export const EXAM_FINDING_SCHEMA = v.object({
   /** The first finding. It is retained in every state; `getRegionHistory` says if it is reported. */
   text: v.string(),
   /** When the first finding was noted. Null if it was stored in format 1. */
-  notedAt: v.nullable(v.number()),
+  notedAt: v.nullable(INSTANT_SCHEMA),
   /** Empty in every state other than UnableToExamine. */
   unableReason: v.string(),
 });

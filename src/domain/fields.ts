@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { AGE_UNITS, createQuantitySchema, WEIGHT_UNITS } from './quantity';
+import { INSTANT_SCHEMA } from './time';
 
 export const SEXES = ['Female', 'Male', 'Other'] as const;
 export const PAIN_SCORES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10] as const;
@@ -21,7 +22,7 @@ export type Outcome = (typeof OUTCOMES)[number];
 
 // The second argument of each schema is the value in a new note, and replaces an unreadable one.
 const TEXT = v.optional(v.string(), '');
-const TIME = v.optional(v.nullable(v.number()), null);
+const TIME = v.optional(v.nullable(INSTANT_SCHEMA), null);
 
 function createOptionalSchema<Value>(
   schema: v.GenericSchema<Value>,
@@ -37,7 +38,7 @@ export const GROUP_SCHEMAS = {
     sex: createOptionalSchema(v.picklist(SEXES)),
     weight: createOptionalSchema(createQuantitySchema(WEIGHT_UNITS)),
     emergencyContact: TEXT,
-    incidentAt: v.optional(v.number(), 0),
+    incidentAt: v.optional(INSTANT_SCHEMA, 0),
     /** Where the incident happened. `getCurrentLocation` includes later moves. */
     locationText: TEXT,
     /** The first provider. `getCurrentProvider` includes later changes. */

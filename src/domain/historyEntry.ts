@@ -2,8 +2,9 @@ import * as v from 'valibot';
 
 import { EXAM_REGIONS } from './exam';
 import { EVACUATION_MODES, URGENCIES } from './fields';
+import { INSTANT_SCHEMA } from './time';
 
-const SHARED_SCHEMAS = { id: v.string(), at: v.number(), sortAt: v.number() };
+const SHARED_SCHEMAS = { id: v.string(), at: INSTANT_SCHEMA, sortAt: INSTANT_SCHEMA };
 const REGION = v.picklist(EXAM_REGIONS);
 const URGENCY = v.nullable(v.picklist(URGENCIES));
 const MODE = v.picklist(EVACUATION_MODES);

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { INSTANT_SCHEMA } from './time';
+
 export const INTERVENTION_CATEGORIES = [
   'Treatment',
   'Medication',
@@ -13,18 +15,18 @@ export type InterventionCategory = (typeof INTERVENTION_CATEGORIES)[number];
 export const INTERVENTION_SCHEMA = v.object({
   kind: v.literal('intervention'),
   id: v.string(),
-  at: v.number(),
-  sortAt: v.number(),
+  at: INSTANT_SCHEMA,
+  sortAt: INSTANT_SCHEMA,
   /** Null if it was stored in format 1, which has no categories. */
   category: v.nullable(v.picklist(INTERVENTION_CATEGORIES)),
   description: v.string(),
   volumeMl: v.nullable(v.number()),
   /** The entry has a duration. It remains true after `stoppedAt` is set. */
   isOngoing: v.boolean(),
-  stoppedAt: v.nullable(v.number()),
+  stoppedAt: v.nullable(INSTANT_SCHEMA),
   response: v.string(),
   /** Null without a response, and for a response that was stored in format 1. */
-  responseAt: v.nullable(v.number()),
+  responseAt: v.nullable(INSTANT_SCHEMA),
 });
 
 export type Intervention = v.InferOutput<typeof INTERVENTION_SCHEMA>;

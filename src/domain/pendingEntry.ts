@@ -7,6 +7,7 @@ import { KEYED_SIGN_NAMES } from './metrics';
 import { GLUCOSE_UNITS } from './quantity';
 import { TEMP_UNITS } from './temperature';
 import { hasContent } from './text';
+import { INSTANT_SCHEMA } from './time';
 import { findEntry, type EntryLists, type TimedEntry } from './timedEntry';
 import { createBlankVitalSet, VITAL_SET_SCHEMA } from './vitalSet';
 
@@ -17,7 +18,7 @@ export type CellName = (typeof CELL_NAMES)[number];
 
 const PENDING_VITAL_SET_SCHEMA = v.object({
   kind: v.literal('vitalSet'),
-  openedAt: v.number(),
+  openedAt: INSTANT_SCHEMA,
   /** Its keyed signs change only when `typedText` is parsed. */
   record: VITAL_SET_SCHEMA,
   /** The unvalidated keypad text of each cell that was touched. */
@@ -34,8 +35,12 @@ const PENDING_VITAL_SET_SCHEMA = v.object({
  */
 export const PENDING_ENTRY_SCHEMA = v.variant('kind', [
   PENDING_VITAL_SET_SCHEMA,
-  v.object({ kind: v.literal('intervention'), openedAt: v.number(), record: INTERVENTION_SCHEMA }),
-  v.object({ kind: v.literal('history'), openedAt: v.number(), record: HISTORY_ENTRY_SCHEMA }),
+  v.object({
+    kind: v.literal('intervention'),
+    openedAt: INSTANT_SCHEMA,
+    record: INTERVENTION_SCHEMA,
+  }),
+  v.object({ kind: v.literal('history'), openedAt: INSTANT_SCHEMA, record: HISTORY_ENTRY_SCHEMA }),
 ]);
 
 export type PendingEntry = v.InferOutput<typeof PENDING_ENTRY_SCHEMA>;

@@ -1,5 +1,24 @@
-import { millisecondsInDay, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInMinute,
+  minutesInDay,
+  minutesInHour,
+} from 'date-fns/constants';
 import { isAfter } from 'date-fns/isAfter';
+import * as v from 'valibot';
+
+/** Epoch milliseconds from 1900 to 2999. Formatting throws for a number that is not a valid date. */
+export const INSTANT_SCHEMA = v.pipe(
+  v.number(),
+  v.minValue(Date.UTC(1900, 0)),
+  v.maxValue(Date.UTC(3000, 0)),
+);
+
+export const UTC_OFFSET_SCHEMA = v.pipe(
+  v.number(),
+  v.minValue(-minutesInDay),
+  v.maxValue(minutesInDay),
+);
 
 export interface Clock {
   /** Epoch milliseconds. */

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { KEYED_SIGN_NAMES } from './metrics';
 import { createQuantitySchema, GLUCOSE_UNITS } from './quantity';
+import { INSTANT_SCHEMA } from './time';
 
 export const AVPU_LEVELS = ['A', 'V', 'P', 'U'] as const;
 
@@ -48,8 +49,8 @@ export const NULLABLE_SIGN_NAMES = Object.keys(NULLABLE_SIGN_SCHEMAS) as Nullabl
 export const VITAL_SET_SCHEMA = v.object({
   kind: v.literal('vitalSet'),
   id: v.string(),
-  takenAt: v.number(),
-  sortAt: v.number(),
+  takenAt: INSTANT_SCHEMA,
+  sortAt: INSTANT_SCHEMA,
   ...NULLABLE_SIGN_SCHEMAS,
   skin: v.string(),
   note: v.string(),
