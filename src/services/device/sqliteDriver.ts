@@ -1,26 +1,13 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
+import { createConnection } from './sqliteConnection';
 import type { SqlDriver } from '../../database/connection';
 
 // Only the async API is used, on one connection: withExclusiveTransactionAsync opens a second
 // connection with foreign keys off, on which deletes do not cascade.
 export const sqliteDriver: SqlDriver = {
   async openFile(fileName) {
-    const database = await openDatabaseAsync(fileName, { useNewConnection: true });
-    return {
-      async query(sql, params) {
-        const statement = await database.prepareAsync(sql);
-        try {
-          const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
-          return await result.getAllAsync();
-        } finally {
-          // finalizeAsync rethrows the error of a failed execution, and must not replace it.
-          await statement.finalizeAsync().catch(() => undefined);
-        }
-      },
-      execute: (sql) => database.execAsync(sql),
-      close: () => database.closeAsync(),
-    };
+    return createConnection(await openDatabaseAsync(fileName, { useNewConnection: true }));
   },
 
   async deleteFile(fileName) {
