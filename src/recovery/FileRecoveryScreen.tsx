@@ -18,7 +18,7 @@ export function FileRecoveryScreen(): ReactElement {
     <FileFailureLayout
       header={
         <Header
-          title={recovery.useAnotherFile}
+          title={recovery.anotherFile}
           leading={<BackButton onPress={returnToPreviousScreen} />}
         />
       }

@@ -31,7 +31,7 @@ export function SaveFailureNotice({ isRetryOnly }: SaveFailureNoticeProps): Reac
   const cause = recovery.causes[reason];
   const saveMessage = cause && isShort ? recovery.shortSaveFailed : common.saveFailed;
   const message = commandFailure?.message ?? saveMessage;
-  const anotherFileLabel = isShort ? recovery.newFile : recovery.useAnotherFile;
+  const anotherFileLabel = isShort ? recovery.newFile : recovery.anotherFile;
   return (
     <Notice
       isError

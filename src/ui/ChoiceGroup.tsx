@@ -40,7 +40,7 @@ export function ChoiceGroup<Value>({
   onSelect,
   onClear,
   kind = 'radio',
-  maxColumnCount = choices.length,
+  maxColumnCount,
   minColumnWidth = DEFAULT_MIN_COLUMN_WIDTH,
   inset,
 }: ChoiceGroupProps<Value>): ReactElement {
@@ -52,7 +52,7 @@ export function ChoiceGroup<Value>({
       isLastRowStretched
       role={kind === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      maxColumnCount={maxColumnCount}
+      maxColumnCount={maxColumnCount ?? choices.length}
       minColumnWidth={minColumnWidth}
       inset={inset}
     >
@@ -82,7 +82,7 @@ export function MultiChoiceGroup<Value>({
   choices,
   selectedValues,
   onToggle,
-  maxColumnCount = choices.length,
+  maxColumnCount,
   minColumnWidth = DEFAULT_MIN_COLUMN_WIDTH,
   inset,
 }: MultiChoiceGroupProps<Value>): ReactElement {
@@ -92,7 +92,7 @@ export function MultiChoiceGroup<Value>({
       isLastRowStretched
       role="group"
       aria-label={label}
-      maxColumnCount={maxColumnCount}
+      maxColumnCount={maxColumnCount ?? choices.length}
       minColumnWidth={minColumnWidth}
       inset={inset}
     >

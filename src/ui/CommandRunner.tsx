@@ -106,7 +106,7 @@ export function useCommand<Parameters extends unknown[] = []>(
     [setFailure],
   );
 
-  function runCommand(...parameters: Parameters): void {
+  const runCommand = (...parameters: Parameters): void => {
     const startedAt = performance.now();
     const isDoubleTap = startedAt - lastRun.current.startedAt < DOUBLE_TAP_INTERVAL_MS;
     if (isInputLocked() || (isDoubleTap && !lastRun.current.hasFailed)) return;
@@ -118,7 +118,7 @@ export function useCommand<Parameters extends unknown[] = []>(
         setFailure({ error, message: failureMessage, retry: () => runCommand(...parameters) });
       }),
     );
-  }
+  };
 
   return runCommand;
 }

@@ -46,9 +46,8 @@ export function useShare<Parameters extends unknown[] = []>(
   // A share can reject at once, and runShare would ignore its Retry as a double tap.
   const runRetry = useCommand(shareBuiltText, message);
 
-  function retrySharing(parameters: Parameters): void {
+  const retrySharing = (parameters: Parameters): void =>
     runRetry(parameters, () => retrySharing(parameters));
-  }
 
   return (...parameters) => runShare(parameters, () => retrySharing(parameters));
 }

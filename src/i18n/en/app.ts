@@ -108,7 +108,7 @@ export const APP_STRINGS = {
       newerVersion: 'It needs a newer Talus.',
       unknown: '',
     },
-    useAnotherFile: 'Use another file',
+    anotherFile: 'Use another file',
     newFile: 'New file',
     note: 'Note',
     noteFailedTitle: 'Could not load this note',

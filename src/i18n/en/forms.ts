@@ -72,7 +72,7 @@ export const FORMS_STRINGS = {
     changeOutcome: 'Change outcome',
     replacesOutcome: (outcome: string, time: string) =>
       `This replaces “${outcome}” at ${time}. When did it happen?`,
-    useCurrentTime: 'Use the current time',
+    takeCurrentTime: 'Use the current time',
     keepTime: (time: string) => `Keep ${time}`,
     enterTime: 'Enter another time',
     clearOutcome: 'Clear outcome',

@@ -54,7 +54,7 @@ export function OutcomeTimeSheet({
       title={evacuation.changeOutcome}
       footer={
         <Button
-          label={evacuation.useCurrentTime}
+          label={evacuation.takeCurrentTime}
           variant="accent"
           onPress={() => replaceOutcome({ outcomeAt: clock.getNow() })}
         />

@@ -80,11 +80,11 @@ export function KeypadPage(): ReactElement {
   const { getColumnCount, isShort } = useLayout();
   const pageCells = getPageCells(activeCell);
   const columnCount = getColumnCount(CELL_GRID);
+  const activeIndex = pageCells.indexOf(activeCell);
+  const rowIndex = Math.floor(activeIndex / columnCount);
+  const rowCount = Math.ceil(pageCells.length / columnCount);
   const { scrollRef, scrollToActiveRow, handleViewportLayout, handleGridLayout } =
-    useActiveCellInView(
-      Math.floor(pageCells.indexOf(activeCell) / columnCount),
-      Math.ceil(pageCells.length / columnCount),
-    );
+    useActiveCellInView(rowIndex, rowCount);
   useAnnouncement(announcedCell && strings.metrics.names[announcedCell]);
 
   return (

@@ -16,12 +16,14 @@ interface ActiveCellScrolling {
 /** Scrolls as little as possible from the top to show row `rowIndex` of a grid of equal rows. */
 export function useActiveCellInView(rowIndex: number, rowCount: number): ActiveCellScrolling {
   const scrollRef = useRef<ScrollView>(null);
-  const viewportHeight = useRef(Infinity);
+  const viewportHeight = useRef<number | null>(null);
   const gridFrame = useRef({ y: 0, height: 0 });
 
   const scrollToActiveRow = useStableCallback(() => {
     const { y, height } = gridFrame.current;
     const rowBottom = y + ((height + ROW_GAP) * (rowIndex + 1)) / rowCount - ROW_GAP;
+    // Before the first layout there is nothing to scroll.
+    if (viewportHeight.current === null) return;
     scrollRef.current?.scrollTo({
       y: Math.max(0, rowBottom - viewportHeight.current),
       animated: false,
