@@ -68,7 +68,7 @@ export function ListContent<Item>({ gap = 10, ...props }: ListContentProps<Item>
       renderScrollComponent={renderScrollView}
       // Android's default detaches off-screen rows, which drops the focus of an input in one.
       removeClippedSubviews={false}
-      windowSize={7}
+      windowSize={5}
       {...props}
     />
   );

@@ -48,6 +48,8 @@ export function Text({
   const scale = Math.min(useLayout().textScale, maxFontSizeMultiplier ?? maxScale);
   return (
     <NativeText
+      // NativeWind otherwise wraps every Text in a component that resolves classes.
+      cssInterop={props.className !== undefined}
       allowFontScaling={false}
       // Not an array: NativeWind appends to one, and a memoized array would keep old classes.
       style={{

@@ -66,7 +66,7 @@ it('4. shows an up arrow and two points in time order for heart rates 80 and 96'
 
   await openSection('Vitals');
 
-  const points = screen.UNSAFE_getByType(LineChart).props.data;
+  const points = screen.UNSAFE_getByType(LineChart).props.data2;
   expect(screen.getByLabelText('Heart rate 96, up from 80')).toHaveTextContent(/↑/);
   expect(points.map(({ value }) => value)).toEqual([80, 96]);
   expect(points[0].x).toBeLessThan(points[1].x);

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts';
+import { LineChart, type lineDataItem } from 'react-native-gifted-charts';
 import Svg, { Path } from 'react-native-svg';
 
-import { layOutChart, POINT_RADIUS, type Series } from './chartLayout';
+import { layOutChart, POINT_RADIUS, type ChartPoint, type Series } from './chartLayout';
 import { MAX_LABEL_SCALE } from './labelLayout';
 import type { TimeAxis } from './timeAxis';
 import type { Metric } from '../../../domain/metrics';
@@ -17,8 +17,14 @@ import { useNoteTimeFormat } from '../../useNoteFormat';
 const MAX_SPOKEN_READING_COUNT = 6;
 const DASH_PATTERNS: Partial<Record<Metric, number[]>> = { dbp: [7, 5] };
 
-/** Without a label component, gifted-charts labels each point with its x coordinate. */
-const renderNoLabel = (): null => null;
+/** gifted-charts mounts an axis label for each point of `data`, so the series are data2 and data3. */
+const NO_POINTS: lineDataItem[] = [];
+
+/** A circle around `point`, as two arcs. */
+function formatDotPath({ x, y }: ChartPoint): string {
+  const arc = `a${POINT_RADIUS} ${POINT_RADIUS} 0 1 0`;
+  return `M${x - POINT_RADIUS} ${y}${arc} ${2 * POINT_RADIUS} 0${arc} ${-2 * POINT_RADIUS} 0z`;
+}
 
 interface TrendChartProps {
   seriesList: [Series, ...Series[]];
@@ -27,7 +33,10 @@ interface TrendChartProps {
   markerLines: number[];
 }
 
-/** gifted-charts draws the series. The values are drawn here, because its labels clip at 18 pt. */
+/**
+ * gifted-charts draws the lines. The values and the dots are drawn here, because its labels clip at
+ * 18 pt and it mounts a native view for each dot.
+ */
 export function TrendChart({ seriesList, axis, markerLines }: TrendChartProps): ReactElement {
   const colors = useColors();
   const tempUnit = useSetting('tempUnit');
@@ -39,8 +48,8 @@ export function TrendChart({ seriesList, axis, markerLines }: TrendChartProps): 
     axis,
     formatValue,
   );
-  const [data, secondData] = pointLists.map((points) =>
-    points.map(({ x, value }) => ({ x, value, labelComponent: renderNoLabel })),
+  const [firstData, secondData] = pointLists.map((points) =>
+    points.map(({ x, value }) => ({ x, value })),
   );
   const [dashPattern, secondDashPattern] = seriesList.map(({ metric }) => DASH_PATTERNS[metric]);
 
@@ -65,12 +74,16 @@ export function TrendChart({ seriesList, axis, markerLines }: TrendChartProps): 
             stroke={colors.outline}
             strokeDasharray={[3, 4]}
           />
+          {!isDense && (
+            <Path d={pointLists.flat().map(formatDotPath).join('')} fill={colors.accent} />
+          )}
         </Svg>
       </View>
       <View className="pointer-events-none overflow-hidden" style={{ height }}>
         <LineChart
-          data={data}
-          data2={secondData}
+          data={NO_POINTS}
+          data2={firstData}
+          data3={secondData}
           xOffset={0}
           xScale={1}
           width={axis.width}
@@ -85,11 +98,9 @@ export function TrendChart({ seriesList, axis, markerLines }: TrendChartProps): 
           yAxisThickness={0}
           color={colors.accent}
           thickness={isDense ? 2 : 3}
-          strokeDashArray1={dashPattern}
-          strokeDashArray2={secondDashPattern}
-          dataPointsColor={colors.accent}
-          dataPointsRadius={POINT_RADIUS}
-          hideDataPoints={isDense}
+          strokeDashArray2={dashPattern}
+          strokeDashArray3={secondDashPattern}
+          hideDataPoints
           disableScroll
         />
       </View>

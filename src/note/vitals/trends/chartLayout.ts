@@ -10,7 +10,7 @@ import { KEYED_SIGNS, type Metric } from '../../../domain/metrics';
 import type { Reading } from '../../../domain/trend';
 import { AVPU_LEVELS } from '../../../domain/vitalSet';
 
-/** For all series of a chart together. gifted-charts mounts several views for each point. */
+/** For all series of a chart together. More points than this would overlap. */
 const MAX_POINT_COUNT = 60;
 /** A series with more points is dense: it has no dots, and labels only at its ends and extremes. */
 const MAX_SPARSE_POINT_COUNT = 24;

@@ -9,7 +9,7 @@ import { renderVitals } from '../renderVitals';
 const getChart = (name) => screen.getByRole('img', { name });
 const listSummaryTexts = (name) => listTexts(/./, screen.getByLabelText(name));
 const listPlottedValues = (chart) =>
-  chart.findByType(LineChart).props.data.map(({ value }) => value);
+  chart.findByType(LineChart).props.data2.map(({ value }) => value);
 
 describe('charts', () => {
   it('exist for every metric, with both pressures in one', async () => {
