@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm/sql';
 import * as v from 'valibot';
 
 import { parseRow } from './parseRow';

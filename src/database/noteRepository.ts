@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm/sql';
 
 import { selectNote } from './noteQueries';
 import { insertNote, selectNextPatientNumber, writeNoteChanges } from './noteWrites';

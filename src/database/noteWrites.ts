@@ -1,4 +1,4 @@
-import { eq, gt, sql } from 'drizzle-orm';
+import { eq, gt, sql } from 'drizzle-orm/sql';
 import isDeepEqual from 'fast-deep-equal';
 
 import { updateChangedColumns, writeListChanges } from './listWrites';

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gte, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gte, inArray, ne, or, sql, type SQL } from 'drizzle-orm/sql';
 import * as v from 'valibot';
 
 import { parseRow } from './parseRow';

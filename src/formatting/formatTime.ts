@@ -1,5 +1,5 @@
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import { getDayIndex, getElapsedMinutes, isInLaterMinute } from '../domain/time';
 import { strings } from '../i18n/en';
@@ -46,25 +46,30 @@ export function createTimeFormat(utcOffsetMinutes: number, now: number): TimeFor
   }
 
   /** date-fns formats local fields, so the day is rebuilt as a local date. */
-  function formatDate(instant: number, pattern: string): string {
+  function formatDate(instant: number, hasYear: boolean): string {
     const wallTime = getWallTime(instant);
-    return format(
-      new Date(wallTime.getUTCFullYear(), wallTime.getUTCMonth(), wallTime.getUTCDate(), 12),
-      pattern,
+    const monthIndex = wallTime.getUTCMonth();
+    return lightFormat(
+      new Date(wallTime.getUTCFullYear(), monthIndex, wallTime.getUTCDate(), 12),
+      `d '${strings.time.months[monthIndex]}'${hasYear ? ' yyyy' : ''}`,
     );
   }
 
+  const prependWeekday = (instant: number, date: string): string =>
+    `${strings.time.weekdays[getWallTime(instant).getUTCDay()]} ${date}`;
+
   function formatShortDate(instant: number): string {
     const isThisYear = getWallTime(instant).getUTCFullYear() === getWallTime(now).getUTCFullYear();
-    return formatDate(instant, isThisYear ? 'd MMM' : 'd MMM yyyy');
+    return formatDate(instant, !isThisYear);
   }
 
-  const formatFullDate = (instant: number): string => formatDate(instant, 'EEE d MMM yyyy');
+  const formatFullDate = (instant: number): string =>
+    prependWeekday(instant, formatDate(instant, true));
 
   function formatDay(instant: number): string {
     if (countDaysAgo(instant) === 0) return strings.time.today;
     if (countDaysAgo(instant) === 1) return strings.time.yesterday;
-    return `${formatDate(instant, 'EEE')} ${formatShortDate(instant)}`;
+    return prependWeekday(instant, formatShortDate(instant));
   }
 
   return {

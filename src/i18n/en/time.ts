@@ -4,6 +4,8 @@ export const TIME_STRINGS = {
     today: 'Today',
     yesterday: 'Yesterday',
     now: 'Now',
+    weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+    months: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
     set: 'Set time',
     clear: 'Clear time',
     previousDay: 'Previous day',
