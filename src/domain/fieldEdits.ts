@@ -25,14 +25,17 @@ function canMergeChanges(note: Note, earlier: EvacuationChange, later: Evacuatio
   return !reportedFacts.has(createFactKey('entry', earlier.id));
 }
 
+function mergeChanges<Change extends EvacuationChange>(earlier: Change, later: Change): Change {
+  return { ...later, id: earlier.id, from: earlier.from };
+}
+
 function recordChange(note: Note, change: EvacuationChange): Note {
   if (change.from === change.to) return note;
   const earlier = findLatestEntry(note, change.kind);
   if (!earlier || !canMergeChanges(note, earlier, change))
     return saveEntry(note, change, change.at);
   if (earlier.from === change.to) return deleteEntry(note, earlier.id);
-  const merged = { ...change, id: earlier.id, from: earlier.from } as EvacuationChange;
-  return saveEntry(note, merged, change.at);
+  return saveEntry(note, mergeChanges(earlier, change), change.at);
 }
 
 /** The type of a patch allows undefined, which must not clear a value. */

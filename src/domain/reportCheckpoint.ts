@@ -12,7 +12,7 @@ export const REPORT_CHECKPOINT_SCHEMA = v.object({
   changes: REPORTED_CHANGES_SCHEMA,
 });
 
-/** Short messages whose text and time are fixed, because one of them was opened for sharing. */
+/** Short messages whose text and time are immutable, because one of them was opened for sharing. */
 export const MESSAGE_BATCH_SCHEMA = v.object({
   id: v.string(),
   at: INSTANT_SCHEMA,

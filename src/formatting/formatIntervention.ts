@@ -47,3 +47,9 @@ export function formatFluidTotals({ inMl, outMl, unmeasuredCount }: FluidTotals)
     .filter(Boolean)
     .join(', ');
 }
+
+/** "In 1500 mL, out 400 mL", for totals that start a line. */
+export function formatCapitalizedFluidTotals(totals: FluidTotals): string {
+  const text = formatFluidTotals(totals);
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

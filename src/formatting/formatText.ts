@@ -1,3 +1,5 @@
+export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
+
 /** Joins names into a phrase in which only the first is capitalized: "Head, left arm". */
 export function formatNameList(names: string[]): string {
   return names.map((name, index) => (index === 0 ? name : name.toLowerCase())).join(', ');

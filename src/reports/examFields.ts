@@ -5,16 +5,12 @@ import { EXAM_REGIONS, listRegionsInState, type Exam, type ExamFinding } from '.
 import type { Note } from '../domain/note';
 import { getRegionHistory } from '../domain/regionHistory';
 import { hasContent } from '../domain/text';
-import { formatRegionsInState } from '../formatting/formatExam';
+import { formatFindingText, formatRegionsInState } from '../formatting/formatExam';
 import { formatNameList } from '../formatting/formatText';
 import { strings } from '../i18n/en';
 
 const { handoff } = strings;
 const { regions, states } = strings.exam;
-
-export function formatFindingText(text: string): string {
-  return hasContent(text) ? text : strings.exam.notDescribed;
-}
 
 /** A finding that was stored in format 1 has no time, and shows none. */
 export function createFindingField(

@@ -1,6 +1,6 @@
 import type { HandoffField } from './handoffModel';
+import { LINE_BREAK } from '../formatting/formatText';
 
-const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
 const DETAIL_INDENT = '  ';
 const CONTINUATION_INDENT = '    ';
 

@@ -42,7 +42,10 @@ function buildPatient(note: Note, format: ReportFormat): HandoffBlock {
     kind: 'patient',
     name: createPatientField(note),
     fields: [
-      ...createOptionalField(handoff.incidentPatient, formatIncidentPosition(note)),
+      ...createOptionalField(
+        handoff.incidentPatient,
+        formatIncidentPosition(note, handoff.positionOf),
+      ),
       ...listSectionFields('patient', note, format),
       createUtcOffsetField(note),
     ],

@@ -34,8 +34,11 @@ export function createUtcOffsetField({ utcOffsetMinutes }: Note): HandoffField {
 }
 
 /** "2 of 3", by patient number. Null for a single patient. */
-export function formatIncidentPosition({ otherPatients, patientNumber }: Note): string | null {
+export function formatIncidentPosition(
+  { otherPatients, patientNumber }: Note,
+  formatPosition: (position: number, total: number) => string,
+): string | null {
   if (otherPatients.length === 0) return null;
   const earlierCount = otherPatients.filter((other) => other.patientNumber < patientNumber).length;
-  return handoff.positionOf(earlierCount + 1, otherPatients.length + 1);
+  return formatPosition(earlierCount + 1, otherPatients.length + 1);
 }

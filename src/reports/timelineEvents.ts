@@ -1,12 +1,11 @@
 import { listAmendments } from './amendments';
-import { formatFindingText } from './examFields';
 import { getIncidentTimeLabel } from './fieldFormats';
 import type { HandoffField } from './handoffModel';
 import type { ReportFormat } from './reportFormat';
 import { EXAM_REGIONS } from '../domain/exam';
 import type { Intervention } from '../domain/intervention';
 import type { Note } from '../domain/note';
-import { getRegionHistory } from '../domain/regionHistory';
+import { getRegionHistory, isRegionEntry } from '../domain/regionHistory';
 import { hasContent } from '../domain/text';
 import {
   getEntryTime,
@@ -15,6 +14,7 @@ import {
   type TimedEntry,
 } from '../domain/timedEntry';
 import { describeEntry } from '../formatting/describeEntry';
+import { formatFindingText } from '../formatting/formatExam';
 import { formatElapsed } from '../formatting/formatTime';
 import { strings } from '../i18n/en';
 
@@ -69,20 +69,9 @@ function listInterventionEvents(intervention: Intervention, format: ReportFormat
 }
 
 function listEntryEvents(entry: TimedEntry, format: ReportFormat): TimelineEvent[] {
-  switch (entry.kind) {
-    case 'intervention':
-      return listInterventionEvents(entry, format);
-    case 'recheck':
-    case 'resolution':
-      // listExamEvents lists these, without the ones that were entered in error.
-      return [];
-    case 'vitalSet':
-    case 'move':
-    case 'providerChange':
-    case 'urgencyChange':
-    case 'modeChange':
-      return [createEntryEvent(entry, format)];
-  }
+  if (entry.kind === 'intervention') return listInterventionEvents(entry, format);
+  // listExamEvents lists a region's entries, without the ones that were entered in error.
+  return isRegionEntry(entry) ? [] : [createEntryEvent(entry, format)];
 }
 
 function listExamEvents(note: Note, format: ReportFormat): TimelineEvent[] {

@@ -1,4 +1,5 @@
 import { createOptionalField, type HandoffBlock, type VitalsRow } from './handoffModel';
+import { mergeTemperatures } from './mergeTemperatures';
 import type { ReportFormat } from './reportFormat';
 import { formatTemperature } from '../domain/temperature';
 import type { SignName, VitalSet } from '../domain/vitalSet';
@@ -26,7 +27,7 @@ const COLUMNS = {
   temperature: {
     getHeading: ({ tempSymbol }) => `${metrics.shortNames.tempC} ${tempSymbol}`,
     getCell: (vitalSet, { tempUnit }) => {
-      const tempC = vitalSet.tempC ?? vitalSet.outOfRangeTempC;
+      const { tempC } = mergeTemperatures(vitalSet);
       return tempC === null ? null : formatTemperature(tempC, tempUnit);
     },
   },

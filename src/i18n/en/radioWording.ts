@@ -1,6 +1,11 @@
+import type { EXAM_STRINGS } from './exam';
 import { NOTE_STRINGS } from './note';
 import { formatCount } from '../formatCount';
 import { formatOrdinal } from '../formatOrdinal';
+
+type ExamRegion = keyof typeof EXAM_STRINGS.exam.regions;
+
+const NO_REGION_ABBREVIATIONS: Partial<Record<ExamRegion, string>> = {};
 
 /** The wording of a report that is read aloud. */
 export const SPOKEN_WORDING = {
@@ -50,7 +55,7 @@ export const SPOKEN_WORDING = {
     anticipated: 'Anticipated problems',
     reasons: "Provider's reasons",
   },
-  /** The lead reads this field without its label. */
+  /** The summary reads this field without its label. */
   conditionsLabel: '',
   noteStarted: 'Recording started',
   incidentLocation: 'Incident location',
@@ -93,7 +98,7 @@ export const SPOKEN_WORDING = {
     `${text} (from ${previousText})`,
   takenAt: (time: string): string => `taken at ${time}`,
 
-  regionAbbreviations: {} as Record<string, string>,
+  regionAbbreviations: NO_REGION_ABBREVIATIONS,
   firstFinding: (region: string): string => `${region}, first`,
   examHeading: 'Exam',
   regionCount: (count: number): string => formatCount(count, 'region'),

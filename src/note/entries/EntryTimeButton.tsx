@@ -8,16 +8,20 @@ import { TimeSheet } from '../fields/TimeSheet';
 import { useNoteTimeFormat } from '../useNoteFormat';
 
 interface EntryTimeButtonProps {
+  label?: string;
   instant: number;
   onSet(instant: number): void;
 }
 
-/** The time of an entry, at the end of its editor's header. */
-export function EntryTimeButton({ instant, onSet }: EntryTimeButtonProps): ReactElement {
+/** The time of an entry or a finding. It opens the time sheet. */
+export function EntryTimeButton({
+  label = strings.time.title,
+  instant,
+  onSet,
+}: EntryTimeButtonProps): ReactElement {
   const { openSheet } = useSheets();
   const { formatTime, formatShortDate, isSameDay } = useNoteTimeFormat();
   const now = useNow();
-  const label = strings.time.title;
   return (
     <TimePill
       label={label}

@@ -5,13 +5,11 @@ import type { ExamRegion } from '../../domain/exam';
 import { TEXT_LIMITS } from '../../domain/limits';
 import { strings } from '../../i18n/en';
 import { useNote, useNoteCommands } from '../../stores/NoteContext';
-import { useNow } from '../../stores/StoresContext';
 import { IconButton } from '../../ui/Button';
 import { useSheets } from '../../ui/SheetHost';
-import { TimePill } from '../../ui/TimePill';
+import { EntryTimeButton } from '../entries/EntryTimeButton';
 import { AutosavedTextField } from '../fields/AutosavedTextField';
 import { TimeSheet } from '../fields/TimeSheet';
-import { useNoteTimeFormat } from '../useNoteFormat';
 
 export function FindingTextField({
   region,
@@ -35,29 +33,22 @@ export function FindingTextField({
 export function FindingTimeButton({ region }: { region: ExamRegion }): ReactElement {
   const { openSheet } = useSheets();
   const { stageEdit } = useNoteCommands();
-  const { formatTime, formatShortDate, isSameDay } = useNoteTimeFormat();
-  const now = useNow();
   const notedAt = useNote((note) => note.exam[region].notedAt);
   const label = strings.exam.findingTime(strings.exam.regions[region]);
 
-  function openTimeSheet(): void {
-    openSheet(
-      <TimeSheet
-        isTimeOfCare
-        label={label}
-        instant={notedAt}
-        onSet={(instant) => stageEdit({ type: 'setFinding', region, patch: { notedAt: instant } })}
-      />,
-    );
+  function setNotedAt(instant: number): void {
+    stageEdit({ type: 'setFinding', region, patch: { notedAt: instant } });
   }
 
-  if (notedAt === null) return <IconButton label={label} icon={Clock} onPress={openTimeSheet} />;
+  if (notedAt !== null)
+    return <EntryTimeButton label={label} instant={notedAt} onSet={setNotedAt} />;
   return (
-    <TimePill
+    <IconButton
       label={label}
-      time={formatTime(notedAt)}
-      date={isSameDay(notedAt, now) ? null : formatShortDate(notedAt)}
-      onPress={openTimeSheet}
+      icon={Clock}
+      onPress={() =>
+        openSheet(<TimeSheet isTimeOfCare label={label} instant={null} onSet={setNotedAt} />)
+      }
     />
   );
 }

@@ -7,8 +7,8 @@ import { FindingSheet } from './FindingSheet';
 import { useRegionEntrySheets } from './useRegionEntrySheets';
 import type { ExamRegion } from '../../domain/exam';
 import { getRegionHistory, type RegionHistory } from '../../domain/regionHistory';
-import { hasContent } from '../../domain/text';
 import { describeHistoryEntry } from '../../formatting/describeEntry';
+import { formatFindingText } from '../../formatting/formatExam';
 import { strings } from '../../i18n/en';
 import { useNote } from '../../stores/NoteContext';
 import { useNow } from '../../stores/StoresContext';
@@ -64,7 +64,7 @@ function HistoryRows({
     <View className="gap-1.5">
       <HistoryRow
         instant={history.notedAt}
-        text={hasContent(history.text) ? history.text : strings.exam.notDescribed}
+        text={formatFindingText(history.text)}
         accessibilityHint={strings.exam.firstFinding}
         onPress={() => openSheet(<FindingSheet region={region} />)}
       />

@@ -3,7 +3,7 @@ import { isFluid, type Intervention } from '../../domain/intervention';
 import type { FluidTotals } from '../../domain/interventionSummary';
 import { hasContent } from '../../domain/text';
 import {
-  formatFluidTotals,
+  formatCapitalizedFluidTotals,
   formatOngoingState,
   getCategoryLabel,
 } from '../../formatting/formatIntervention';
@@ -13,8 +13,7 @@ import { strings } from '../../i18n/en';
 
 /** "In 500 mL, out 250 mL". Empty without fluid entries. */
 export function formatTotalsLabel(totals: FluidTotals): string {
-  const text = joinNumbersToUnits(formatFluidTotals(totals));
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return joinNumbersToUnits(formatCapitalizedFluidTotals(totals));
 }
 
 /** Null for a repeated or Ongoing treatment or medication, whose icon states the category. */

@@ -1,23 +1,19 @@
 import { listCareStatements, listOngoingStatements } from './careStatements';
 import { listFindingStatements } from './findingStatements';
+import { listHeaderStatements } from './headerStatements';
+import { listProblemStatements } from './problemStatements';
+import { createRadioContext, type RadioContext } from './radioContext';
+import { listFieldNames, listFieldStatements } from './radioFields';
+import { listSignStatements } from './signStatements';
+import type { RadioReport, Statement } from './statement';
 import {
   createEvacuationStatement,
   formatUrgency,
   isModeReported,
   listAgeAndSexStatements,
-  listBylineStatements,
   listLocationStatements,
   listOutcomeStatements,
-} from './leadStatements';
-import { listProblemStatements } from './problemStatements';
-import { listFieldNames, listFieldStatements } from './radioFields';
-import { listSignStatements } from './signStatements';
-import {
-  createRadioContext,
-  type RadioContext,
-  type RadioReport,
-  type Statement,
-} from './statement';
+} from './summaryStatements';
 import { getCurrentLocation } from '../../domain/currentState';
 import { hasContent } from '../../domain/text';
 import { listNoteNotices } from '../../formatting/noteNotices';
@@ -59,8 +55,8 @@ export function buildRadioReport(input: ReportInput, wording: RadioWording): Rad
     sender,
     time,
     isUpdate: false,
-    byline: listBylineStatements(context),
-    lead: [
+    headerStatements: listHeaderStatements(context),
+    summaryStatements: [
       ...listLocationStatements('', context),
       ...listOutcomeStatements(context),
       createEvacuationStatement(

@@ -3,21 +3,18 @@ import { listOngoingStatements } from './careStatements';
 import { listCareUpdates } from './careUpdates';
 import { listFieldAdditions, listFieldCorrections } from './fieldUpdates';
 import { listFindingUpdates } from './findingUpdates';
-import { listBylineStatements, listOutcomeStatements } from './leadStatements';
+import { listHeaderStatements } from './headerStatements';
+import { listProblemUpdates } from './problemStatements';
+import { createRadioContext, type RadioContext } from './radioContext';
+import type { FieldPart } from './radioFields';
+import { listSignUpdates } from './signUpdates';
+import type { RadioReport, Statement } from './statement';
+import { listOutcomeStatements } from './summaryStatements';
 import {
   createEvacuationUpdate,
   listLocationUpdates,
   listMoveAndProviderUpdates,
-} from './leadUpdates';
-import { listProblemUpdates } from './problemStatements';
-import type { FieldPart } from './radioFields';
-import { listSignUpdates } from './signUpdates';
-import {
-  createRadioContext,
-  type RadioContext,
-  type RadioReport,
-  type Statement,
-} from './statement';
+} from './summaryUpdates';
 import { groupUnreportedChanges, hasChanges, type UnreportedChanges } from './unreportedChanges';
 import { strings } from '../../i18n/en';
 import type { RadioWording } from '../../i18n/en/radioWording';
@@ -29,7 +26,7 @@ function listBodyStatements(changes: UnreportedChanges, context: RadioContext): 
     ...listFieldCorrections(part, changes, context),
   ];
   return [
-    ...listFieldCorrections('lead', changes, context),
+    ...listFieldCorrections('summary', changes, context),
     ...listFieldCorrections('request', changes, context),
     ...listMoveAndProviderUpdates(changes, context),
     ...listFieldUpdates('identity'),
@@ -66,10 +63,10 @@ export function buildRadioUpdate(
     sender,
     time,
     isUpdate: true,
-    byline: listBylineStatements(context).map((statement) =>
+    headerStatements: listHeaderStatements(context).map((statement) =>
       isProviderKnown ? { ...statement, briefText: '' } : statement,
     ),
-    lead: [
+    summaryStatements: [
       ...listLocationUpdates(changes, context),
       ...listOutcomeStatements(context),
       createEvacuationUpdate(changes, context),

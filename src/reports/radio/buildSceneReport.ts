@@ -1,13 +1,8 @@
-import { formatAgeAndSex, formatOutcome, formatUrgency } from './leadStatements';
+import { createRadioContext, type RadioContext } from './radioContext';
 import { formatField } from './radioFields';
-import {
-  createRadioContext,
-  flattenText,
-  prependLabel,
-  type RadioContext,
-  type RadioReport,
-  type Statement,
-} from './statement';
+import type { RadioReport, Statement } from './statement';
+import { flattenText, prependLabel } from './statementText';
+import { formatAgeAndSex, formatOutcome, formatUrgency } from './summaryStatements';
 import { listFilledDifferentials } from '../../domain/completion';
 import { getCurrentLocation } from '../../domain/currentState';
 import type { Note } from '../../domain/note';
@@ -18,7 +13,7 @@ import type { RadioWording } from '../../i18n/en/radioWording';
 import type { ReportInput } from '../reportInput';
 
 /** Null while the patient is at `sceneLocation`. */
-function formatOwnLocation(sceneLocation: string, context: RadioContext): string | null {
+function formatPatientLocation(sceneLocation: string, context: RadioContext): string | null {
   const { note, wording, formatInstant } = context;
   const { value, since } = getCurrentLocation(note);
   if (!hasContent(value) || (since === null && value === sceneLocation)) return null;
@@ -37,7 +32,7 @@ function createPatientStatement(sceneLocation: string, context: RadioContext): S
       ? formatUrgency(urgency, context)
       : wording.notRecorded(wording.fields.urgency.toLowerCase()),
     listFilledDifferentials(note)[0]?.text ?? formatField('chiefComplaint', context),
-    formatOwnLocation(sceneLocation, context),
+    formatPatientLocation(sceneLocation, context),
   ];
   return {
     label: wording.patient(note.patientNumber),
@@ -63,8 +58,8 @@ export function buildSceneReport(
     sender: strings.messages.scene,
     time,
     isUpdate: false,
-    byline: [],
-    lead: [
+    headerStatements: [],
+    summaryStatements: [
       { label: '', subject, text: location || wording.notRecorded(subject.toLowerCase()) },
       { label: '', text: wording.patientCount(notes.length) },
     ],

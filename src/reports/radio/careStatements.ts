@@ -1,4 +1,6 @@
-import { flattenText, type RadioContext, type Statement } from './statement';
+import type { RadioContext } from './radioContext';
+import type { Statement } from './statement';
+import { flattenText } from './statementText';
 import { getOngoingEndTime } from '../../domain/currentState';
 import {
   isFluid,
@@ -10,7 +12,7 @@ import { groupByDescription, sumFluids } from '../../domain/interventionSummary'
 import { hasContent } from '../../domain/text';
 import { sortByRecency } from '../../domain/timedEntry';
 import {
-  formatFluidTotals,
+  formatCapitalizedFluidTotals,
   formatInterventionText,
   formatResponse,
   getCategoryLabel,
@@ -55,17 +57,20 @@ export function formatCareSubject(intervention: Intervention, context: RadioCont
   return context.wording.subjectAt(getCategoryLabel(intervention), time);
 }
 
-/** `text` under the category of `intervention` and `times`, followed by the response of `responder`. */
+/** `text` under the category of `intervention` and `times`, followed by the response of `responseEntry`. */
 export function createCareStatement(
   intervention: Intervention,
-  { times, text, responder }: { times: string; text: string; responder?: Intervention },
+  { times, text, responseEntry }: { times: string; text: string; responseEntry?: Intervention },
   context: RadioContext,
 ): Statement {
   const { wording, formatInstant } = context;
   const formatLabel = getCarePart(intervention) === 'care' ? wording.careAt : wording.subjectAt;
   const response =
-    responder &&
-    formatResponse({ ...responder, response: flattenText(responder.response) }, formatInstant);
+    responseEntry &&
+    formatResponse(
+      { ...responseEntry, response: flattenText(responseEntry.response) },
+      formatInstant,
+    );
   return {
     label: formatLabel(getCategoryLabel(intervention), times),
     subject: formatCareSubject(intervention, context),
@@ -74,7 +79,7 @@ export function createCareStatement(
 }
 
 /** The entry of `group` whose response was noted last. */
-export function findLatestResponder(group: Intervention[]): Intervention | undefined {
+export function findLatestResponseEntry(group: Intervention[]): Intervention | undefined {
   const getResponseTime = ({ at, responseAt }: Intervention): number => responseAt ?? at;
   return group
     .filter(({ response }) => hasContent(response))
@@ -110,16 +115,15 @@ export function listFluidTotalStatements(context: RadioContext): Statement[] {
   const firstFluid = note.interventions.find(isFluid);
   if (!firstFluid) return [];
   const label = wording.since(wording.fluidTotals, formatInstant(firstFluid.at));
-  const totals = formatFluidTotals(sumFluids(note.interventions));
-  const text = totals.charAt(0).toUpperCase() + totals.slice(1);
+  const text = formatCapitalizedFluidTotals(sumFluids(note.interventions));
   return [{ label, subject: wording.fluidTotals, text }];
 }
 
 function listGroupStatements(group: Intervention[], context: RadioContext): Statement[] {
   const latestEntry = group.at(-1);
-  const responder = findLatestResponder(group);
+  const responseEntry = findLatestResponseEntry(group);
   // The ongoing part has already read these entries, other than a response.
-  if (!latestEntry || (!responder && group.every(isRunning))) return [];
+  if (!latestEntry || (!responseEntry && group.every(isRunning))) return [];
   // Fluids are read as totals, so each description needs only its latest entry.
   const timedEntries = isFluid(latestEntry)
     ? group.filter((entry) => entry === latestEntry || entry.isOngoing)
@@ -130,7 +134,7 @@ function listGroupStatements(group: Intervention[], context: RadioContext): Stat
     timedEntries.length < group.length
       ? context.wording.latestRepeat(description, group.length)
       : description;
-  return [createCareStatement(latestEntry, { times, text, responder }, context)];
+  return [createCareStatement(latestEntry, { times, text, responseEntry }, context)];
 }
 
 /** The treatments, medications, events and fluids of a whole report. */

@@ -2,14 +2,17 @@ import isDeepEqual from 'fast-deep-equal';
 
 import {
   createCareStatement,
-  findLatestResponder,
+  findLatestResponseEntry,
   formatCareSubject,
   formatCareText,
   formatCareTime,
   isRunning,
   listFluidTotalStatements,
 } from './careStatements';
-import { createCorrection, flattenText, type RadioContext, type Statement } from './statement';
+import { createCorrection } from './correction';
+import type { RadioContext } from './radioContext';
+import type { Statement } from './statement';
+import { flattenText } from './statementText';
 import { listEdits, type Changes } from './unreportedChanges';
 import { isFluid, type Intervention } from '../../domain/intervention';
 import { groupByDescription } from '../../domain/interventionSummary';
@@ -22,21 +25,21 @@ function isNewStop(before: Intervention, after: Intervention): boolean {
   return isRunning(before) && after.stoppedAt !== null;
 }
 
-/** A response that was noted later than the reported one is news, and not its correction. */
+/** A response that was noted later than the reported one is a new event, and not its correction. */
 function isNewResponse(before: Intervention, after: Intervention): boolean {
   if (!hasContent(after.response) || after.response === before.response) return false;
   return !hasContent(before.response) || (after.responseAt ?? 0) > (before.responseAt ?? 0);
 }
 
-/** `after` without its news, so that any difference from `before` is a correction. */
-function removeNews(before: Intervention, after: Intervention): Intervention {
+/** `after` without its new stop and response, so that any difference from `before` is a correction. */
+function omitNewEvents(before: Intervention, after: Intervention): Intervention {
   const { response, responseAt } = isNewResponse(before, after) ? before : after;
   const stoppedAt = isNewStop(before, after) ? null : after.stoppedAt;
   return { ...after, response, responseAt, stoppedAt, sortAt: before.sortAt };
 }
 
 function isCorrected(before: Intervention, after: Intervention | null): boolean {
-  return !after || !isDeepEqual(before, removeNews(before, after));
+  return !after || !isDeepEqual(before, omitNewEvents(before, after));
 }
 
 function createCareCorrection(
@@ -45,7 +48,7 @@ function createCareCorrection(
   context: RadioContext,
 ): Statement {
   const { wording, formatInstant } = context;
-  const corrected = after && removeNews(before, after);
+  const corrected = after && omitNewEvents(before, after);
   // A part is read, on both sides, only if it differs or the entry is removed.
   const formatDifference = (
     entry: Intervention,
@@ -114,10 +117,10 @@ function createAdditionStatement(
       : wording.earlierRepeat(description, position, total);
   const text = total === 1 || isFluid(entry) ? description : repeatText;
   const times = formatCareTime(entry, context);
-  return createCareStatement(entry, { times, text, responder: entry }, context);
+  return createCareStatement(entry, { times, text, responseEntry: entry }, context);
 }
 
-function listNewsStatements(
+function listNewEventStatements(
   before: Intervention | null,
   entry: Intervention,
   groupPosition: GroupPosition,
@@ -136,7 +139,7 @@ function listNewsStatements(
 }
 
 /** A correction can make a response that was never read the latest one of its description. */
-function listRestoredResponders(
+function listRestoredResponseEntries(
   correctedEntries: Intervention[],
   interventions: Intervention[],
 ): Intervention[] {
@@ -145,7 +148,7 @@ function listRestoredResponders(
   return groupByDescription([...interventions, ...correctedEntries])
     .filter((group) => group.some(({ id }) => affectedIds.has(id)))
     .flatMap(
-      (group) => findLatestResponder(group.filter((entry) => currentEntries.has(entry))) ?? [],
+      (group) => findLatestResponseEntry(group.filter((entry) => currentEntries.has(entry))) ?? [],
     );
 }
 
@@ -159,10 +162,12 @@ export function listCareUpdates(
       group.map(({ id }, index) => [id, { position: index + 1, total: group.length }] as const),
     ),
   );
-  const news = interventions.flatMap((entry) => {
+  const newEventStatements = interventions.flatMap((entry) => {
     const change = changes.get(entry.id);
     const position = positions.get(entry.id);
-    return change && position ? listNewsStatements(change.before, entry, position, context) : [];
+    return change && position
+      ? listNewEventStatements(change.before, entry, position, context)
+      : [];
   });
   const edits = listEdits(changes).filter(({ before, after }) => isCorrected(before, after));
   const correctedEntries = edits
@@ -173,8 +178,8 @@ export function listCareUpdates(
   );
   return [
     ...edits.map(({ before, after }) => createCareCorrection(before, after, context)),
-    ...news,
-    ...listRestoredResponders(correctedEntries, interventions).map((entry) =>
+    ...newEventStatements,
+    ...listRestoredResponseEntries(correctedEntries, interventions).map((entry) =>
       createResponseStatement(entry, context),
     ),
     ...(hasFluidChange ? listFluidTotalStatements(context) : []),

@@ -1,3 +1,5 @@
+import { createCorrection } from './correction';
+import type { RadioContext } from './radioContext';
 import {
   formatRadioValue,
   listFieldNames,
@@ -5,7 +7,7 @@ import {
   type FieldPart,
   type RadioFieldName,
 } from './radioFields';
-import { createCorrection, type RadioContext, type Statement } from './statement';
+import type { Statement } from './statement';
 import { isAddition, type RadioFieldFact, type UnreportedChanges } from './unreportedChanges';
 import { findLatestEntry } from '../../domain/timedEntry';
 
@@ -17,7 +19,7 @@ function getFieldSubject(name: RadioFieldName, { note, wording }: RadioContext):
   return wording.fields[name];
 }
 
-/** The corrections of the fields of `part`. The lead reads another urgency or mode as news. */
+/** The corrections of the fields of `part`. The summary reads another urgency or mode as a timed change. */
 export function listFieldCorrections(
   part: FieldPart,
   { fields }: UnreportedChanges,

@@ -1,7 +1,10 @@
-import { flattenText, type RadioContext, type Statement } from './statement';
+import type { RadioContext } from './radioContext';
+import type { Statement } from './statement';
+import { flattenText } from './statementText';
 import { EXAM_REGIONS, type ExamFinding, type ExamRegion } from '../../domain/exam';
 import { getRegionHistory, type RegionEntry, type RegionHistory } from '../../domain/regionHistory';
 import { hasContent } from '../../domain/text';
+import { formatFindingText } from '../../formatting/formatExam';
 import { strings } from '../../i18n/en';
 
 const { exam, entryKinds } = strings;
@@ -13,10 +16,6 @@ export function getRegionName(region: ExamRegion, { wording }: RadioContext): st
 /** "Left leg at 14:22". A finding that was stored in format 1 has no time. */
 export function formatRegionLabel(name: string, at: number | null, context: RadioContext): string {
   return at === null ? name : context.wording.subjectAt(name, context.formatInstant(at));
-}
-
-export function formatFindingText(text: string): string {
-  return hasContent(text) ? text : exam.notDescribed;
 }
 
 export function formatRegionEntryText(entry: RegionEntry): string {

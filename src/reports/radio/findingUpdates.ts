@@ -1,7 +1,7 @@
+import { createCorrection } from './correction';
 import {
   createFirstFindingStatement,
   createRegionEntryStatement,
-  formatFindingText,
   formatRegionEntryText,
   formatRegionLabel,
   formatRegionState,
@@ -9,11 +9,14 @@ import {
   listLatestRegionStatements,
   listRegionStateStatements,
 } from './findingStatements';
-import { createCorrection, flattenText, type RadioContext, type Statement } from './statement';
+import type { RadioContext } from './radioContext';
+import type { Statement } from './statement';
+import { flattenText } from './statementText';
 import { isAddition, listEdits, type Change, type UnreportedChanges } from './unreportedChanges';
 import { BLANK_FINDING, EXAM_REGIONS, type ExamFinding, type ExamRegion } from '../../domain/exam';
 import { getRegionHistory, type RegionEntry, type RegionHistory } from '../../domain/regionHistory';
 import { hasContent } from '../../domain/text';
+import { formatFindingText } from '../../formatting/formatExam';
 
 /** The fact of a region that has no history holds only its state. */
 function hasFirstFinding(finding: ExamFinding | null): boolean {
@@ -21,7 +24,7 @@ function hasFirstFinding(finding: ExamFinding | null): boolean {
   return finding.state === 'Findings' || finding.notedAt !== null || hasContent(finding.text);
 }
 
-/** Examining a region, or finding something in it, is news. Any other change is a correction. */
+/** Examining a region, or finding something in it, is a new event. Any other change is a correction. */
 function isFindingCorrected({ before, after }: Change<ExamFinding>): boolean {
   if (!before) return false;
   if (hasFirstFinding(before))

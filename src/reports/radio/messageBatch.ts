@@ -14,7 +14,7 @@ export function createUnopenedMessages(texts: string[]): ShortMessage[] {
   return texts.map((text) => ({ text, wasOpened: false }));
 }
 
-/** Fixes the messages of `input`, and the content that marking them reported covers. */
+/** Snapshots the messages of `input`, and the content that marking them reported covers. */
 export function createMessageBatch(
   input: ReportInput,
   scope: ReportScope,
@@ -44,7 +44,7 @@ export function countOpenedMessages({ messages }: MessageBatch): number {
   return messages.filter(({ wasOpened }) => wasOpened).length;
 }
 
-/** Whether the update after `batch` has something to say. */
+/** Whether the update after `batch` has any changes. */
 export function hasChangedSinceBatch(note: Note, batch: MessageBatch): boolean {
   const reportCheckpoints = [...note.reportCheckpoints, batch];
   return hasChanges(groupUnreportedChanges({ ...note, reportCheckpoints }));

@@ -1,5 +1,5 @@
 import { fitsInMessage, GSM_MESSAGE_LIMIT } from './gsmText';
-import { prependLabel } from './statement';
+import { prependLabel } from './statementText';
 import { joinSentences } from '../../formatting/formatText';
 import { strings } from '../../i18n/en';
 
@@ -14,6 +14,12 @@ export interface MessageFact {
   subject: string;
   /** It goes into the first message that has space for it. */
   isMovable?: boolean;
+}
+
+interface MessageBody {
+  text: string;
+  /** It ends with a part of a fact that continues in the next message, so nothing may follow. */
+  isUnfinished?: boolean;
 }
 
 /** A fact that is split starts in a partly filled message only if this much of it fits there. */
@@ -54,36 +60,37 @@ function splitFact(
   body: string,
   fact: MessageFact,
   isFitting: (body: string) => boolean,
-): string[] {
-  const bodies: string[] = [];
+): MessageBody[] {
+  const bodies: MessageBody[] = [];
   let remainder = prependLabel(fact.label, fact.text);
   let formatBody = (part: string): string => appendSentence(body, part);
   const findPartLength = (): number =>
     findBreakIndex(remainder, (part) => isFitting(formatBody(part) + unfinished));
 
   if (body !== '' && findPartLength() < MIN_FIRST_PART_LENGTH)
-    return [body, ...splitFact('', fact, isFitting)];
+    return [{ text: body }, ...splitFact('', fact, isFitting)];
   while (!isFitting(formatBody(remainder))) {
     // Each part takes at least one character, so that the loop ends.
     const partLength = findPartLength() || ([...remainder][0] ?? '').length;
-    bodies.push(formatBody(remainder.slice(0, partLength)) + unfinished);
+    const text = formatBody(remainder.slice(0, partLength)) + unfinished;
+    bodies.push({ text, isUnfinished: true });
     remainder = remainder.slice(partLength).trimStart();
     formatBody = (part) => prependLabel(continued(fact.subject), part);
     if (remainder === '') return bodies;
   }
-  return [...bodies, formatBody(remainder)];
+  return [...bodies, { text: formatBody(remainder) }];
 }
 
 /** Appends `sentence` to the first of `bodies`, other than the last, with space. False if none has. */
 function fillEarlierBody(
-  bodies: string[],
+  bodies: MessageBody[],
   sentence: string,
   isFitting: (body: string) => boolean,
 ): boolean {
-  for (const [index, body] of bodies.slice(0, -1).entries()) {
-    const extendedBody = appendSentence(body, sentence);
-    if (body.endsWith(unfinished) || !isFitting(extendedBody)) continue;
-    bodies[index] = extendedBody;
+  for (const body of bodies.slice(0, -1)) {
+    const extendedText = appendSentence(body.text, sentence);
+    if (body.isUnfinished || !isFitting(extendedText)) continue;
+    body.text = extendedText;
     return true;
   }
   return false;
@@ -92,21 +99,21 @@ function fillEarlierBody(
 /** Packs `facts`, in order, into the bodies of messages that start with a prefix as long as `prefix`. */
 export function packMessages(facts: MessageFact[], prefix: string): string[] {
   const isFitting = (body: string): boolean => fitsInMessage(`${prefix} ${body}`);
-  const bodies: string[] = [];
+  const bodies: MessageBody[] = [];
   let sharedLabel = '';
   for (const fact of facts) {
     const sentence = prependLabel(fact.label, fact.text);
     if (fact.isMovable && fillEarlierBody(bodies, sentence, isFitting)) continue;
-    const body = bodies.pop() ?? '';
+    const body = bodies.pop()?.text ?? '';
     const isLabelShared = fact.label !== '' && fact.label === sharedLabel;
     const extendedBody = isLabelShared ? `${body}; ${fact.text}` : appendSentence(body, sentence);
     sharedLabel = fact.label;
-    if (isFitting(extendedBody)) bodies.push(extendedBody);
-    else if (isFitting(sentence)) bodies.push(body, sentence);
+    if (isFitting(extendedBody)) bodies.push({ text: extendedBody });
+    else if (isFitting(sentence)) bodies.push({ text: body }, { text: sentence });
     else {
       bodies.push(...splitFact(body, fact, isFitting));
       sharedLabel = '';
     }
   }
-  return bodies;
+  return bodies.map(({ text }) => text);
 }

@@ -1,4 +1,6 @@
-import { createCorrection, type RadioContext, type Statement } from './statement';
+import { createCorrection } from './correction';
+import type { RadioContext } from './radioContext';
+import type { Statement } from './statement';
 import { listFilledDifferentials } from '../../domain/completion';
 import type { Differential } from '../../domain/differential';
 
@@ -8,7 +10,7 @@ function createProblemStatement(text: string, index: number, { wording }: RadioC
     label: '',
     subject: wording.problemSubject(index + 1),
     text: wording.problem(index + 1, text),
-    isKey: index === 0,
+    isHighPriority: index === 0,
   };
 }
 

@@ -1,23 +1,24 @@
-import type { RadioContext, Statement } from './statement';
+import type { RadioContext } from './radioContext';
+import type { Statement } from './statement';
 import { listFilledDifferentials } from '../../domain/completion';
 import { getFields, type FieldName } from '../../domain/fields';
 import { hasContent } from '../../domain/text';
 import type { RadioWording } from '../../i18n/en/radioWording';
 import { formatFieldValue, type FieldValues } from '../fieldFormats';
 
-/** The fields of the part 'lead' and of 'identity' are combined into phrases by their own builders. */
-export type FieldPart = 'lead' | 'request' | 'identity' | 'incident' | 'history';
+/** The fields of the part 'summary' and of 'identity' are combined into phrases by their own builders. */
+export type FieldPart = 'summary' | 'request' | 'identity' | 'incident' | 'history';
 
 export type RadioFieldName = keyof RadioWording['fields'];
 
 /** In reading order. */
 const FIELD_PARTS: Record<RadioFieldName, FieldPart> = {
-  providerName: 'lead',
-  locationText: 'lead',
-  outcome: 'lead',
-  outcomeAt: 'lead',
-  urgency: 'lead',
-  mode: 'lead',
+  providerName: 'summary',
+  locationText: 'summary',
+  outcome: 'summary',
+  outcomeAt: 'summary',
+  urgency: 'summary',
+  mode: 'summary',
   destination: 'request',
   conditions: 'request',
   age: 'identity',
@@ -83,14 +84,14 @@ export function listFieldStatements(names: RadioFieldName[], context: RadioConte
   return names.flatMap((name) => {
     const text = formatField(name, context);
     if (text === null) return [];
-    const isKey = name === 'chiefComplaint' && listFilledDifferentials(note).length === 0;
+    const isHighPriority = name === 'chiefComplaint' && listFilledDifferentials(note).length === 0;
     return {
       heading: FIELD_PARTS[name] === 'history' ? wording.historyHeading : wording.patientHeading,
       label: getFieldLabel(name, context),
       subject: wording.fields[name],
       text,
-      isKey,
-      isMovable: !isKey,
+      isHighPriority,
+      isMovable: !isHighPriority,
     };
   });
 }

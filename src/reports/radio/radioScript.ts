@@ -1,4 +1,5 @@
-import { formatStatementText, prependLabel, type RadioReport, type Statement } from './statement';
+import type { RadioReport, Statement } from './statement';
+import { formatStatementText, prependLabel } from './statementText';
 import { joinSentences } from '../../formatting/formatText';
 import { strings } from '../../i18n/en';
 
@@ -11,8 +12,8 @@ export interface ScriptSection {
 export interface RadioScript {
   title: string;
   /** "2 of 3. From J. Doe." Empty for a single patient without a provider. */
-  byline: string;
-  leadLines: string[];
+  headerLine: string;
+  summaryLines: string[];
   sections: ScriptSection[];
 }
 
@@ -36,12 +37,17 @@ function listSections(statements: Statement[]): ScriptSection[] {
 }
 
 /** `report` is in the spoken wording. */
-export function formatRadioScript({ title, byline, lead, body }: RadioReport): RadioScript {
+export function formatRadioScript({
+  title,
+  headerStatements,
+  summaryStatements,
+  body,
+}: RadioReport): RadioScript {
   const formatLine = (statement: Statement): string => formatSentence(statement.label, statement);
   return {
     title,
-    byline: byline.map(formatLine).join(' '),
-    leadLines: lead.map(formatLine),
+    headerLine: headerStatements.map(formatLine).join(' '),
+    summaryLines: summaryStatements.map(formatLine),
     sections: listSections(body),
   };
 }

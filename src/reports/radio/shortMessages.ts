@@ -1,12 +1,7 @@
 import { convertToGsm, fitsInMessage } from './gsmText';
 import { packMessages, type MessageFact } from './packMessages';
-import {
-  flattenText,
-  formatStatementText,
-  prependLabel,
-  type RadioReport,
-  type Statement,
-} from './statement';
+import type { RadioReport, Statement } from './statement';
+import { flattenText, formatStatementText, prependLabel } from './statementText';
 import { strings } from '../../i18n/en';
 
 const { messages } = strings;
@@ -43,17 +38,17 @@ function formatMessages({ sender, time }: RadioReport, statements: Statement[]):
   }
 }
 
-/** Each variant omits more than the one before: the byline, the previous values, the word "Update". */
+/** Each variant omits more than the one before: the header, the previous values, the word "Update". */
 function listUpdateVariants(statements: Statement[]): Statement[][] {
   const marker: Statement = { label: '', text: wording.update };
-  const withoutByline = statements.filter(({ briefText }) => briefText !== '');
-  const briefStatements = withoutByline.map((statement) => ({
+  const withoutHeader = statements.filter(({ briefText }) => briefText !== '');
+  const briefStatements = withoutHeader.map((statement) => ({
     ...statement,
     text: statement.briefText ?? statement.text,
   }));
   return [
     [marker, ...statements],
-    [marker, ...withoutByline],
+    [marker, ...withoutHeader],
     [marker, ...briefStatements],
     briefStatements,
   ];
@@ -64,10 +59,10 @@ function listUpdateVariants(statements: Statement[]): Statement[][] {
  * what the receiver already has, such as previous values, if that saves a message.
  */
 export function buildShortMessages(report: RadioReport): string[] {
-  const inReadingOrder = [...report.lead, ...report.body, ...report.byline];
+  const inReadingOrder = [...report.summaryStatements, ...report.body, ...report.headerStatements];
   const statements = [
-    ...inReadingOrder.filter(({ isKey }) => isKey),
-    ...inReadingOrder.filter(({ isKey }) => !isKey),
+    ...inReadingOrder.filter(({ isHighPriority }) => isHighPriority),
+    ...inReadingOrder.filter(({ isHighPriority }) => !isHighPriority),
   ];
   if (!report.isUpdate) return formatMessages(report, statements);
 

@@ -2,6 +2,7 @@ import { hasContent } from '../../domain/text';
 import { sortByRecency } from '../../domain/timedEntry';
 import type { SignName, VitalSet } from '../../domain/vitalSet';
 import { SIGN_NAMES } from '../../formatting/formatSigns';
+import { mergeTemperatures } from '../mergeTemperatures';
 
 /**
  * How a report reads each sign. 'firstSet' and 'latest' are read at their latest value, and
@@ -48,11 +49,6 @@ export interface SignHistory {
 export function hasSign(vitalSet: VitalSet, name: SignName): boolean {
   const value = vitalSet[name];
   return typeof value === 'string' ? hasContent(value) : value !== null;
-}
-
-/** An out-of-range reading is the temperature at its time, so reports read both as `tempC`. */
-export function mergeTemperatures(vitalSet: VitalSet): VitalSet {
-  return { ...vitalSet, tempC: vitalSet.tempC ?? vitalSet.outOfRangeTempC, outOfRangeTempC: null };
 }
 
 export function buildSignHistory(storedSets: VitalSet[]): SignHistory {

@@ -1,5 +1,7 @@
+import type { RadioContext } from './radioContext';
 import { buildSignHistory, FIRST_SET_SIGN_NAMES, hasSign, type SignHistory } from './signHistory';
-import { flattenText, type RadioContext, type Statement } from './statement';
+import type { Statement } from './statement';
+import { flattenText } from './statementText';
 import type { SignName, VitalSet } from '../../domain/vitalSet';
 import {
   formatBloodPressure,

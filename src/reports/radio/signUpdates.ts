@@ -1,6 +1,8 @@
 import isDeepEqual from 'fast-deep-equal';
 
-import { buildSignHistory, hasSign, mergeTemperatures, type SignHistory } from './signHistory';
+import { createCorrection } from './correction';
+import type { RadioContext } from './radioContext';
+import { buildSignHistory, hasSign, type SignHistory } from './signHistory';
 import {
   EARLIER_NOTE_LIMIT,
   listCurrentSignStatements,
@@ -8,11 +10,13 @@ import {
   listPhraseStatements,
   PRESSURE_NAMES,
 } from './signStatements';
-import { createCorrection, flattenText, type RadioContext, type Statement } from './statement';
+import type { Statement } from './statement';
+import { flattenText } from './statementText';
 import type { Changes } from './unreportedChanges';
 import type { SignName, VitalSet } from '../../domain/vitalSet';
 import { SIGN_NAMES } from '../../formatting/formatSigns';
 import { listSignPhrases } from '../../formatting/formatVitals';
+import { mergeTemperatures } from '../mergeTemperatures';
 
 interface SetChange {
   before: VitalSet | null;
@@ -62,7 +66,7 @@ function listCorrections(
   return [createCorrection(correction, context)];
 }
 
-/** The signs whose current value `change` can have replaced, or brought back from an earlier set. */
+/** The signs whose current value `change` can have replaced, or restored from an earlier set. */
 function listAffectedNames({ after, addedNames, editedNames, isRetimed }: SetChange): SignName[] {
   const retimedNames = after && isRetimed ? SIGN_NAMES.filter((name) => hasSign(after, name)) : [];
   return [...addedNames, ...editedNames, ...retimedNames];

@@ -76,9 +76,9 @@ export function buildInput(note: Note, now = parseLocalTime(REPORT_TIME)): Repor
 }
 
 /** Each line of a section starts with its heading and a bar. */
-export function listScriptLines({ leadLines, sections }: RadioScript): string[] {
+export function listScriptLines({ summaryLines, sections }: RadioScript): string[] {
   return [
-    ...leadLines,
+    ...summaryLines,
     ...sections.flatMap(({ heading, lines }) => lines.map((line) => `${heading} | ${line}`)),
   ];
 }

@@ -26,11 +26,11 @@ const findLatestSet = ({ note }: RandomNote, name: string) =>
 
 function listStatements(state: RandomNote, scope: 'whole' | 'update'): Statement[] {
   const { spoken } = strings.radio;
-  const { byline, lead, body } =
+  const { headerStatements, summaryStatements, body } =
     scope === 'update' && state.note.reportCheckpoints.length > 0
       ? buildRadioUpdate(getInput(state), state.now, spoken)
       : buildRadioReport(getInput(state), spoken);
-  return [...byline, ...lead, ...body];
+  return [...headerStatements, ...summaryStatements, ...body];
 }
 
 /** Shares and marks a report in each round. `reports` ends with the update that is still to be given. */

@@ -87,7 +87,7 @@ describe('the whole report', () => {
 
     expect(buildScript(buildInput(note), 'whole')).toMatchObject({
       title: 'Patient 7, report at 19:00',
-      byline: '2 of 3 patients. From Ben.',
+      headerLine: '2 of 3 patients. From Ben.',
     });
   });
 

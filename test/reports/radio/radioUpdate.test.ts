@@ -21,7 +21,7 @@ const EVACUATION = setFields({ urgency: 'Urgent', mode: 'Air' });
 const EVACUATION_LINE = 'Urgent, by air.';
 
 /** The lines of the update, other than an unchanged urgency and mode. */
-function listNews(reportedEdits, laterEdits): string[] {
+function listUpdateLines(reportedEdits, laterEdits): string[] {
   const note = editAfterReport(buildEditedNote(EVACUATION, ...reportedEdits), ...laterEdits);
   return listLines(note).filter((line) => line !== EVACUATION_LINE);
 }
@@ -46,7 +46,7 @@ describe('an update without changes', () => {
   });
 
   it('ignores a change to the label', () => {
-    expect(listNews([], [setFields({ patientLabel: 'Marta' })])).toEqual([NOTHING_NEW]);
+    expect(listUpdateLines([], [setFields({ patientLabel: 'Marta' })])).toEqual([NOTHING_NEW]);
   });
 
   it('ignores a change of the temperature unit', () => {
@@ -57,10 +57,10 @@ describe('an update without changes', () => {
   });
 });
 
-describe('news', () => {
+describe('new events', () => {
   it('reads a new set with its previous values, and no reported sign', () => {
     expect(
-      listNews(
+      listUpdateLines(
         [saveSet('18:00', { hr: 122, sbp: 104, dbp: 70, tempC: 36 })],
         [saveSet('18:50', { hr: 118, sbp: 108, dbp: 70 })],
       ),
@@ -68,15 +68,14 @@ describe('news', () => {
   });
 
   it('marks a back-timed set as earlier, and ends on the current value', () => {
-    expect(listNews([saveSet('18:20', { hr: 130 })], [saveSet('18:00', { hr: 70 })])).toEqual([
-      'Earlier signs at 18:00 | HR 70.',
-      'Signs at 18:20 | HR 130 from 70.',
-    ]);
+    expect(
+      listUpdateLines([saveSet('18:20', { hr: 130 })], [saveSet('18:00', { hr: 70 })]),
+    ).toEqual(['Earlier signs at 18:00 | HR 70.', 'Signs at 18:20 | HR 130 from 70.']);
   });
 
   it('marks a back-timed recheck as earlier, and ends on the latest one', () => {
     expect(
-      listNews(
+      listUpdateLines(
         [saveLegFinding('17:00', 'Swollen'), saveLegRecheck('18:20', 'No pulse')],
         [saveLegRecheck('18:00', 'Warm')],
       ),
@@ -84,19 +83,19 @@ describe('news', () => {
   });
 
   it('times a new urgency and names the reported one', () => {
-    expect(listNews([], [setFields({ urgency: 'Emergent' })])).toEqual([
+    expect(listUpdateLines([], [setFields({ urgency: 'Emergent' })])).toEqual([
       'Emergent since 18:55 (was urgent), by air.',
     ]);
   });
 
   it('times a new mode and names the reported one', () => {
-    expect(listNews([], [setFields({ mode: 'Boat' })])).toEqual([
+    expect(listUpdateLines([], [setFields({ mode: 'Boat' })])).toEqual([
       'Urgent, by boat since 18:55 (was by air).',
     ]);
   });
 
   it('times a move', () => {
-    expect(listNews([], [saveHistory('18:45', 'move', { locationText: 'Hut' })])).toEqual([
+    expect(listUpdateLines([], [saveHistory('18:45', 'move', { locationText: 'Hut' })])).toEqual([
       'Moved at 18:45 to: Hut.',
     ]);
   });
@@ -105,7 +104,7 @@ describe('news', () => {
     const stoppedAt = parseLocalTime('18:45');
 
     expect(
-      listNews(
+      listUpdateLines(
         [saveCare('18:00', 'CPR', { isOngoing: true })],
         [saveCare('18:00', 'CPR', { isOngoing: true, stoppedAt })],
       ),
@@ -116,7 +115,7 @@ describe('news', () => {
     const response = { response: 'Eased', responseAt: parseLocalTime('18:45') };
 
     expect(
-      listNews([saveCare('18:00', 'Splint')], [saveCare('18:00', 'Splint', response)]),
+      listUpdateLines([saveCare('18:00', 'Splint')], [saveCare('18:00', 'Splint', response)]),
     ).toEqual(['Response at 18:45 | Eased (after Splint at 18:00).']);
   });
 
@@ -125,7 +124,10 @@ describe('news', () => {
       saveCare(time, 'Fentanyl 50 mcg', { category: 'Medication' });
 
     expect(
-      listNews([saveMedication('17:00'), saveMedication('18:00')], [saveMedication('18:40')]),
+      listUpdateLines(
+        [saveMedication('17:00'), saveMedication('18:00')],
+        [saveMedication('18:40')],
+      ),
     ).toEqual(['Medication at 18:40 | Fentanyl 50 mcg, 3rd time.']);
   });
 
@@ -133,14 +135,14 @@ describe('news', () => {
     const saveFluid = (time: string) =>
       saveCare(time, 'Tea', { category: 'FluidIn', volumeMl: 250 });
 
-    expect(listNews([saveFluid('18:00')], [saveFluid('18:40')]).at(-1)).toBe(
+    expect(listUpdateLines([saveFluid('18:00')], [saveFluid('18:40')]).at(-1)).toBe(
       'Fluid totals since 18:00 | In 500 mL.',
     );
   });
 
-  it('reads a resolved finding as news', () => {
+  it('reads a resolved finding as a new event', () => {
     expect(
-      listNews(
+      listUpdateLines(
         [saveLegFinding('17:00', 'Numb')],
         [saveHistory('18:45', 'resolution', { region: 'leftLeg' })],
       ),
@@ -148,13 +150,13 @@ describe('news', () => {
   });
 
   it('reads only the problem that was added', () => {
-    expect(listNews([saveProblem('Fracture')], [saveProblem('Cold')])).toEqual([
+    expect(listUpdateLines([saveProblem('Fracture')], [saveProblem('Cold')])).toEqual([
       'Problems | 2. Cold.',
     ]);
   });
 
   it('reads a field that was blank', () => {
-    expect(listNews([], [setFields({ allergies: 'Bees' })])).toEqual([
+    expect(listUpdateLines([], [setFields({ allergies: 'Bees' })])).toEqual([
       'History | Allergies: Bees.',
     ]);
   });
@@ -163,19 +165,22 @@ describe('news', () => {
 describe('corrections', () => {
   it('gives both values of a field', () => {
     expect(
-      listNews([setFields({ allergies: 'None' })], [setFields({ allergies: 'Bees' })]),
+      listUpdateLines([setFields({ allergies: 'None' })], [setFields({ allergies: 'Bees' })]),
     ).toEqual(['Corrections | Allergies: Bees (was: None).']);
   });
 
   it('gives both values of a medication', () => {
     expect(
-      listNews([saveCare('18:00', 'Fentanyl 100 mcg')], [saveCare('18:00', 'Fentanyl 50 mcg')]),
+      listUpdateLines(
+        [saveCare('18:00', 'Fentanyl 100 mcg')],
+        [saveCare('18:00', 'Fentanyl 50 mcg')],
+      ),
     ).toEqual(['Corrections | Treatment at 18:00: Fentanyl 50 mcg (was: Fentanyl 100 mcg).']);
   });
 
   it('gives both times of a retimed entry', () => {
     expect(
-      listNews(
+      listUpdateLines(
         [saveCare('18:00', 'Splint')],
         [saveCare('18:00', 'Splint', { at: parseLocalTime('17:30') })],
       ),
@@ -184,13 +189,16 @@ describe('corrections', () => {
 
   it('gives both values of the corrected sign only', () => {
     expect(
-      listNews([saveSet('18:00', { hr: 211, rr: 20 })], [saveSet('18:00', { hr: 112, rr: 20 })])[0],
+      listUpdateLines(
+        [saveSet('18:00', { hr: 211, rr: 20 })],
+        [saveSet('18:00', { hr: 112, rr: 20 })],
+      )[0],
     ).toBe('Corrections | Signs at 18:00: HR 112 (was: HR 211).');
   });
 
   it('withdraws a deleted set, and reads the value that is current again', () => {
     expect(
-      listNews(
+      listUpdateLines(
         [saveSet('18:00', { hr: 80 }), saveSet('18:20', { hr: 180 })],
         [deleteEntry('set 18:20')],
       ),
@@ -202,7 +210,7 @@ describe('corrections', () => {
 
   it('withdraws a deleted move, and reads the location that is current again', () => {
     expect(
-      listNews(
+      listUpdateLines(
         [
           setFields({ locationText: 'Ridge' }),
           saveHistory('18:00', 'move', { locationText: 'Hut' }),
@@ -214,13 +222,16 @@ describe('corrections', () => {
 
   it('withdraws a removed problem', () => {
     expect(
-      listNews([saveProblem('Cold')], [{ type: 'deleteDifferential', differentialId: 'Cold' }]),
+      listUpdateLines(
+        [saveProblem('Cold')],
+        [{ type: 'deleteDifferential', differentialId: 'Cold' }],
+      ),
     ).toEqual(['Corrections | Problem: Withdrawn (was: Cold).']);
   });
 
   it('corrects a finding that was entered in error', () => {
     expect(
-      listNews(
+      listUpdateLines(
         [saveLegFinding('17:00', 'Numb')],
         [{ type: 'setFinding', region: 'leftLeg', patch: { state: 'NoFindings' } }],
       ),

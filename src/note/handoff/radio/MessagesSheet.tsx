@@ -21,7 +21,7 @@ import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { usePatientHeader } from '../../useNoteFormat';
 
-/** Shows the fixed batch if the note has one. Until then, the messages follow the note and the clock. */
+/** Shows the immutable batch if the note has one. Until then, the messages follow the note and the clock. */
 export function MessagesSheet({
   scope,
   onMarked,
@@ -34,10 +34,10 @@ export function MessagesSheet({
 
   // The batch is staged, so that a storage failure cannot block a share.
   function handleOpenedChange(index: number, wasOpened: boolean): void {
-    const fixedBatch = getNote().messageBatch ?? createMessageBatch(input, scope, createId());
+    const currentBatch = getNote().messageBatch ?? createMessageBatch(input, scope, createId());
     const updatedBatch = {
-      ...fixedBatch,
-      messages: setMessageOpened(fixedBatch.messages, index, wasOpened),
+      ...currentBatch,
+      messages: setMessageOpened(currentBatch.messages, index, wasOpened),
     };
     stageEdit({
       type: 'setMessageBatch',

@@ -6,14 +6,14 @@ import { Card } from '../../../ui/Card';
 import { ListContent } from '../../../ui/ScrollContent';
 import { Text } from '../../../ui/Text';
 
-function LeadCard({ title, byline, leadLines }: RadioScript): ReactElement {
+function SummaryCard({ title, headerLine, summaryLines }: RadioScript): ReactElement {
   return (
     <Card tone="deep" className="gap-1 px-4 py-3.5">
       <Text role="heading" variant="label" color="onDeepAccent">
         {title}
       </Text>
-      {byline !== '' && <Text color="onDeepSecondary">{byline}</Text>}
-      {leadLines.map((line, index) => (
+      {headerLine !== '' && <Text color="onDeepSecondary">{headerLine}</Text>}
+      {summaryLines.map((line, index) => (
         <Text key={index} variant="handoff" color="onDeep">
           {line}
         </Text>
@@ -52,7 +52,7 @@ export function ScriptView({ script, children }: ScriptViewProps): ReactElement 
       ListHeaderComponent={
         <View className="gap-2.5">
           {children}
-          <LeadCard {...script} />
+          <SummaryCard {...script} />
         </View>
       }
     />

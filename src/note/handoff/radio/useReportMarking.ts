@@ -19,7 +19,7 @@ export interface MarkListenerProps {
 interface ReportMarking {
   /** Covers the note as it is on screen. */
   markScript(): void;
-  /** Covers the note as it was when `batch` was fixed. */
+  /** Covers the note as it was when `batch` was created. */
   markBatch(batch: MessageBatch): void;
 }
 

@@ -47,7 +47,7 @@ it('undoes Mark reported', async () => {
   expect((await app.readNote()).reportCheckpoints).toEqual([]);
 });
 
-it('no longer offers Undo once the next messages are fixed', async () => {
+it('no longer offers Undo once the next message batch exists', async () => {
   await renderRadioTab();
   await press('Mark reported');
 

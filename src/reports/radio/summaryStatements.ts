@@ -1,35 +1,20 @@
+import type { RadioContext } from './radioContext';
 import { formatField } from './radioFields';
-import type { RadioContext, Statement } from './statement';
-import { getCurrentLocation, getCurrentProvider } from '../../domain/currentState';
+import type { Statement } from './statement';
+import { getCurrentLocation } from '../../domain/currentState';
 import type { Urgency } from '../../domain/fields';
 import type { Note } from '../../domain/note';
 import { hasContent } from '../../domain/text';
 import { strings } from '../../i18n/en';
-
-/** "Patient 7" is the note's number on the phone. "2 of 3" is its position in its incident. */
-function formatIncidentPosition({ note, wording }: RadioContext): string | null {
-  const { otherPatients, patientNumber } = note;
-  if (otherPatients.length === 0) return null;
-  const earlierCount = otherPatients.filter((other) => other.patientNumber < patientNumber).length;
-  return wording.incidentPosition(earlierCount + 1, otherPatients.length + 1);
-}
-
-export function listBylineStatements(context: RadioContext): Statement[] {
-  const { wording } = context;
-  const position = formatIncidentPosition(context);
-  const providerName = getCurrentProvider(context.note).value;
-  return [position, hasContent(providerName) ? wording.provider(providerName) : null]
-    .filter((text) => text !== null)
-    .map((text) => ({ label: '', subject: wording.fields.providerName, text, isMovable: true }));
-}
 
 /** `label` names a location that no move set. It is empty where the location opens the report. */
 export function listLocationStatements(label: string, context: RadioContext): Statement[] {
   const { note, wording, formatInstant } = context;
   const { value: text, since } = getCurrentLocation(note);
   if (!hasContent(text)) return [];
-  if (since === null) return [{ label, subject: wording.fields.locationText, text, isKey: true }];
-  return [{ label: wording.movedTo(formatInstant(since)), text, isKey: true }];
+  if (since === null)
+    return [{ label, subject: wording.fields.locationText, text, isHighPriority: true }];
+  return [{ label: wording.movedTo(formatInstant(since)), text, isHighPriority: true }];
 }
 
 /** "Handed over at 15:00". Null without an outcome. */
@@ -42,7 +27,7 @@ export function formatOutcome(context: RadioContext): string | null {
 export function listOutcomeStatements(context: RadioContext): Statement[] {
   const text = formatOutcome(context);
   const subject = context.wording.fields.outcome;
-  return text === null ? [] : [{ label: '', subject, text, isKey: true }];
+  return text === null ? [] : [{ label: '', subject, text, isHighPriority: true }];
 }
 
 /** "None" needs its subject. The other urgencies read alone. */
@@ -64,7 +49,7 @@ export function createEvacuationStatement(
     urgencyText === null
       ? `${wording.evacuation} ${modeText}`
       : [urgencyText, modeText].filter(Boolean).join(', ');
-  return { label: '', subject: wording.evacuation, text, isKey: true };
+  return { label: '', subject: wording.evacuation, text, isHighPriority: true };
 }
 
 /** "44 years, male". Null if both are blank. */
@@ -78,5 +63,7 @@ export function formatAgeAndSex(context: RadioContext): string | null {
 export function listAgeAndSexStatements(context: RadioContext): Statement[] {
   const text = formatAgeAndSex(context);
   const heading = context.wording.patientHeading;
-  return text === null ? [] : [{ heading, label: '', subject: heading, text, isKey: true }];
+  return text === null
+    ? []
+    : [{ heading, label: '', subject: heading, text, isHighPriority: true }];
 }

@@ -1,16 +1,19 @@
+import { createCorrection } from './correction';
+import type { RadioContext } from './radioContext';
+import type { Statement } from './statement';
+import { flattenText } from './statementText';
 import {
   createEvacuationStatement,
   formatUrgency,
   isModeReported,
   listLocationStatements,
-} from './leadStatements';
-import { createCorrection, flattenText, type RadioContext, type Statement } from './statement';
+} from './summaryStatements';
 import { isAddition, listEdits, type Changes, type UnreportedChanges } from './unreportedChanges';
 import { getCurrentMode, getCurrentUrgency } from '../../domain/currentState';
 import { findLatestEntry, listEntries, type EntryOfKind } from '../../domain/timedEntry';
 
 /** Appends when a value was chosen, and the value that the receiver had or that it replaced. */
-function formatTimedNews(
+function formatTimedChange(
   text: string,
   since: number | null,
   previousText: string | null,
@@ -29,7 +32,7 @@ function formatUrgencyUpdate(changes: UnreportedChanges, context: RadioContext):
   const reported = fieldChange?.before?.name === 'urgency' ? fieldChange.before.value : null;
   const previous = fieldChange ? reported : findLatestEntry(context.note, 'urgencyChange')?.from;
   const previousText = previous ? formatUrgency(previous, context).toLowerCase() : null;
-  return formatTimedNews(text, since, previousText, context);
+  return formatTimedChange(text, since, previousText, context);
 }
 
 function formatModeUpdate(changes: UnreportedChanges, context: RadioContext): string | null {
@@ -41,7 +44,7 @@ function formatModeUpdate(changes: UnreportedChanges, context: RadioContext): st
   const reported = fieldChange?.before?.name === 'mode' ? fieldChange.before.value : null;
   const previous = fieldChange ? reported : findLatestEntry(note, 'modeChange')?.from;
   const previousText = previous && previous !== 'Undecided' ? wording.modes[previous] : null;
-  return formatTimedNews(text, since, previousText, context);
+  return formatTimedChange(text, since, previousText, context);
 }
 
 /** Every update has the urgency and the mode. One that changed has its time and its previous value. */
@@ -69,7 +72,7 @@ function getEntryText(entry: TextEntry): string {
   return entry.kind === 'move' ? entry.locationText : entry.providerName;
 }
 
-/** The corrections and additions among the entries of `kind`. The lead reads the latest move. */
+/** The corrections and additions among the entries of `kind`. The summary reads the latest move. */
 function listTextEntryUpdates(
   kind: TextEntry['kind'],
   changes: Changes<TextEntry>,
