@@ -26,7 +26,10 @@ async function showSharedText(message: string): Promise<void> {
 export const BROWSER_STAND_INS: Partial<Services> = {
   shareText: showSharedText,
   playHaptic: () => undefined,
-  interceptBackButton: () => () => undefined,
+  interceptBackButton() {
+    if (previewControls.isBackButtonFailing) throw new Error('isBackButtonFailing is true');
+    return () => undefined;
+  },
   acquireWakeLock: () => () => undefined,
   setSystemAppearance: () => undefined,
 };

@@ -12,6 +12,8 @@ export interface PreviewControls {
   executeSql(script: string): Promise<void>;
   /** While true, the share stand-in rejects. */
   isShareFailing: boolean;
+  /** While true, the stand-in for Android's Back button throws, and so every sheet does. */
+  isBackButtonFailing: boolean;
   sqlFailure: SqlFailure | null;
   /** While true, opening a database file never settles. `?blockOpen` sets it before launch. */
   isOpenBlocked: boolean;
@@ -22,6 +24,7 @@ const openConnections: SqlConnection[] = [];
 
 export const previewControls: PreviewControls = {
   isShareFailing: false,
+  isBackButtonFailing: false,
   sqlFailure: null,
   isOpenBlocked: false,
   executeSql(script) {

@@ -1,7 +1,12 @@
 import { eq, sql } from 'drizzle-orm/sql';
 
 import { selectNote } from './noteQueries';
-import { insertNote, selectNextPatientNumber, writeNoteChanges } from './noteWrites';
+import {
+  insertNote,
+  raisePatientNumberSequence,
+  selectNextPatientNumber,
+  writeNoteChanges,
+} from './noteWrites';
 import { notes, pendingRebuilds } from './schema';
 import type { Database, DatabaseSession } from './session';
 import {
@@ -83,6 +88,9 @@ export function createNoteRepository(
         const patientNumber = Math.max(note.patientNumber, await selectNextPatientNumber(database));
         await insertNote(database, { ...note, patientNumber });
       }),
+
+    reservePatientNumber: (patientNumber) =>
+      session.runWriteTask((database) => raisePatientNumberSequence(database, patientNumber)),
 
     editNote: (noteId, ...edits) =>
       session.runWriteTask(async (database) => {

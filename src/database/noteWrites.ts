@@ -63,6 +63,15 @@ export async function selectNextPatientNumber(database: Database): Promise<numbe
   return (row?.[0] ?? 0) + 1;
 }
 
+export async function raisePatientNumberSequence(
+  database: Database,
+  patientNumber: number,
+): Promise<void> {
+  if (patientNumber < (await selectNextPatientNumber(database))) return;
+  await database.run(sql`DELETE FROM sqlite_sequence WHERE name = 'notes'`);
+  await database.run(sql`INSERT INTO sqlite_sequence VALUES ('notes', ${patientNumber})`);
+}
+
 export async function insertNote(database: Database, note: Note): Promise<void> {
   await database
     .insert(notes)

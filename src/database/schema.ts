@@ -27,7 +27,7 @@ const createJsonColumn = customType<{ data: unknown; driverData: string }>({
 });
 const createTextColumn = () => text().notNull().default('');
 const createFlagColumn = () => integer({ mode: 'boolean' }).notNull().default(false);
-/** Null stands for the entry's own time. */
+/** Null means that `sortAt` equals the entry's time. */
 const createSortTimeColumn = () => integer();
 const createNoteIdColumn = () =>
   text()

@@ -4,7 +4,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 
 import { strings } from '../i18n/en';
-import { GroupedCard, StatementRow } from '../ui/Card';
+import { GroupedCard } from '../ui/Card';
+import { StatementRow } from '../ui/CardRows';
 
 export function DisclaimerStatements({ tone }: { tone?: 'inset' }): ReactElement {
   const { disclaimer } = strings;

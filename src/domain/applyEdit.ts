@@ -92,13 +92,22 @@ export function shareUnchangedParts(before: Note, after: Note): Note {
 }
 
 /** Appends the amendments of a Complete note, and unmarks each unreadable value that was replaced. */
-function recordFactChanges(before: Note, after: Note, { editedAt, visitId }: EditContext): Note {
+function recordFactChanges(
+  before: Note,
+  after: Note,
+  edit: NoteEdit,
+  { editedAt, visitId }: EditContext,
+): Note {
   const isAmended = before.status === 'Complete';
   if (!isAmended && after.unreadableValues.length === 0) return after;
   const changes = compareFacts(getNoteFacts(before), getNoteFacts(after));
+  // The timed entries that setFields generates repeat the change of their field.
+  const amendedChanges = changes.filter(
+    (change) => edit.type !== 'setFields' || (change.after ?? change.before)?.type === 'field',
+  );
   return {
     ...after,
-    amendments: (isAmended ? changes : []).reduce(
+    amendments: (isAmended ? amendedChanges : []).reduce(
       (amendments, change) => appendAmendment(amendments, change, { at: editedAt, visitId }),
       after.amendments,
     ),
@@ -118,5 +127,5 @@ export function applyEdit(note: Note, edit: NoteEdit, context: EditContext): Not
     return edited;
   // updatedAt increases on every change, also when the clock was set back.
   const updatedAt = Math.max(context.editedAt, note.updatedAt + 1);
-  return { ...recordFactChanges(note, edited, context), updatedAt };
+  return { ...recordFactChanges(note, edited, edit, context), updatedAt };
 }

@@ -1,5 +1,6 @@
+import type { ExamRegion } from './exam';
 import type { Note } from './note';
-import { isRegionEntry, listRegionEntries } from './regionHistory';
+import { getRegionHistory, isRegionEntry, listRegionEntries } from './regionHistory';
 import { hasContent } from './text';
 import { isInLaterMinute } from './time';
 import {
@@ -47,13 +48,20 @@ function putEntryInList(lists: EntryLists, entry: TimedEntry): Partial<EntryList
   }
 }
 
-/** Moves each `sortAt` that is later than `now` to just before `cutoff`, in the same order. */
-function lowerFutureSortTimes(note: Note, now: number, cutoff: number): Note {
+/**
+ * Moves each `sortAt` that is later than `now` to just before `openedAt`, in the same order. If the
+ * note has an entry from after `openedAt`, as for a resumed sheet, they move to just before `now`.
+ */
+function lowerFutureSortTimes(note: Note, now: number, openedAt: number): Note {
   const futureEntries = sortStably(
     listAllEntries(note).filter(({ sortAt }) => isInLaterMinute(sortAt, now)),
     (first, second) => first.sortAt - second.sortAt,
   );
   if (futureEntries.length === 0) return note;
+  const hasLaterEntry = listAllEntries(note).some(
+    ({ sortAt }) => sortAt > openedAt && !isInLaterMinute(sortAt, now),
+  );
+  const cutoff = hasLaterEntry ? now : Math.min(now, openedAt);
   const sortTimes = new Map(
     futureEntries.map(({ id }, index) => [id, cutoff - futureEntries.length + index]),
   );
@@ -62,18 +70,35 @@ function lowerFutureSortTimes(note: Note, now: number, cutoff: number): Note {
   );
 }
 
-function getLatestRegionEntryId(note: Note, entry: TimedEntry): string | undefined {
-  if (!isRegionEntry(entry)) return undefined;
-  return listRegionEntries(note.historyEntries, entry.region).at(-1)?.id;
+/** Removes the entries after a region's last resolution that were entered in error. */
+function removeWithdrawnEntries(note: Note, region: ExamRegion): Note {
+  const history = getRegionHistory(note, region);
+  if (!history) return note;
+  const withdrawnEntries: TimedEntry[] = listRegionEntries(note.historyEntries, region).slice(
+    history.entries.length,
+  );
+  return {
+    ...note,
+    historyEntries: note.historyEntries.filter((entry) => !withdrawnEntries.includes(entry)),
+  };
 }
 
-/** After a change to `entry`, its region is resolved if the latest entry is a resolution. */
-function updateRegionState(note: Note, entry: TimedEntry): Note {
-  if (!isRegionEntry(entry)) return note;
-  const latestEntry = listRegionEntries(note.historyEntries, entry.region).at(-1);
+/**
+ * Applies a change of `entry`. If that gives its region another latest entry, the region is resolved
+ * when that one is a resolution, and has findings otherwise.
+ */
+function changeEntry(note: Note, entry: TimedEntry, applyChange: (note: Note) => Note): Note {
+  if (!isRegionEntry(entry)) return applyChange(note);
+  const { region } = entry;
+  const before = removeWithdrawnEntries(note, region);
+  const after = applyChange(before);
+  const [previousEntry, latestEntry] = [before, after].map(({ historyEntries }) =>
+    listRegionEntries(historyEntries, region).at(-1),
+  );
+  if (previousEntry?.id === latestEntry?.id) return after;
   const state = latestEntry?.kind === 'resolution' ? 'NoFindings' : 'Findings';
-  const finding = { ...note.exam[entry.region], state, unableReason: '' } as const;
-  return { ...note, exam: { ...note.exam, [entry.region]: finding } };
+  const finding = { ...after.exam[region], state, unableReason: '' } as const;
+  return { ...after, exam: { ...after.exam, [region]: finding } };
 }
 
 export function deletePendingEntry(note: Note, entryId: string): Note {
@@ -88,17 +113,18 @@ export function deletePendingEntry(note: Note, entryId: string): Note {
 
 /** `openedAt` is when the entry's sheet opened, which is the default time of a new entry. */
 export function saveEntry(note: Note, entry: TimedEntry, now: number, openedAt = now): Note {
-  const isNew = !findEntry(note, entry.id);
-  const base = isNew ? lowerFutureSortTimes(note, now, Math.min(now, openedAt)) : note;
-  const saved = { ...deletePendingEntry(base, entry.id), ...putEntryInList(base, entry) };
-  const isReordered = getLatestRegionEntryId(note, entry) !== getLatestRegionEntryId(saved, entry);
-  return isNew || isReordered ? updateRegionState(saved, entry) : saved;
+  const base = findEntry(note, entry.id) ? note : lowerFutureSortTimes(note, now, openedAt);
+  return changeEntry(deletePendingEntry(base, entry.id), entry, (edited) => ({
+    ...edited,
+    ...putEntryInList(edited, entry),
+  }));
 }
 
 export function deleteEntry(note: Note, entryId: string): Note {
   const entry = findEntry(note, entryId);
-  const remaining = updateLists(deletePendingEntry(note, entryId), (entries) =>
-    entries.filter(({ id }) => id !== entryId),
+  const base = deletePendingEntry(note, entryId);
+  if (!entry) return base;
+  return changeEntry(base, entry, (edited) =>
+    updateLists(edited, (entries) => entries.filter(({ id }) => id !== entryId)),
   );
-  return entry ? updateRegionState(remaining, entry) : remaining;
 }

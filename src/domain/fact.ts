@@ -16,7 +16,7 @@ const UNTYPED_FIELD_FACT_SCHEMA = v.pipe(
 );
 
 /** One reportable part of a note, as stored values. Wording and the temperature unit are not in it. */
-export const FACT_SCHEMA = v.union([
+const FACT_SCHEMA = v.union([
   v.object({ type: v.literal('entry'), entry: TIMED_ENTRY_SCHEMA }),
   v.object({
     type: v.literal('finding'),

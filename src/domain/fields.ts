@@ -31,7 +31,7 @@ function createOptionalSchema<Value>(
 }
 
 /** The single-valued fields of a note. Each group is one database row, and names are unique. */
-export const GROUP_SCHEMAS = {
+const GROUP_SCHEMAS = {
   details: v.object({
     patientLabel: TEXT,
     age: createOptionalSchema(createQuantitySchema(AGE_UNITS)),
@@ -80,8 +80,6 @@ export type FieldGroups = {
 export type Details = FieldGroups['details'];
 export type Subjective = FieldGroups['subjective'];
 export type Evacuation = FieldGroups['evacuation'];
-
-export const FIELD_GROUP_NAMES = Object.keys(GROUP_SCHEMAS) as FieldGroupName[];
 
 export const FIELDS_SCHEMA = v.object({
   ...GROUP_SCHEMAS.details.entries,

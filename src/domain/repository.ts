@@ -28,6 +28,8 @@ export interface NoteRepository {
   createNote(options: { providerName: string; sameIncidentAs?: string }): Promise<Note>;
   /** Stores a note from another file, unless this file has a note with its id. */
   importNote(note: Note): Promise<void>;
+  /** Makes the numbers of later notes higher than `patientNumber`, which another file has used. */
+  reservePatientNumber(patientNumber: number): Promise<void>;
   /** Applies all of `edits` in order, or none. An unchanged value is not written. */
   editNote(noteId: string, ...edits: EditRequest[]): Promise<Note>;
   /** Overwrites the note's rows, and records that the file needs `rebuildFile`. */

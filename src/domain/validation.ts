@@ -8,6 +8,7 @@ import { MAX_DIFFERENTIAL_COUNT, TEXT_LIMITS, VOLUME_RANGE_ML, type TextFieldNam
 import { KEYED_SIGN_NAMES, KEYED_SIGNS } from './metrics';
 import type { Note } from './note';
 import type { NoteEdit } from './noteEdit';
+import { isRegionEntry } from './regionHistory';
 import { OUT_OF_RANGE_TEMP_LIMITS } from './temperature';
 import { hasContent } from './text';
 import { isInLaterMinute } from './time';
@@ -100,6 +101,14 @@ export function validateEntry(
   }
 }
 
+/** Reports read a recheck or a resolution as later than the first finding. */
+function validateRegionOrder({ exam }: Note, entry: TimedEntry, now: number): void {
+  if (!isRegionEntry(entry)) return;
+  const { notedAt } = exam[entry.region];
+  if (notedAt !== null && !isInLaterMinute(notedAt, now) && isInLaterMinute(notedAt, entry.at))
+    throw new ValidationError('at', 'beforeFinding');
+}
+
 /** Throws a ValidationError if `edit` may not be applied to `note` at the time `now`. */
 export function validateEdit(note: Note, edit: NoteEdit, now: number): void {
   switch (edit.type) {
@@ -113,7 +122,8 @@ export function validateEdit(note: Note, edit: NoteEdit, now: number): void {
     case 'changeExamStates':
       return validateText('unableReason', edit.unableReason);
     case 'saveEntry':
-      return validateEntry(edit.entry, findEntry(note, edit.entry.id), now);
+      validateEntry(edit.entry, findEntry(note, edit.entry.id), now);
+      return validateRegionOrder(note, edit.entry, now);
     case 'saveDifferential': {
       const isNew = note.differentials.every(({ id }) => id !== edit.differential.id);
       if (isNew && note.differentials.length >= MAX_DIFFERENTIAL_COUNT)

@@ -8,6 +8,7 @@ export type IssueCode =
   | 'unitMissing'
   | 'inFuture'
   | 'beforeStart'
+  | 'beforeFinding'
   | 'empty'
   | 'tooLong'
   | 'tooMany'

@@ -55,6 +55,8 @@ export function describeEntryIssue(
       return strings.time.inFuture;
     case 'beforeStart':
       return field === 'stoppedAt' ? validation.stopBeforeStart : validation.responseBeforeStart;
+    case 'beforeFinding':
+      return validation.beforeFinding;
     case 'notBelowSystolic':
       return validation.notBelowSystolic;
     case 'unitMissing':

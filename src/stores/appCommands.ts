@@ -1,6 +1,7 @@
 import type { NoteCommands } from './noteCommands';
 import type { SettingsState } from './settingsStore';
 import type { StateStores } from './stateStores';
+import { switchFile } from './switchFile';
 import type { Services } from '../services/services';
 
 export interface AppCommands extends Pick<SettingsState, 'updateSettings'> {
@@ -17,8 +18,8 @@ export interface AppCommands extends Pick<SettingsState, 'updateSettings'> {
   retrySaving(): Promise<void>;
   openDatabase(): Promise<void>;
   /**
-   * Opens another database file, and copies into it the notes that are open or not saved. If that
-   * file does not open, it rejects and the active file stays in use.
+   * Opens another database file, and copies into it the notes that are open or not saved, with the
+   * other patients of their incidents. If that file does not open, the active one stays in use.
    */
   switchFile(fileNumber: number): Promise<void>;
   /** Deletes every database file, and opens an empty one. */
@@ -46,19 +47,6 @@ export function createAppCommands(
     return retrySaving();
   }
 
-  /** Imports each open note into the active file, and writes its staged edits there. */
-  async function copyOpenNotes(): Promise<void> {
-    const notes = Object.values(openNotesStore.getState().openNotes)
-      .map(({ storedNote }) => storedNote)
-      // importNote keeps a patientNumber only if it is the highest in the file.
-      .sort((first, second) => first.patientNumber - second.patientNumber);
-    for (const note of notes) {
-      await databaseStore.getState().getRepository().importNote(note);
-      await noteCommands.loadNote(note.id);
-    }
-    await noteCommands.flushEdits();
-  }
-
   return {
     openDatabase,
     updateSettings,
@@ -80,16 +68,7 @@ export function createAppCommands(
         .catch(() => undefined);
     },
 
-    async switchFile(fileNumber) {
-      await noteCommands.flushEdits();
-      await noteStorage.selectFile(fileNumber);
-      await openDatabase();
-      try {
-        await copyOpenNotes();
-      } finally {
-        resetList();
-      }
-    },
+    switchFile: (fileNumber) => switchFile(fileNumber, stores, noteCommands, noteStorage),
 
     async deleteAllNotes() {
       await noteCommands.flushEdits();

@@ -63,6 +63,8 @@ export function createNoteCommands(stores: StateStores, services: Services): Not
     async loadNote(noteId) {
       const storedNote = await getRepository().getNote(noteId);
       if (storedNote) updateOpenNote(noteId, { storedNote });
+      // The screen that requested the note can have closed during the read.
+      removeIfUnused(noteId);
       return storedNote !== null;
     },
 

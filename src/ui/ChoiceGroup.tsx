@@ -8,16 +8,13 @@ export type { Choice };
 
 const DEFAULT_MIN_COLUMN_WIDTH = 104;
 
-interface ChoiceGridProps<Value> {
+export interface ChoiceGroupProps<Value> {
   label: string;
   choices: Choice<Value>[];
   maxColumnCount?: number;
   /** The width that the longest word of a label needs, with its padding. */
   minColumnWidth?: number;
   inset?: number;
-}
-
-export interface ChoiceGroupProps<Value> extends ChoiceGridProps<Value> {
   selectedValue: Value | null;
   onSelect(value: Value): void;
   /** If set, pressing the selected choice calls it. */
@@ -64,46 +61,6 @@ export function ChoiceGroup<Value>({
           role={kind}
           shape="filled"
           isSelected={choice.value === selectedValue}
-          onPress={handlePress}
-        />
-      ))}
-    </Grid>
-  );
-}
-
-interface MultiChoiceGroupProps<Value> extends ChoiceGridProps<Value> {
-  selectedValues: readonly Value[];
-  onToggle(value: Value): void;
-}
-
-/** A grid of filled options, of which any number are selected. */
-export function MultiChoiceGroup<Value>({
-  label,
-  choices,
-  selectedValues,
-  onToggle,
-  maxColumnCount,
-  minColumnWidth = DEFAULT_MIN_COLUMN_WIDTH,
-  inset,
-}: MultiChoiceGroupProps<Value>): ReactElement {
-  const handlePress = useChoicePress(onToggle);
-  return (
-    <Grid
-      isLastRowStretched
-      role="group"
-      aria-label={label}
-      maxColumnCount={maxColumnCount ?? choices.length}
-      minColumnWidth={minColumnWidth}
-      inset={inset}
-    >
-      {choices.map((choice) => (
-        <ChoiceOption
-          key={choice.label}
-          choice={choice}
-          groupLabel={label}
-          role="checkbox"
-          shape="filled"
-          isSelected={selectedValues.includes(choice.value)}
           onPress={handlePress}
         />
       ))}

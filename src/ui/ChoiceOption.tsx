@@ -10,7 +10,7 @@ export interface Choice<Value> {
   label: string;
   accessibleName?: string;
   icon?: LucideIcon;
-  /** Shown without the accent when selected, for a choice that stands for "no answer yet". */
+  /** Shown without the accent when selected, for a choice that represents "no answer yet". */
   isMuted?: boolean;
 }
 
@@ -32,7 +32,7 @@ const SELECTED_MUTED_CLASS = 'border-2 border-text bg-surface';
 interface ChoiceOptionProps<Value> {
   choice: Choice<Value>;
   groupLabel: string;
-  role: 'radio' | 'tab' | 'checkbox';
+  role: 'radio' | 'tab';
   shape: keyof typeof SHAPES;
   isSelected: boolean;
   onPress(value: Value): void;

@@ -106,6 +106,11 @@ export function useCommand<Parameters extends unknown[] = []>(
     [setFailure],
   );
 
+  /** As an async function, it turns a synchronous throw into a rejection. */
+  async function performLatest(parameters: Parameters): Promise<void> {
+    await latestPerform.current(...parameters);
+  }
+
   const runCommand = (...parameters: Parameters): void => {
     const startedAt = performance.now();
     const isDoubleTap = startedAt - lastRun.current.startedAt < DOUBLE_TAP_INTERVAL_MS;
@@ -113,7 +118,7 @@ export function useCommand<Parameters extends unknown[] = []>(
     lastRun.current = { startedAt, hasFailed: false };
     setFailure(null);
     void runExclusively(() =>
-      latestPerform.current(...parameters).catch((error: unknown) => {
+      performLatest(parameters).catch((error: unknown) => {
         lastRun.current = { startedAt, hasFailed: true };
         setFailure({ error, message: failureMessage, retry: () => runCommand(...parameters) });
       }),

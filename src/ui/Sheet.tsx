@@ -131,7 +131,7 @@ export function Sheet({
         <Pressable
           testID="sheet-scrim"
           accessible={false}
-          tabIndex={-1}
+          focusable={false}
           className="flex-1"
           onPress={dismissSheet}
         />

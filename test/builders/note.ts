@@ -6,9 +6,11 @@ import {
   type ExamRegion,
   type ExamState,
 } from '../../src/domain/exam';
-import { FIELD_GROUP_NAMES, type FieldGroupName, type FieldGroups } from '../../src/domain/fields';
+import { type FieldGroupName, type FieldGroups } from '../../src/domain/fields';
 import { createBlankNote, type Note } from '../../src/domain/note';
 import { DEFAULT_NOW, DEFAULT_UTC_OFFSET_MINUTES } from '../fakes/fakeClock';
+
+const FIELD_GROUP_NAMES = ['details', 'subjective', 'assessment', 'plan', 'evacuation'];
 
 export type NoteOverrides = Partial<Omit<Note, FieldGroupName | 'exam'>> & {
   [Group in FieldGroupName]?: Partial<FieldGroups[Group]>;

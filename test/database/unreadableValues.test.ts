@@ -1,10 +1,10 @@
 import { buildPendingVitalSet, buildVitalSet } from '../builders/entries';
 import { openRepositoryWithFullNote } from './sampleEdits';
 
-async function openDamagedNote(script) {
+async function openCorruptNote(script) {
   const fixture = await openRepositoryWithFullNote();
   fixture.driver.getDatabase().exec(script);
-  return { ...fixture, damagedNote: await fixture.repository.getNote(fixture.note.id) };
+  return { ...fixture, corruptNote: await fixture.repository.getNote(fixture.note.id) };
 }
 
 it.each([
@@ -12,13 +12,14 @@ it.each([
   [`UPDATE notes SET age = '{"value":3,"unit":"weeks"}'`, { type: 'field', id: 'age' }],
   [`UPDATE notes SET sex = 'Unknown'`, { type: 'field', id: 'sex' }],
   [`UPDATE subjectives SET onset_at = 'noon'`, { type: 'field', id: 'onsetAt' }],
+  [`UPDATE subjectives SET onset_at = 9e15`, { type: 'field', id: 'onsetAt' }],
   [`UPDATE evacuations SET mode = 'Sled'`, { type: 'field', id: 'mode' }],
   [`UPDATE vital_sets SET pupils = 'Square' WHERE id = 'set'`, { type: 'entry', id: 'set' }],
   [`UPDATE vital_sets SET glucose = '[' WHERE id = 'set'`, { type: 'entry', id: 'set' }],
 ])('after %s, the rest opens and the value is marked', async (script, expectedMarker) => {
-  const { note, damagedNote } = await openDamagedNote(script);
+  const { note, corruptNote } = await openCorruptNote(script);
 
-  expect(damagedNote).toEqual({ ...note, unreadableValues: [expectedMarker] });
+  expect(corruptNote).toEqual({ ...note, unreadableValues: [expectedMarker] });
 });
 
 it.each([
@@ -31,21 +32,29 @@ it.each([
   ],
   [`DELETE FROM exam_findings WHERE region = 'neck'`, { type: 'finding', id: 'neck' }],
 ])('after %s, the note opens with a marker', async (script, expectedMarker) => {
-  const { damagedNote } = await openDamagedNote(script);
+  const { corruptNote } = await openCorruptNote(script);
 
-  expect(damagedNote.unreadableValues).toEqual([expectedMarker]);
+  expect(corruptNote.unreadableValues).toEqual([expectedMarker]);
 });
 
 it('marks the list row of a note with an unreadable value', async () => {
-  const { repository } = await openDamagedNote(`UPDATE notes SET age = 'x', status = 'Open'`);
+  const { repository } = await openCorruptNote(
+    `UPDATE notes SET age = 'x', status = 'Open', created_at = 9e15`,
+  );
 
   expect(await repository.listNotes({ searchText: '', status: null, limit: 1 })).toMatchObject([
-    { age: null, status: 'Draft', chiefComplaint: 'Left ankle pain', hasUnreadableValue: true },
+    {
+      age: null,
+      status: 'Draft',
+      createdAt: 0,
+      chiefComplaint: 'Left ankle pain',
+      hasUnreadableValue: true,
+    },
   ]);
 });
 
 it('leaves an unreadable value in the file when its neighbor is edited', async () => {
-  const { storeEdits, driver } = await openDamagedNote(`UPDATE notes SET age = '34 or so'`);
+  const { storeEdits, driver } = await openCorruptNote(`UPDATE notes SET age = '34 or so'`);
 
   await storeEdits({ type: 'setFields', patch: { patientLabel: 'J.R.' } });
 
@@ -53,7 +62,7 @@ it('leaves an unreadable value in the file when its neighbor is edited', async (
 });
 
 it('unmarks a field that is entered again', async () => {
-  const { repository, note } = await openDamagedNote(`UPDATE notes SET sex = 'Unknown'`);
+  const { repository, note } = await openCorruptNote(`UPDATE notes SET sex = 'Unknown'`);
 
   const editedNote = await repository.editNote(note.id, {
     type: 'setFields',
@@ -70,7 +79,7 @@ it.each([
     pendingEntry: buildPendingVitalSet({ record: buildVitalSet({ id: 'set' }) }),
   },
 ])('$type replaces an unreadable pending entry', async (edit) => {
-  const { storeEdits } = await openDamagedNote(`UPDATE pending_entries SET entry = '{'`);
+  const { storeEdits } = await openCorruptNote(`UPDATE pending_entries SET entry = '{'`);
 
   expect((await storeEdits(edit)).unreadableValues).toEqual([]);
 });

@@ -82,3 +82,9 @@ it.each([
     updatedAt: COMPLETE_NOTE.updatedAt,
   });
 });
+
+it('records one amendment for a change of urgency', () => {
+  const note = applySteps(COMPLETE_NOTE, [5, buildFieldEdit({ urgency: 'Urgent' })]);
+
+  expect(listValuePairs(note)).toEqual([[undefined, 'Urgent']]);
+});

@@ -93,3 +93,17 @@ it('ends the change when the future time is corrected', () => {
 
   expect(hasClockChanged(editedNote)).toBe(false);
 });
+
+it('keeps the future set latest when an older pending entry is resumed', () => {
+  const resumedEdit = {
+    ...buildSaveEdit(buildIntervention({ at: getInstant(10) })),
+    openedAt: getInstant(10),
+  };
+
+  const note = applySteps(buildNote(), buildSetStep(60, 90), buildSetStep(NEXT_DAY, 150), [
+    70,
+    resumedEdit,
+  ]);
+
+  expect(listRatesByRecency(note)).toEqual([90, 150]);
+});

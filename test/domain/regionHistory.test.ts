@@ -1,4 +1,5 @@
 import { getRegionHistory } from '../../src/domain/regionHistory';
+import { validateEdit } from '../../src/domain/validation';
 import { buildHistoryEntry } from '../builders/entries';
 import { buildNote } from '../builders/note';
 import { applySteps, buildSaveEdit, getInstant } from './editSequence';
@@ -71,4 +72,28 @@ it.each([
   ],
 ])('%s sets the state', (_name, steps, expectedState) => {
   expect(applySteps(buildNote(), FIRST_FINDING, ...steps).exam.chest.state).toBe(expectedState);
+});
+
+it.each([
+  ['deleting an earlier recheck', [41, { type: 'deleteEntry', entryId: RECHECK[1].entry.id }]],
+  ['deleting the resolution', [41, { type: 'deleteEntry', entryId: 'resolution' }]],
+  ['a later recheck', buildEntryStep(50, { kind: 'recheck', text: 'Crackles' })],
+])('%s does not restore a recurrence that was entered in error', (_name, step) => {
+  const { entries } = getChestHistory(
+    FIRST_FINDING,
+    RECHECK,
+    RESOLUTION,
+    RECURRENCE,
+    ENTERED_IN_ERROR,
+    step,
+  );
+
+  expect(entries).not.toContainEqual(expect.objectContaining({ text: 'Wheeze again' }));
+});
+
+it('rejects a recheck that is timed before the first finding', () => {
+  const note = applySteps(buildNote(), FIRST_FINDING);
+  const [, edit] = buildEntryStep(-5, { kind: 'recheck', text: 'Quieter' });
+
+  expect(() => validateEdit(note, edit, getInstant(1))).toThrow('beforeFinding');
 });

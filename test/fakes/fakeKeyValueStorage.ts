@@ -31,10 +31,6 @@ export function createFakeKeyValueStorage(): FakeKeyValueStorage {
       throwInjectedFailure('write', key);
       items.set(key, value);
     },
-    async removeItem(key) {
-      throwInjectedFailure('write', key);
-      items.delete(key);
-    },
     injectFailure(operation, key) {
       failures.push({ operation, key });
     },

@@ -143,3 +143,12 @@ it('releases a note from memory when its last screen closes', async () => {
 
   expect(commands.getOpenNote(noteId)).toBeUndefined();
 });
+
+it('releases a note whose screen closed while it was loading', async () => {
+  const { commands, getRepository } = await openNote();
+  const { id } = await (await getRepository()).createNote({ providerName: '' });
+
+  await commands.loadNote(id);
+
+  expect(commands.getOpenNote(id)).toBeUndefined();
+});

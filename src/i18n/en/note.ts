@@ -100,6 +100,7 @@ export const NOTE_STRINGS = {
     emptyVitalSet: 'Enter at least one value.',
     emptyDescription: 'Describe the intervention.',
     emptyText: 'Fill in the required field.',
+    beforeFinding: 'That is before the first finding. Change this time, or that finding’s.',
     stopBeforeStart: 'The stop time is before the start.',
     responseBeforeStart: 'The response time is before the entry’s time.',
     glucoseName: (unit: string) => `Glucose in ${unit}`,

@@ -14,7 +14,7 @@ export const REPORTS_STRINGS = {
     fluidIn: (volume: string) => `in ${volume}`,
     fluidOut: (volume: string) => `out ${volume}`,
     unmeasured: (count: number) => `${formatCount(count, 'entry', 'entries')} with no volume`,
-    shortPatientNumber: (patientNumber: number) => `Pt ${patientNumber}`,
+    shortPatientNumber: (patientNumber: number) => `Pt\u00a0${patientNumber}`,
     pendingTitles: {
       vitalSet: 'Unsaved vitals',
       intervention: 'Unsaved intervention',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { Note } from '../../domain/note';
 import { isInLaterMinute } from '../../domain/time';
@@ -17,11 +17,12 @@ function getNewestEntryTime(note: Note): number {
   return Math.max(createdAt, ...lastEntries.map(getEntryTime));
 }
 
-/** Returns null unless the phone's clock is earlier than the note's newest entry. */
+/** Returns null unless the phone's clock, at mount, was earlier than the note's newest entry. */
 export function useClockSetBackNotice(): ReactElement | null {
   const { clock } = useServices();
+  const [openedAt] = useState(() => clock.getNow());
   const newestEntryTime = useNote(getNewestEntryTime);
   const { formatRecentTime } = useNoteTimeFormat();
-  if (!isInLaterMinute(newestEntryTime, clock.getNow())) return null;
+  if (!isInLaterMinute(newestEntryTime, openedAt)) return null;
   return <Notice message={strings.time.clockSetBack(formatRecentTime(newestEntryTime))} />;
 }

@@ -14,7 +14,8 @@ import { formatNameList } from '../../formatting/formatText';
 import { strings } from '../../i18n/en';
 import { openNotePage } from '../../shell/navigation';
 import { useNote, useNoteId } from '../../stores/NoteContext';
-import { DividedList, LinkRow } from '../../ui/Card';
+import { DividedList } from '../../ui/Card';
+import { LinkRow } from '../../ui/CardRows';
 
 function describeRequirement(requirement: MissingRequirement): string {
   switch (requirement.section) {

@@ -5,7 +5,8 @@ import type { Outcome } from '../../domain/fields';
 import { strings } from '../../i18n/en';
 import { openNotePage } from '../../shell/navigation';
 import { useNote, useNoteId } from '../../stores/NoteContext';
-import { GroupedCard, LinkRow } from '../../ui/Card';
+import { GroupedCard } from '../../ui/Card';
+import { LinkRow } from '../../ui/CardRows';
 import { useNoteTimeFormat } from '../useNoteFormat';
 
 export function OutcomeCard({ outcome }: { outcome: Outcome }): ReactElement {

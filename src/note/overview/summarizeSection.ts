@@ -2,6 +2,7 @@ import { isSectionDone, listFilledDifferentials, type Section } from '../../doma
 import { countExaminedRegions, EXAM_REGIONS, listRegionsInState } from '../../domain/exam';
 import type { Note } from '../../domain/note';
 import { hasContent } from '../../domain/text';
+import { formatEvacuationStatus } from '../../formatting/formatEvacuation';
 import { strings } from '../../i18n/en';
 
 const { overview } = strings;
@@ -33,8 +34,6 @@ export function summarizeSection(note: Note, section: Section): string {
     case 'plan':
       return describeCount(note.interventions.length, overview.interventionCount);
     case 'evacuation':
-      return note.evacuation.urgency
-        ? strings.evacuation.urgencies[note.evacuation.urgency]
-        : strings.common.notSet;
+      return formatEvacuationStatus(note.evacuation) ?? strings.common.notSet;
   }
 }

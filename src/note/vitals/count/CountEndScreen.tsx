@@ -51,9 +51,10 @@ export function CountEndScreen({ session, tapCount }: CountEndScreenProps): Reac
       className="flex-1 bg-accent"
     >
       <TouchBarrier />
+      {/* Without a background, Android's gesture hit test would reach the barrier instead. */}
       <Touchable
         aria-label={count.timeIsUp}
-        className="flex-1 items-center justify-center gap-2 px-4"
+        className="flex-1 bg-accent items-center justify-center gap-2 px-4"
         onPress={() => setLateTapCount((previousCount) => previousCount + 1)}
       >
         <Icon icon={TimerOff} color="onAccent" size={96} />
