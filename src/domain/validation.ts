@@ -65,8 +65,9 @@ function validateIntervention(
   for (const field of ['stoppedAt', 'responseAt'] as const) {
     const instant = entry[field];
     if (instant === null) continue;
-    if (stored?.kind !== 'intervention' || instant !== stored[field])
-      validateTime(field, instant, now);
+    const isTimeUnchanged = stored?.kind === 'intervention' && instant === stored[field];
+    if (isTimeUnchanged && entry.at === stored.at) continue;
+    if (!isTimeUnchanged) validateTime(field, instant, now);
     if (isStartReliable && isInLaterMinute(entry.at, instant))
       throw new ValidationError(field, 'beforeStart');
   }

@@ -1,3 +1,4 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { FileFailureLayout } from './FileFailureLayout';
@@ -14,6 +15,8 @@ const { recovery } = strings;
  * which could hold an older copy of the open note.
  */
 export function FileRecoveryScreen(): ReactElement {
+  // A link to the bare route must not state that a healthy file is damaged.
+  if (useLocalSearchParams().reason !== 'corrupt') return <Redirect href="/" />;
   return (
     <FileFailureLayout
       header={

@@ -14,7 +14,7 @@ interface ExportOptions extends Pick<ReportInput, 'notation' | 'now'> {
   readNotes: NoteCommands['readNotes'];
 }
 
-/** Null if the note cannot be read or formatted. */
+/** Null if the note cannot be read. */
 async function readNoteText(
   noteId: string,
   { readNotes, ...options }: ExportOptions,

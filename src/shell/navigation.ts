@@ -16,7 +16,7 @@ export function openSettings(): void {
 }
 
 export function openFileRecovery(): void {
-  changeRoute('navigate', '/recovery');
+  changeRoute('navigate', '/recovery?reason=corrupt');
 }
 
 export function openNote(noteId: string): void {

@@ -9,7 +9,7 @@ import {
 import { Keyboard, View } from 'react-native';
 
 import { BusyOverlay } from './BusyOverlay';
-import { DOUBLE_TAP_INTERVAL_MS } from './DoubleTapGuard';
+import { DOUBLE_TAP_INTERVAL_MS, DoubleTapGuard } from './DoubleTapGuard';
 import { useServices } from '../services/ServicesContext';
 import { useRequiredContext } from '../services/useRequiredContext';
 
@@ -35,6 +35,11 @@ interface CommandStatus {
 
 const ControlsContext = createContext<CommandControls | null>(null);
 const StatusContext = createContext<CommandStatus | null>(null);
+
+/** Unlike the Clock service, it does not change when the phone's clock is set. */
+function getMonotonicTime(): number {
+  return performance.now();
+}
 
 /** Runs one command at a time, and blocks all other input until it ends. */
 export function CommandRunner({ children }: { children: ReactNode }): ReactElement {
@@ -68,6 +73,8 @@ export function CommandRunner({ children }: { children: ReactNode }): ReactEleme
       <StatusContext value={{ isRunning, failure }}>
         <View className="flex-1">
           {children}
+          {/* A command can move another control under the second tap of a double tap. */}
+          {finishedCount > 0 && <DoubleTapGuard key={finishedCount} />}
           {isRunning && <BusyOverlay />}
         </View>
       </StatusContext>
@@ -112,7 +119,7 @@ export function useCommand<Parameters extends unknown[] = []>(
   }
 
   const runCommand = (...parameters: Parameters): void => {
-    const startedAt = performance.now();
+    const startedAt = getMonotonicTime();
     const isDoubleTap = startedAt - lastRun.current.startedAt < DOUBLE_TAP_INTERVAL_MS;
     if (isInputLocked() || (isDoubleTap && !lastRun.current.hasFailed)) return;
     lastRun.current = { startedAt, hasFailed: false };

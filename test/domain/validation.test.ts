@@ -129,6 +129,12 @@ describe('an intervention', () => {
   });
 });
 
+it('accepts an edit of an intervention that was stopped while the clock was set back', () => {
+  const stored = buildIntervention({ isOngoing: true, stoppedAt: DEFAULT_NOW - 600_000 });
+
+  expect(findInterventionIssue({ ...stored, description: 'Tourniquet' }, stored)).toBeNull();
+});
+
 describe('validateText', () => {
   describe.each(
     Object.entries({

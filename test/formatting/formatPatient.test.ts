@@ -34,7 +34,7 @@ it.each(['דנה', 'ليلى'])('isolates the right-to-left label %s from the ag
 });
 
 it.each([
-  ['Hiker', 'Hiker · Pt 7'],
+  ['Hiker', 'Hiker · Pt\u00a07'],
   ['', 'Patient 7'],
 ])(
   'states the patient number once in the unique title of the label %j',

@@ -96,3 +96,9 @@ it('recovers from a render error outside a note on Try again', async () => {
 
   expect(screen.queryByText('This screen stopped working')).toBeNull();
 });
+
+it('opens the list for a link to the recovery screen while no file has failed', async () => {
+  const app = await renderApp({ initialUrl: '/recovery' });
+
+  expect(app.getPathname()).toBe('/');
+});

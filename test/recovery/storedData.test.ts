@@ -103,8 +103,10 @@ it('keeps the numbers of several notes that are copied to another file', async (
   const services = createFakeServices();
   const noteIds = await createLabeledNotes(await services.getRepository(), ['', '', '']);
   const { commands } = await startStores(services);
-  await commands.loadNote(noteIds[2]);
-  await commands.loadNote(noteIds[1]);
+  for (const noteId of [noteIds[2], noteIds[1]]) {
+    commands.retainNote(noteId);
+    await commands.loadNote(noteId);
+  }
 
   await commands.switchFile(2);
 

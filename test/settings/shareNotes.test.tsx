@@ -85,7 +85,7 @@ it('names the count of unreadable notes before it shares', async () => {
 
 it('shows a busy state while it reads the notes', async () => {
   const { driver } = await openShareSheet();
-  driver.setStatementHook(() => new Promise((resolve) => setTimeout(resolve, BUSY_DELAY_MS)));
+  driver.setStatementHook(() => new Promise((resolve) => setTimeout(resolve, 2 * BUSY_DELAY_MS)));
 
   await press('Share 1 note');
   await advanceTimers(BUSY_DELAY_MS);

@@ -56,5 +56,6 @@ export function listReachableSheets(): string[] {
 export function listNoteTitles(): string[] {
   return screen
     .queryAllByLabelText(/, (Draft|Complete), /)
-    .map((row) => row.props.accessibilityLabel.split(/, (?:Draft|Complete), /)[0]);
+    .map((row) => row.props.accessibilityLabel.split(/, (?:Draft|Complete), /)[0])
+    .map((title) => title.replaceAll('\u00a0', ' '));
 }

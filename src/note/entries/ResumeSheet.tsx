@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 
 import type { PendingEntry } from '../../domain/pendingEntry';
-import { findEntry, getEntryTime, setEntryTime } from '../../domain/timedEntry';
+import { findEntry, getEntryTime, setEntryTime, type TimedEntry } from '../../domain/timedEntry';
 import { describePendingEntry } from '../../formatting/describePendingEntry';
 import { strings } from '../../i18n/en';
 import { useServices } from '../../services/ServicesContext';
@@ -23,6 +23,14 @@ interface ResumeSheetProps<Entry extends PendingEntry> {
   Editor: EntryEditor<Entry>;
   /** The entry that the provider asked to open, if they did not ask for this one. */
   createFreshEntry?(): Entry;
+}
+
+/** A response cannot precede its intervention, so its time moves too. */
+function moveEntry(record: TimedEntry, instant: number): TimedEntry {
+  const moved = setEntryTime(record, instant);
+  return moved.kind === 'intervention' && moved.responseAt !== null
+    ? { ...moved, responseAt: instant }
+    : moved;
 }
 
 export function ResumeSheet<Entry extends PendingEntry>({
@@ -48,7 +56,7 @@ export function ResumeSheet<Entry extends PendingEntry>({
 
   function resumeNow(): void {
     const now = clock.getNow();
-    openEditor({ ...entry, openedAt: now, record: setEntryTime(entry.record, now) });
+    openEditor({ ...entry, openedAt: now, record: moveEntry(entry.record, now) });
   }
 
   return (

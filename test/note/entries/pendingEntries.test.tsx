@@ -195,3 +195,18 @@ it('resumes a half-entered intervention after a force-quit', async () => {
 
   expect(getInput('Description')).toHaveDisplayValue('Splinted left ank');
 });
+
+it('saves an intervention with a response that is resumed at the current time', async () => {
+  const app = await renderNote();
+  await press('Intervention');
+  await enterText('Description', 'Splint');
+  await enterText('Response', 'Less pain');
+  await press('Close');
+  await app.advanceMinutes(10);
+
+  await press('Resume');
+  await press('Resume at the current time');
+  await press('Save');
+
+  expect((await app.readNote()).interventions).toMatchObject([{ response: 'Less pain' }]);
+});
