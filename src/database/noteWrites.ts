@@ -51,6 +51,7 @@ async function upsertFindings(
         text: sql`excluded.text`,
         notedAt: sql`excluded.noted_at`,
         unableReason: sql`excluded.unable_reason`,
+        unableAt: sql`excluded.unable_at`,
       },
     });
 }

@@ -127,6 +127,7 @@ export const examFindings = sqliteTable(
     text: createTextColumn(),
     notedAt: integer(),
     unableReason: createTextColumn(),
+    unableAt: integer(),
   },
   (table) => [primaryKey({ columns: [table.noteId, table.region] })],
 );

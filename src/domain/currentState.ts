@@ -30,7 +30,10 @@ export function getCurrentMode(note: Note): CurrentValue<Evacuation['mode']> {
   return { value, since: change?.to === value ? change.at : null };
 }
 
-/** Where the elapsed time of an Ongoing entry ends. A patient who declined is still in care. */
-export function getOngoingEndTime({ outcome, outcomeAt }: Evacuation, now: number): number {
-  return outcome === null || outcome === 'Declined' ? now : (outcomeAt ?? now);
+/**
+ * Where the elapsed time of an Ongoing entry ends. A patient who declined is still in care. Null if
+ * care ended at a time that was not recorded.
+ */
+export function getOngoingEndTime({ outcome, outcomeAt }: Evacuation, now: number): number | null {
+  return outcome === null || outcome === 'Declined' ? now : outcomeAt;
 }

@@ -97,7 +97,7 @@ function changeEntry(note: Note, entry: TimedEntry, applyChange: (note: Note) =>
   );
   if (previousEntry?.id === latestEntry?.id) return after;
   const state = latestEntry?.kind === 'resolution' ? 'NoFindings' : 'Findings';
-  const finding = { ...after.exam[region], state, unableReason: '' } as const;
+  const finding = { ...after.exam[region], state, unableReason: '', unableAt: null } as const;
   return { ...after, exam: { ...after.exam, [region]: finding } };
 }
 

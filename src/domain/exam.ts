@@ -34,6 +34,8 @@ export const EXAM_FINDING_SCHEMA = v.object({
   notedAt: v.nullable(INSTANT_SCHEMA),
   /** Empty in every state other than UnableToExamine. */
   unableReason: v.string(),
+  /** When the region was marked UnableToExamine. Null in every other state. */
+  unableAt: v.nullable(v.number()),
 });
 
 export type ExamFinding = v.InferOutput<typeof EXAM_FINDING_SCHEMA>;
@@ -44,6 +46,7 @@ export const BLANK_FINDING: ExamFinding = {
   text: '',
   notedAt: null,
   unableReason: '',
+  unableAt: null,
 };
 
 export function createExam(getFinding: (region: ExamRegion) => ExamFinding): Exam {
@@ -58,4 +61,20 @@ export function countExaminedRegions(exam: Exam): number {
   return (
     listRegionsInState(exam, 'NoFindings').length + listRegionsInState(exam, 'Findings').length
   );
+}
+
+/** Regions that were marked UnableToExamine together, and have one reason. */
+export interface UnableGroup extends Pick<ExamFinding, 'unableAt' | 'unableReason'> {
+  regions: ExamRegion[];
+}
+
+export function listUnableGroups(exam: Exam): UnableGroup[] {
+  const groups = new Map<string, UnableGroup>();
+  for (const region of listRegionsInState(exam, 'UnableToExamine')) {
+    const { unableAt, unableReason } = exam[region];
+    const key = `${unableAt} ${unableReason}`;
+    const regions = [...(groups.get(key)?.regions ?? []), region];
+    groups.set(key, { unableAt, unableReason, regions });
+  }
+  return [...groups.values()];
 }

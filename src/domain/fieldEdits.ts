@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { deleteEntry, saveEntry } from './entryEdits';
+import { deleteEntry, deletePendingEntry, saveEntry } from './entryEdits';
 import type { ExamFinding, ExamRegion } from './exam';
 import { createFactKey } from './fact';
 import { createFieldGroups, getFields, type Fields } from './fields';
@@ -9,6 +9,7 @@ import type { EditContext } from './noteEdit';
 import { listRegionEntries } from './regionHistory';
 import { getReportedFacts } from './reportCheckpoint';
 import { hasContent } from './text';
+import { isInLaterMinute } from './time';
 import { findLatestEntry, type EntryOfKind } from './timedEntry';
 
 /** Changes of urgency or mode that follow each other within this interval count as one. */
@@ -45,9 +46,24 @@ function omitUndefined<Values>(patch: Partial<Values>): Partial<Values> {
   ) as Partial<Values>;
 }
 
+/** The outcome that `after` follows at a later time. Null for any other change, which is a correction. */
+function createEarlierOutcome(
+  before: Fields,
+  after: Fields,
+  id: string,
+): EntryOfKind<'earlierOutcome'> | null {
+  const { outcome, outcomeAt: at, outcomeParty } = before;
+  if (outcome === null || after.outcome === null || after.outcome === outcome) return null;
+  if (at === null || after.outcomeAt === null || !isInLaterMinute(after.outcomeAt, at)) return null;
+  return { kind: 'earlierOutcome', id, at, sortAt: at, outcome, outcomeParty };
+}
+
 export function setFields(note: Note, patch: Partial<Fields>, context: EditContext): Note {
   const before = getFields(note);
   const after = { ...before, ...omitUndefined(patch) };
+  const earlierOutcome = createEarlierOutcome(before, after, `${context.visitId}/outcome`);
+  // The stored party belongs to the earlier outcome.
+  const outcomeParty = earlierOutcome ? (patch.outcomeParty ?? '') : after.outcomeParty;
   const times = { at: context.editedAt, sortAt: context.editedAt };
   const changes: EvacuationChange[] = [
     {
@@ -65,11 +81,18 @@ export function setFields(note: Note, patch: Partial<Fields>, context: EditConte
       to: after.mode,
     },
   ];
-  return changes.reduce(recordChange, {
+  const edited = changes.reduce(recordChange, {
     ...note,
-    ...createFieldGroups(after),
+    ...createFieldGroups({ ...after, outcomeParty }),
     isIncidentTimeEntered: note.isIncidentTimeEntered || patch.incidentAt !== undefined,
   });
+  return earlierOutcome ? saveEntry(edited, earlierOutcome, context.editedAt) : edited;
+}
+
+export function listPendingRecheckIds({ pendingEntries }: Note, region: ExamRegion): string[] {
+  return pendingEntries
+    .filter(({ record }) => record.kind === 'recheck' && record.region === region)
+    .map(({ record }) => record.id);
 }
 
 /** A finding is timed when Findings is chosen, unless the region kept one from before. */
@@ -85,11 +108,21 @@ export function setFinding(
     stored.state !== 'Findings' &&
     !hasContent(stored.text) &&
     listRegionEntries(note.historyEntries, region).length === 0;
-  const finding = {
+  const isNewlyUnable = patch.state === 'UnableToExamine' && stored.state !== 'UnableToExamine';
+  const patched = {
     ...stored,
     ...(isFirstFinding ? { notedAt: now } : {}),
+    ...(isNewlyUnable ? { unableAt: now } : {}),
     ...omitUndefined(patch),
   };
-  const unableReason = finding.state === 'UnableToExamine' ? finding.unableReason : '';
-  return { ...note, exam: { ...note.exam, [region]: { ...finding, unableReason } } };
+  const finding =
+    patched.state === 'UnableToExamine'
+      ? patched
+      : { ...patched, unableReason: '', unableAt: null };
+  const edited = { ...note, exam: { ...note.exam, [region]: finding } };
+  // Saving a pending recheck would restore the findings that were entered in error.
+  const isEnteredInError = stored.state === 'Findings' && finding.state !== 'Findings';
+  return isEnteredInError
+    ? listPendingRecheckIds(note, region).reduce(deletePendingEntry, edited)
+    : edited;
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { EXAM_REGIONS } from './exam';
-import { EVACUATION_MODES, URGENCIES } from './fields';
+import { EVACUATION_MODES, OUTCOMES, URGENCIES } from './fields';
 import { INSTANT_SCHEMA } from './time';
 
 const SHARED_SCHEMAS = { id: v.string(), at: INSTANT_SCHEMA, sortAt: INSTANT_SCHEMA };
@@ -17,6 +17,12 @@ export const HISTORY_ENTRY_SCHEMA = v.variant('kind', [
   v.object({ kind: v.literal('providerChange'), ...SHARED_SCHEMAS, providerName: v.string() }),
   v.object({ kind: v.literal('urgencyChange'), ...SHARED_SCHEMAS, from: URGENCY, to: URGENCY }),
   v.object({ kind: v.literal('modeChange'), ...SHARED_SCHEMAS, from: MODE, to: MODE }),
+  v.object({
+    kind: v.literal('earlierOutcome'),
+    ...SHARED_SCHEMAS,
+    outcome: v.picklist(OUTCOMES),
+    outcomeParty: v.string(),
+  }),
 ]);
 
 export type HistoryEntry = v.InferOutput<typeof HISTORY_ENTRY_SCHEMA>;

@@ -24,10 +24,10 @@ function createEntryFact(entry: TimedEntry): Fact {
 }
 
 function listRegionFacts(note: Note, region: ExamRegion): Fact[] {
-  const { state, unableReason } = note.exam[region];
+  const { state, unableReason, unableAt } = note.exam[region];
   const history = getRegionHistory(note, region);
   if (!history && state === 'NotExamined') return [];
-  const finding = history ? note.exam[region] : { ...BLANK_FINDING, state, unableReason };
+  const finding = history ? note.exam[region] : { ...BLANK_FINDING, state, unableReason, unableAt };
   return [{ type: 'finding', region, finding }, ...(history?.entries ?? []).map(createEntryFact)];
 }
 

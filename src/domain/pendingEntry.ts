@@ -68,6 +68,7 @@ function hasRecordContent(record: TimedEntry): boolean {
     case 'resolution':
     case 'urgencyChange':
     case 'modeChange':
+    case 'earlierOutcome':
       return false;
   }
 }

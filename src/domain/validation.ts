@@ -96,6 +96,7 @@ export function validateEntry(
     case 'resolution':
     case 'urgencyChange':
     case 'modeChange':
+    case 'earlierOutcome':
       return;
     default:
       return entry satisfies never;

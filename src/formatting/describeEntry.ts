@@ -4,6 +4,7 @@ import {
   formatResponse,
   getCategoryLabel,
 } from './formatIntervention';
+import { formatLabeledText } from './formatText';
 import type { InstantFormatter } from './formatTime';
 import { describeVitalSet } from './formatVitals';
 import type { VitalsNotation } from './vitalsNotation';
@@ -54,6 +55,11 @@ export function describeHistoryEntry(entry: HistoryEntry): Omit<EntryDescription
       const previousMode = entry.from === 'Undecided' ? null : evacuation.modes[entry.from];
       const text = describeChange(evacuation.modes[entry.to], previousMode);
       return { label: entryKinds.modeChange, text };
+    }
+    case 'earlierOutcome': {
+      const party = formatLabeledText(strings.fields.outcomeParty, entry.outcomeParty);
+      const text = [evacuation.outcomes[entry.outcome], party].filter(Boolean).join('. ');
+      return { label: entryKinds.earlierOutcome, text };
     }
   }
 }

@@ -1,5 +1,5 @@
 import { createEntryField } from './entryFields';
-import { createFindingField, listReasonDetails } from './examFields';
+import { createFindingField, formatTimedLabel, listReasonDetails } from './examFields';
 import { formatFieldValue, getFieldLabel } from './fieldFormats';
 import type { HandoffField } from './handoffModel';
 import type { ReportFormat } from './reportFormat';
@@ -32,7 +32,7 @@ function formatFinding(finding: ExamFinding, format: ReportFormat): string {
   if (finding.state === 'Findings') return firstFinding;
   // A region outside the Findings state has text only if that finding was resolved.
   return [
-    exam.states[finding.state],
+    formatTimedLabel(exam.states[finding.state], finding.unableAt, format),
     ...listReasonDetails(finding.unableReason),
     ...(hasContent(finding.text) ? [`${strings.entryKinds.resolution}, ${firstFinding}`] : []),
   ].join(STATEMENT_SEPARATOR);

@@ -28,6 +28,7 @@ const ENTRY_SECTIONS: Record<EntryKind, FieldSection | 'vitals' | 'exam'> = {
   move: 'incident',
   urgencyChange: 'evacuation',
   modeChange: 'evacuation',
+  earlierOutcome: 'evacuation',
   providerChange: 'record',
 };
 
@@ -57,7 +58,10 @@ export function listOngoingFields(
   return listRunningInterventions(note.interventions).map((intervention) => ({
     label: handoff.ongoingSince(formatInstant(intervention.at)),
     value: formatInterventionText(intervention),
-    details: [handoff.elapsedAsOf(formatElapsed(intervention.at, endTime), formatInstant(endTime))],
+    details:
+      endTime === null
+        ? []
+        : [handoff.elapsedAsOf(formatElapsed(intervention.at, endTime), formatInstant(endTime))],
   }));
 }
 

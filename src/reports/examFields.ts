@@ -1,7 +1,7 @@
 import { createEntryField } from './entryFields';
 import { createOptionalField, type HandoffField } from './handoffModel';
 import type { ReportFormat } from './reportFormat';
-import { EXAM_REGIONS, listRegionsInState, type Exam, type ExamFinding } from '../domain/exam';
+import { EXAM_REGIONS, listUnableGroups, type ExamFinding, type UnableGroup } from '../domain/exam';
 import type { Note } from '../domain/note';
 import { getRegionHistory } from '../domain/regionHistory';
 import { hasContent } from '../domain/text';
@@ -12,14 +12,22 @@ import { strings } from '../i18n/en';
 const { handoff } = strings;
 const { regions, states } = strings.exam;
 
+export function formatTimedLabel(
+  label: string,
+  instant: number | null,
+  { formatInstant }: ReportFormat,
+): string {
+  return instant === null ? label : handoff.labelAt(label, formatInstant(instant));
+}
+
 /** A finding that was stored in format 1 has no time, and shows none. */
 export function createFindingField(
   label: string,
   { text, notedAt }: Pick<ExamFinding, 'text' | 'notedAt'>,
-  { formatInstant }: ReportFormat,
+  format: ReportFormat,
 ): HandoffField {
   return {
-    label: notedAt === null ? label : handoff.labelAt(label, formatInstant(notedAt)),
+    label: formatTimedLabel(label, notedAt, format),
     value: formatFindingText(text),
   };
 }
@@ -28,19 +36,12 @@ export function listReasonDetails(unableReason: string): string[] {
   return hasContent(unableReason) ? [`${handoff.unableReason}: ${unableReason}`] : [];
 }
 
-/** One field per distinct reason. */
-function listUnableFields(exam: Exam): HandoffField[] {
-  const unableRegions = listRegionsInState(exam, 'UnableToExamine');
-  const reasons = new Set(unableRegions.map((region) => exam[region].unableReason));
-  return [...reasons].map((reason) => ({
-    label: states.UnableToExamine,
-    value: formatNameList(
-      unableRegions
-        .filter((region) => exam[region].unableReason === reason)
-        .map((region) => regions[region]),
-    ),
-    details: listReasonDetails(reason),
-  }));
+export function createUnableField(label: string, group: UnableGroup): HandoffField {
+  return {
+    label,
+    value: formatNameList(group.regions.map((region) => regions[region])),
+    details: listReasonDetails(group.unableReason),
+  };
 }
 
 /** Each region's first finding with its rechecks and resolutions, then the regions by state. */
@@ -56,7 +57,9 @@ export function listExamFields(note: Note, format: ReportFormat): HandoffField[]
   return [
     ...findingFields,
     ...createOptionalField(states.NoFindings, formatRegionsInState(note.exam, 'NoFindings')),
-    ...listUnableFields(note.exam),
+    ...listUnableGroups(note.exam).map((group) =>
+      createUnableField(formatTimedLabel(states.UnableToExamine, group.unableAt, format), group),
+    ),
     ...createOptionalField(states.NotExamined, formatRegionsInState(note.exam, 'NotExamined')),
   ];
 }

@@ -20,6 +20,7 @@ function listCareTimes(note: Note): number[] {
     ...listAllEntries(note).map(getEntryTime),
     ...note.interventions.flatMap(({ stoppedAt, responseAt }) => [stoppedAt, responseAt]),
     ...EXAM_REGIONS.map((region) => getRegionHistory(note, region)?.notedAt ?? null),
+    ...EXAM_REGIONS.map((region) => note.exam[region].unableAt),
   ].filter((instant) => instant !== null);
 }
 

@@ -1,8 +1,9 @@
 import { listAmendments } from './amendments';
+import { createUnableField } from './examFields';
 import { getIncidentTimeLabel } from './fieldFormats';
 import type { HandoffField } from './handoffModel';
 import type { ReportFormat } from './reportFormat';
-import { EXAM_REGIONS } from '../domain/exam';
+import { EXAM_REGIONS, listUnableGroups } from '../domain/exam';
 import type { Intervention } from '../domain/intervention';
 import type { Note } from '../domain/note';
 import { getRegionHistory, isRegionEntry } from '../domain/regionHistory';
@@ -25,6 +26,7 @@ export type TimelineEventKind =
   | 'incident'
   | 'onset'
   | 'finding'
+  | 'unableToExamine'
   | 'response'
   | 'stop'
   | 'report'
@@ -86,6 +88,14 @@ function listExamEvents(note: Note, format: ReportFormat): TimelineEvent[] {
   });
 }
 
+function listUnableEvents(note: Note): TimelineEvent[] {
+  return listUnableGroups(note.exam).map((group) => ({
+    kind: 'unableToExamine',
+    instant: group.unableAt,
+    ...createUnableField(exam.states.UnableToExamine, group),
+  }));
+}
+
 function listStartEvents(note: Note): TimelineEvent[] {
   const { chiefComplaint, mechanism, onsetAt } = note.subjective;
   const incident: TimelineEvent = {
@@ -128,6 +138,7 @@ export function listTimelineEvents(note: Note, format: ReportFormat): TimelineEv
   return [
     ...listStartEvents(note),
     ...listExamEvents(note, format),
+    ...listUnableEvents(note),
     ...listAllEntries(note).flatMap((entry) => listEntryEvents(entry, format)),
     ...note.reportCheckpoints.map(({ at }): TimelineEvent => ({
       kind: 'report',

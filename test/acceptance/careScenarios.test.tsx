@@ -152,7 +152,7 @@ it('completes a refusal without reporting a normal exam', async () => {
   const text = await shareHandoff(app);
 
   expect(text).toContain('Status: Complete');
-  expect(text).toMatch(/Unable to examine: Head, .*, skin\n {2}Reason: Patient refused/);
+  expect(text).toMatch(/Unable to examine at 14:00: Head, .*, skin\n {2}Reason: Patient refused/);
   expect(text).toContain('Outcome: Declined care or evacuation');
   expect(text).toContain('Received or witnessed by: Trip leader');
   expect(text).not.toContain('No findings');

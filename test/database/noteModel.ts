@@ -84,6 +84,7 @@ function patchFinding(finding, patch) {
   const isFirstFinding =
     patch.state === 'Findings' && finding.state !== 'Findings' && finding.text.trim() === '';
   Object.assign(finding, patch, isFirstFinding ? { notedAt: DEFAULT_NOW } : {});
+  finding.unableAt = finding.state === 'UnableToExamine' ? DEFAULT_NOW : null;
 }
 
 const MODEL_EDITS = {

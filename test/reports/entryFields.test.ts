@@ -124,3 +124,12 @@ it('lists the time of each report given', () => {
 
   expect(listFullNoteLines({ reportCheckpoints })).toContain('Reports given: 14:52, 15:30');
 });
+
+it('prints no elapsed time after an ending outcome that has no time', () => {
+  const text = formatFullNote({
+    interventions: [buildIntervention({ isOngoing: true })],
+    evacuation: { outcome: 'Died', outcomeAt: null },
+  });
+
+  expect(text).not.toContain(' as of ');
+});

@@ -17,6 +17,7 @@ ALTER TABLE `evacuations` ADD `outcome_at` integer;--> statement-breakpoint
 ALTER TABLE `evacuations` ADD `outcome_party` text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE `exam_findings` ADD `noted_at` integer;--> statement-breakpoint
 ALTER TABLE `exam_findings` ADD `unable_reason` text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE `exam_findings` ADD `unable_at` integer;--> statement-breakpoint
 ALTER TABLE `interventions` ADD `sort_at` integer;--> statement-breakpoint
 ALTER TABLE `interventions` ADD `category` text;--> statement-breakpoint
 ALTER TABLE `interventions` ADD `volume_ml` integer;--> statement-breakpoint

@@ -39,6 +39,8 @@ export const EXAM_STRINGS = {
     reasonHint: (regions: string) =>
       `${regions}: marked unable to examine. The reason is optional.`,
     findingTime: (region: string) => `${region} time`,
+    keepTime: (time: string) => `Keep ${time}`,
+    keepNoTime: 'Keep without a time',
     recheckRegion: (region: string) => `Recheck ${region.toLowerCase()}`,
     firstFinding: 'First finding',
     firstFindingHint: 'Changes here correct the first finding. Later findings go in a recheck.',

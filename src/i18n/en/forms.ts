@@ -71,7 +71,7 @@ export const FORMS_STRINGS = {
     changes: 'Urgency and mode history',
     changeOutcome: 'Change outcome',
     replacesOutcome: (outcome: string, time: string) =>
-      `This replaces “${outcome}” at ${time}. When did it happen?`,
+      `When did it happen? With a later time, “${outcome}” at ${time} stays in the note. Otherwise it is replaced.`,
     takeCurrentTime: 'Use the current time',
     keepTime: (time: string) => `Keep ${time}`,
     enterTime: 'Enter another time',

@@ -79,6 +79,7 @@ export const NOTE_STRINGS = {
     providerChange: 'Provider changed',
     urgencyChange: 'Urgency',
     modeChange: 'Mode',
+    earlierOutcome: 'Earlier outcome',
   },
 
   entries: {

@@ -20,6 +20,13 @@ export const RADIO_STRINGS = {
     title: 'Scene report',
     label: 'Incident',
     loadFailed: 'Could not read the other patients of this incident',
+    notices: {
+      editedAfterCompletion: 'edited after completion',
+      pendingEntry: 'unsaved entry not included',
+      failedSave: 'change not saved',
+      clockChanged: 'clock changed',
+      unreadable: 'unreadable data',
+    },
   },
 
   messages: {

@@ -83,8 +83,8 @@ export const SPOKEN_WORDING = {
   withdrawnProblem: 'Problem',
 
   ongoingHeading: 'Ongoing',
-  ongoing: (text: string, time: string, duration: string): string =>
-    `${text}, since ${time} (${duration})`,
+  ongoing: (text: string, start: string): string => `${text}, since ${start}`,
+  withDuration: (time: string, duration: string): string => `${time} (${duration})`,
 
   vitals: 'Vitals',
   signsAt: (time: string): string => `Signs at ${time}`,
@@ -148,7 +148,7 @@ export const COMPACT_WORDING: RadioWording = {
     days: (count) => `${count}d`,
   },
   problem: (position, text) => `Problem ${position}: ${text}`,
-  ongoing: (text, time, duration) => `Ongoing since ${time} (${duration}): ${text}`,
+  ongoing: (text, start) => `Ongoing since ${start}: ${text}`,
   signsAt: (time) => time,
   earlierSignsAt: (time) => `Earlier ${time}`,
   moreNotes: (count) => `${formatCount(count, 'earlier note')} not sent`,

@@ -24,6 +24,7 @@ export const REPORTS_STRINGS = {
       providerChange: 'Unsaved provider change',
       urgencyChange: 'Unsaved urgency change',
       modeChange: 'Unsaved mode change',
+      earlierOutcome: 'Unsaved outcome time',
     },
   },
 
@@ -38,6 +39,7 @@ export const REPORTS_STRINGS = {
       providerChange: 'provider change',
       urgencyChange: 'urgency change',
       modeChange: 'mode change',
+      earlierOutcome: 'outcome time',
     },
     failedSave: 'Includes a change that is not saved on the phone.',
     clockChanged: "The phone's clock changed during this note. Some times may be wrong.",

@@ -58,6 +58,7 @@ function getEntryText(record: HistoryEntry): EntryText | null {
     case 'resolution':
     case 'urgencyChange':
     case 'modeChange':
+    case 'earlierOutcome':
       return null;
   }
 }

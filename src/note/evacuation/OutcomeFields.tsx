@@ -1,25 +1,47 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { OutcomeTimeSheet } from './OutcomeTimeSheet';
 import { OUTCOMES, type Outcome } from '../../domain/fields';
 import type { AutosavedEdit } from '../../domain/noteEdit';
 import { isInSameMinute } from '../../domain/time';
+import { listEntries } from '../../domain/timedEntry';
 import { strings } from '../../i18n/en';
 import { useServices } from '../../services/ServicesContext';
 import { useNote, useNoteCommands } from '../../stores/NoteContext';
+import { GroupedCard } from '../../ui/Card';
 import { ChoiceGroup, createChoices } from '../../ui/ChoiceGroup';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { RuledHeading } from '../../ui/Field';
 import { useSheets } from '../../ui/SheetHost';
+import { HistoryEntryEditor } from '../entries/HistoryEntryEditor';
+import { HistoryEntryRow } from '../entries/HistoryEntryRow';
+import { PendingEntryNotices } from '../entries/PendingEntryNotices';
 import { NoteTextField } from '../fields/AutosavedTextField';
-import { OptionalTimeField } from '../fields/TimeField';
+import { TimeField } from '../fields/TimeField';
 import { useNoteField } from '../fields/useNoteField';
 import { useNoteTimeFormat, usePatientHeader } from '../useNoteFormat';
 
 const { evacuation } = strings;
 const OUTCOME_CHOICES = createChoices(OUTCOMES, evacuation.outcomes);
 const CLEAR_EDIT: AutosavedEdit = { type: 'setFields', patch: { outcome: null, outcomeAt: null } };
+
+function EarlierOutcomeList(): ReactElement {
+  const entries = useNote(useShallow((note) => listEntries(note, 'earlierOutcome')));
+  return (
+    <>
+      <PendingEntryNotices Editor={HistoryEntryEditor} kinds={['earlierOutcome']} />
+      {entries.length > 0 && (
+        <GroupedCard>
+          {entries.map((entry) => (
+            <HistoryEntryRow key={entry.id} entry={entry} />
+          ))}
+        </GroupedCard>
+      )}
+    </>
+  );
+}
 
 export function OutcomeFields(): ReactElement {
   const { clock } = useServices();
@@ -81,9 +103,15 @@ export function OutcomeFields(): ReactElement {
         />
       </View>
       {outcome !== null && (
-        <OptionalTimeField isTimeOfCare label={strings.fields.outcomeAt} field={timeField} />
+        <TimeField
+          isTimeOfCare
+          label={strings.fields.outcomeAt}
+          instant={timeField.value}
+          onSet={timeField.setValue}
+        />
       )}
       <NoteTextField name="outcomeParty" isSingleLine />
+      <EarlierOutcomeList />
     </>
   );
 }

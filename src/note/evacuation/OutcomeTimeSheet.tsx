@@ -6,6 +6,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useNoteCommands } from '../../stores/NoteContext';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { useCommand } from '../../ui/CommandRunner';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Sheet } from '../../ui/Sheet';
 import { useSheets } from '../../ui/SheetHost';
@@ -29,13 +30,14 @@ export function OutcomeTimeSheet({
 }: OutcomeTimeSheetProps): ReactElement {
   const { clock } = useServices();
   const { openSheet, closeSheet } = useSheets();
-  const { stageEdit } = useNoteCommands();
+  const { editNote } = useNoteCommands();
   const previousTime = useNoteTimeFormat().formatRecentTime(previousInstant);
 
-  function replaceOutcome(timePatch: { outcomeAt?: number }): void {
-    stageEdit({ type: 'setFields', patch: { outcome, ...timePatch } });
+  // A staged edit would replace an unwritten one that holds the earlier outcome. A command follows it.
+  const replaceOutcome = useCommand(async (timePatch: { outcomeAt?: number }) => {
+    await editNote({ type: 'setFields', patch: { outcome, ...timePatch } });
     closeSheet();
-  }
+  });
 
   function openTimeSheet(): void {
     openSheet(

@@ -1,30 +1,76 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
-import type { ExamRegion } from '../../domain/exam';
+import type { ExamFinding, ExamRegion } from '../../domain/exam';
 import { TEXT_LIMITS } from '../../domain/limits';
+import type { AutosavedEdit } from '../../domain/noteEdit';
 import { strings } from '../../i18n/en';
+import { useServices } from '../../services/ServicesContext';
 import { useNote, useNoteCommands } from '../../stores/NoteContext';
-import { IconButton } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { useSheets } from '../../ui/SheetHost';
 import { EntryTimeButton } from '../entries/EntryTimeButton';
 import { AutosavedTextField } from '../fields/AutosavedTextField';
 import { TimeSheet } from '../fields/TimeSheet';
+import { useNoteTimeFormat } from '../useNoteFormat';
 
+/** The values that choosing Findings restored after "Entered in error". */
+export type RestoredFinding = Pick<ExamFinding, 'text' | 'notedAt'>;
+
+interface FindingTextFieldProps {
+  region: ExamRegion;
+  autoFocus?: boolean;
+  restoredFinding?: RestoredFinding;
+}
+
+/** The first change to `restoredFinding` makes it a new finding, which takes the current time. */
 export function FindingTextField({
   region,
   autoFocus,
-}: {
-  region: ExamRegion;
-  autoFocus?: boolean;
-}): ReactElement {
+  restoredFinding,
+}: FindingTextFieldProps): ReactElement {
+  const { clock } = useServices();
+  const { getNote } = useNoteCommands();
+
+  function createEdit(text: string): AutosavedEdit {
+    const current = getNote().exam[region];
+    const isAsRestored =
+      current.text === restoredFinding?.text && current.notedAt === restoredFinding.notedAt;
+    const patch = isAsRestored ? { text, notedAt: clock.getNow() } : { text };
+    return { type: 'setFinding', region, patch };
+  }
+
   return (
     <AutosavedTextField
       label={strings.exam.findingsField(strings.exam.regions[region])}
       value={useNote((note) => note.exam[region].text)}
       maxLength={TEXT_LIMITS.findingText}
       autoFocus={autoFocus}
-      createEdit={(text) => ({ type: 'setFinding', region, patch: { text } })}
+      createEdit={createEdit}
+    />
+  );
+}
+
+/** Offers the time of `restoredFinding` while the finding has another one. */
+export function KeepTimeButton({
+  region,
+  restoredFinding: { notedAt },
+}: {
+  region: ExamRegion;
+  restoredFinding: RestoredFinding;
+}): ReactElement | null {
+  const { stageEdit } = useNoteCommands();
+  const { formatRecentTime } = useNoteTimeFormat();
+  const isRetimed = useNote((note) => note.exam[region].notedAt !== notedAt);
+  if (!isRetimed) return null;
+  return (
+    <Button
+      label={
+        notedAt === null
+          ? strings.exam.keepNoTime
+          : strings.exam.keepTime(formatRecentTime(notedAt))
+      }
+      onPress={() => stageEdit({ type: 'setFinding', region, patch: { notedAt } })}
     />
   );
 }

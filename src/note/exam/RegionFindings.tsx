@@ -2,7 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { FindingTextField, FindingTimeButton } from './FindingFields';
+import {
+  FindingTextField,
+  FindingTimeButton,
+  KeepTimeButton,
+  type RestoredFinding,
+} from './FindingFields';
 import { FindingSheet } from './FindingSheet';
 import { useRegionEntrySheets } from './useRegionEntrySheets';
 import type { ExamRegion } from '../../domain/exam';
@@ -87,10 +92,15 @@ function HistoryRows({
 interface RegionFindingsProps {
   region: ExamRegion;
   autoFocus: boolean;
+  restoredFinding?: RestoredFinding;
 }
 
 /** The first finding is a text field until the region has a later entry, and then a timed row. */
-export function RegionFindings({ region, autoFocus }: RegionFindingsProps): ReactElement | null {
+export function RegionFindings({
+  region,
+  autoFocus,
+  restoredFinding,
+}: RegionFindingsProps): ReactElement | null {
   const { addRecheck } = useRegionEntrySheets();
   const exam = useNote((note) => note.exam);
   const historyEntries = useNote((note) => note.historyEntries);
@@ -102,7 +112,7 @@ export function RegionFindings({ region, autoFocus }: RegionFindingsProps): Reac
       {hasEntries ? (
         <HistoryRows region={region} history={history} />
       ) : (
-        <FindingTextField region={region} autoFocus={autoFocus} />
+        <FindingTextField region={region} autoFocus={autoFocus} restoredFinding={restoredFinding} />
       )}
       {exam[region].state === 'Findings' && (
         <View className="flex-row flex-wrap items-center gap-2">
@@ -116,6 +126,9 @@ export function RegionFindings({ region, autoFocus }: RegionFindingsProps): Reac
             />
           </View>
         </View>
+      )}
+      {!hasEntries && restoredFinding && (
+        <KeepTimeButton region={region} restoredFinding={restoredFinding} />
       )}
     </View>
   );

@@ -2,10 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { EXAM_STATE_ICONS } from './examStateIcons';
+import type { RestoredFinding } from './FindingFields';
 import { LeaveFindingsSheet } from './LeaveFindingsSheet';
 import { RegionFindings } from './RegionFindings';
 import { useRegionEntrySheets } from './useRegionEntrySheets';
 import { TOGGLE_STATES, type ExamRegion, type ExamState } from '../../domain/exam';
+import { listPendingRecheckIds } from '../../domain/fieldEdits';
 import { getRegionHistory, listRegionEntries } from '../../domain/regionHistory';
 import { hasContent } from '../../domain/text';
 import { strings } from '../../i18n/en';
@@ -43,19 +45,22 @@ export function RegionRow({ region, onSelect }: RegionRowProps): ReactElement {
   const hasHistory = useNote((note) => getRegionHistory(note, region) !== null);
   // The text field takes focus when Findings is chosen, but not when the screen opens.
   const [wasFindingsSelected, setWasFindingsSelected] = useState(false);
+  const [restoredFinding, setRestoredFinding] = useState<RestoredFinding>();
   const hasFindings = state === 'Findings';
 
   function selectState(selectedState: ExamState): void {
     onSelect(region);
     if (selectedState === state) return;
-    const { exam, historyEntries } = getNote();
-    const latestEntry = listRegionEntries(historyEntries, region).at(-1);
-    if (hasFindings && (latestEntry || hasContent(exam[region].text)))
+    const note = getNote();
+    const latestEntry = listRegionEntries(note.historyEntries, region).at(-1);
+    const hasText = hasContent(note.exam[region].text);
+    if (hasFindings && (latestEntry || hasText || listPendingRecheckIds(note, region).length > 0))
       return openSheet(<LeaveFindingsSheet region={region} selectedState={selectedState} />);
     // Saving the recheck sets the Findings state, so the resolved finding is never current again.
     if (selectedState === 'Findings' && latestEntry?.kind === 'resolution')
       return addRecheck(region);
     setWasFindingsSelected(selectedState === 'Findings');
+    setRestoredFinding(hasText ? note.exam[region] : undefined);
     stageEdit({ type: 'setFinding', region, patch: { state: selectedState } });
   }
 
@@ -82,7 +87,13 @@ export function RegionRow({ region, onSelect }: RegionRowProps): ReactElement {
           onSelect={selectState}
         />
       </View>
-      {hasHistory && <RegionFindings region={region} autoFocus={wasFindingsSelected} />}
+      {hasHistory && (
+        <RegionFindings
+          region={region}
+          autoFocus={wasFindingsSelected}
+          restoredFinding={restoredFinding}
+        />
+      )}
     </>
   );
 }

@@ -47,7 +47,7 @@ function OngoingCard({ intervention }: { intervention: Intervention }): ReactEle
 
   if (!isRunning && !wasStopPressed) return null;
   const timeText = isRunning
-    ? `${strings.plan.since(formatRecentTime(at))} · ${elapsedText}`
+    ? [strings.plan.since(formatRecentTime(at)), elapsedText].filter(Boolean).join(' · ')
     : strings.entryText.stoppedAt(formatRecentTime(stoppedAt));
   return (
     <Card

@@ -17,7 +17,9 @@ function OngoingRow({ intervention }: { intervention: Intervention }): ReactElem
   return (
     <CardButton
       tone="subtle"
-      aria-label={`${strings.entryText.ongoing}: ${intervention.description}, ${elapsedText}`}
+      aria-label={[`${strings.entryText.ongoing}: ${intervention.description}`, elapsedText]
+        .filter(Boolean)
+        .join(', ')}
       className="flex-row items-center gap-2 px-3.5 py-2"
       onPress={() => openNotePage(noteId, 'plan')}
     >

@@ -20,6 +20,7 @@ import { listNoteNotices } from '../../formatting/noteNotices';
 import { strings } from '../../i18n/en';
 import type { RadioWording } from '../../i18n/en/radioWording';
 import type { ReportInput } from '../reportInput';
+import { listEarlierOutcomeStatements } from './earlierOutcomes';
 
 function createClosingStatement(text: string, { wording }: RadioContext): Statement {
   return { heading: wording.notice, label: '', subject: wording.notice, text, isMovable: true };
@@ -74,6 +75,7 @@ export function buildRadioReport(input: ReportInput, wording: RadioWording): Rad
       ...listSignStatements(context),
       ...listFindingStatements(context),
       ...listCareStatements(context),
+      ...listEarlierOutcomeStatements(context),
       ...listFieldStatements(listFieldNames('history'), context),
       ...listMissingStatements(context),
       ...listNoticeStatements(context),

@@ -1,6 +1,11 @@
 import { listNoticeStatements } from './buildRadioReport';
 import { listOngoingStatements } from './careStatements';
 import { listCareUpdates } from './careUpdates';
+import {
+  listCurrentOutcomeUpdates,
+  listEarlierOutcomeUpdates,
+  omitSupersededOutcome,
+} from './earlierOutcomes';
 import { listFieldAdditions, listFieldCorrections } from './fieldUpdates';
 import { listFindingUpdates } from './findingUpdates';
 import { listHeaderStatements } from './headerStatements';
@@ -9,7 +14,6 @@ import { createRadioContext, type RadioContext } from './radioContext';
 import type { FieldPart } from './radioFields';
 import { listSignUpdates } from './signUpdates';
 import type { RadioReport, Statement } from './statement';
-import { listOutcomeStatements } from './summaryStatements';
 import {
   createEvacuationUpdate,
   listLocationUpdates,
@@ -28,6 +32,7 @@ function listBodyStatements(changes: UnreportedChanges, context: RadioContext): 
   return [
     ...listFieldCorrections('summary', changes, context),
     ...listFieldCorrections('request', changes, context),
+    ...listEarlierOutcomeUpdates(changes, context),
     ...listMoveAndProviderUpdates(changes, context),
     ...listFieldUpdates('identity'),
     ...listFieldUpdates('incident'),
@@ -49,7 +54,7 @@ export function buildRadioUpdate(
   wording: RadioWording,
 ): RadioReport {
   const context = createRadioContext(input, wording);
-  const changes = groupUnreportedChanges(input.note);
+  const changes = omitSupersededOutcome(groupUnreportedChanges(input.note), input.note);
   const sender = wording.patient(input.note.patientNumber);
   const time = context.formatInstant(input.now);
   const isProviderKnown = changes.providerChanges.size === 0 && !changes.fields.has('providerName');
@@ -68,7 +73,7 @@ export function buildRadioUpdate(
     ),
     summaryStatements: [
       ...listLocationUpdates(changes, context),
-      ...listOutcomeStatements(context),
+      ...listCurrentOutcomeUpdates(changes, context),
       createEvacuationUpdate(changes, context),
       ...listFieldAdditions('request', changes, context),
     ],

@@ -5,12 +5,14 @@ import { flattenText, prependLabel } from './statementText';
 import { formatAgeAndSex, formatOutcome, formatUrgency } from './summaryStatements';
 import { listFilledDifferentials } from '../../domain/completion';
 import { getCurrentLocation } from '../../domain/currentState';
-import type { Note } from '../../domain/note';
 import { hasContent } from '../../domain/text';
-import { joinSentences } from '../../formatting/formatText';
+import { formatLabeledText, joinSentences } from '../../formatting/formatText';
+import { listNoteNotices } from '../../formatting/noteNotices';
 import { strings } from '../../i18n/en';
 import type { RadioWording } from '../../i18n/en/radioWording';
 import type { ReportInput } from '../reportInput';
+
+export type ScenePatient = Pick<ReportInput, 'note' | 'hasFailedSave'>;
 
 /** Null while the patient is at `sceneLocation`. */
 function formatPatientLocation(sceneLocation: string, context: RadioContext): string | null {
@@ -20,6 +22,13 @@ function formatPatientLocation(sceneLocation: string, context: RadioContext): st
   const label =
     since === null ? wording.fields.locationText : wording.movedTo(formatInstant(since));
   return prependLabel(label, value);
+}
+
+/** The name of each kind of notice. The patient's own report has the details. Null without any. */
+function formatNotices(context: RadioContext): string | null {
+  const kinds = new Set(listNoteNotices(context, context.formatInstant).map(({ kind }) => kind));
+  const names = [...kinds].map((kind) => strings.scene.notices[kind]);
+  return formatLabeledText(context.wording.notice, names.join(', '));
 }
 
 function createPatientStatement(sceneLocation: string, context: RadioContext): Statement {
@@ -33,6 +42,7 @@ function createPatientStatement(sceneLocation: string, context: RadioContext): S
       : wording.notRecorded(wording.fields.urgency.toLowerCase()),
     listFilledDifferentials(note)[0]?.text ?? formatField('chiefComplaint', context),
     formatPatientLocation(sceneLocation, context),
+    formatNotices(context),
   ];
   return {
     label: wording.patient(note.patientNumber),
@@ -40,17 +50,17 @@ function createPatientStatement(sceneLocation: string, context: RadioContext): S
   };
 }
 
-/** One line for each patient of the incident: `input.note` and `otherNotes`, by patient number. */
+/** One line for each patient of the incident: `input` and `otherPatients`, by patient number. */
 export function buildSceneReport(
   input: ReportInput,
-  otherNotes: Note[],
+  otherPatients: ScenePatient[],
   wording: RadioWording,
 ): RadioReport {
   const context = createRadioContext(input, wording);
-  const notes = [input.note, ...otherNotes].sort(
-    (first, second) => first.patientNumber - second.patientNumber,
+  const patients = [input, ...otherPatients].sort(
+    (first, second) => first.note.patientNumber - second.note.patientNumber,
   );
-  const location = notes.map(({ details }) => details.locationText).find(hasContent) ?? '';
+  const location = patients.map(({ note }) => note.details.locationText).find(hasContent) ?? '';
   const time = context.formatInstant(input.now);
   const subject = wording.fields.locationText;
   return {
@@ -61,8 +71,10 @@ export function buildSceneReport(
     headerStatements: [],
     summaryStatements: [
       { label: '', subject, text: location || wording.notRecorded(subject.toLowerCase()) },
-      { label: '', text: wording.patientCount(notes.length) },
+      { label: '', text: wording.patientCount(patients.length) },
     ],
-    body: notes.map((note) => createPatientStatement(location, { ...context, note })),
+    body: patients.map(({ note, hasFailedSave }) =>
+      createPatientStatement(location, { ...context, note, hasFailedSave }),
+    ),
   };
 }

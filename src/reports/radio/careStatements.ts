@@ -95,7 +95,8 @@ export function listOngoingStatements(context: RadioContext): Statement[] {
   const endTime = getOngoingEndTime(note.evacuation, now);
   return listRunningInterventions(note.interventions).map((intervention) => {
     const time = formatInstant(intervention.at);
-    const duration = formatElapsed(intervention.at, endTime);
+    const start =
+      endTime === null ? time : wording.withDuration(time, formatElapsed(intervention.at, endTime));
     const description = formatCareText(intervention);
     const text = isFluid(intervention)
       ? `${getCategoryLabel(intervention)}, ${description}`
@@ -104,7 +105,7 @@ export function listOngoingStatements(context: RadioContext): Statement[] {
       heading: wording.ongoingHeading,
       label: '',
       subject: wording.since(wording.ongoingHeading, time),
-      text: wording.ongoing(text, time, duration),
+      text: wording.ongoing(text, start),
     };
   });
 }
@@ -119,21 +120,39 @@ export function listFluidTotalStatements(context: RadioContext): Statement[] {
   return [{ label, subject: wording.fluidTotals, text }];
 }
 
+/**
+ * Each entry has its own volume, and so its own statement. The totals cover the entries that are
+ * not the latest of `group`, have no duration and are not `responseEntry`.
+ */
+function listFluidStatements(
+  group: Intervention[],
+  responseEntry: Intervention | undefined,
+  context: RadioContext,
+): Statement[] {
+  const latestEntry = group.at(-1);
+  const statedEntries = group.filter(
+    (entry) => entry === latestEntry || entry === responseEntry || entry.isOngoing,
+  );
+  return statedEntries.map((entry) => {
+    const description = formatCareText(entry);
+    const hasOrdinal = entry === latestEntry && statedEntries.length < group.length;
+    const content = {
+      times: formatCareTime(entry, context),
+      text: hasOrdinal ? context.wording.latestRepeat(description, group.length) : description,
+      responseEntry: entry === responseEntry ? entry : undefined,
+    };
+    return createCareStatement(entry, content, context);
+  });
+}
+
 function listGroupStatements(group: Intervention[], context: RadioContext): Statement[] {
   const latestEntry = group.at(-1);
   const responseEntry = findLatestResponseEntry(group);
   // The ongoing part has already read these entries, other than a response.
   if (!latestEntry || (!responseEntry && group.every(isRunning))) return [];
-  // Fluids are read as totals, so each description needs only its latest entry.
-  const timedEntries = isFluid(latestEntry)
-    ? group.filter((entry) => entry === latestEntry || entry.isOngoing)
-    : group;
-  const times = timedEntries.map((entry) => formatCareTime(entry, context)).join(', ');
-  const description = formatCareText(latestEntry);
-  const text =
-    timedEntries.length < group.length
-      ? context.wording.latestRepeat(description, group.length)
-      : description;
+  if (isFluid(latestEntry)) return listFluidStatements(group, responseEntry, context);
+  const times = group.map((entry) => formatCareTime(entry, context)).join(', ');
+  const text = formatCareText(latestEntry);
   return [createCareStatement(latestEntry, { times, text, responseEntry }, context)];
 }
 

@@ -31,7 +31,9 @@ function isFindingCorrected({ before, after }: Change<ExamFinding>): boolean {
     return (
       !hasFirstFinding(after) || before.text !== after?.text || before.notedAt !== after.notedAt
     );
-  return !hasFirstFinding(after) && after?.state !== 'NoFindings';
+  if (hasFirstFinding(after) || after?.state === 'NoFindings') return false;
+  // The radio omits `unableAt`, so a change of that time alone corrects nothing.
+  return formatRegionState(before) !== formatRegionState(after ?? BLANK_FINDING);
 }
 
 /** `text`, followed by the time `at` if the label of the correction has another one. */

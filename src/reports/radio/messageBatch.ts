@@ -5,6 +5,9 @@ import { listUnreportedChanges } from '../../domain/noteFacts';
 import type { MessageBatch, ReportCheckpoint, ShortMessage } from '../../domain/reportCheckpoint';
 import type { ReportInput } from '../reportInput';
 
+/** Messages whose text and time no longer follow the note. */
+export type MessageSnapshot = Pick<MessageBatch, 'at' | 'messages'>;
+
 /** The checkpoint of a report or an update that states `note`. */
 export function createCheckpoint(note: Note, id: string, at: number): ReportCheckpoint {
   return { id, at, changes: listUnreportedChanges(note).map(({ key, after }) => ({ key, after })) };
@@ -40,7 +43,7 @@ export function setMessageOpened(
   );
 }
 
-export function countOpenedMessages({ messages }: MessageBatch): number {
+export function countOpenedMessages({ messages }: MessageSnapshot): number {
   return messages.filter(({ wasOpened }) => wasOpened).length;
 }
 

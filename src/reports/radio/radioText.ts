@@ -1,10 +1,9 @@
 import { buildRadioReport } from './buildRadioReport';
 import { buildRadioUpdate } from './buildRadioUpdate';
-import { buildSceneReport } from './buildSceneReport';
+import { buildSceneReport, type ScenePatient } from './buildSceneReport';
 import { formatRadioScript, type RadioScript } from './radioScript';
 import { buildShortMessages } from './shortMessages';
 import type { RadioReport } from './statement';
-import type { Note } from '../../domain/note';
 import { getAsciiNotation } from '../../formatting/vitalsNotation';
 import { strings } from '../../i18n/en';
 import type { RadioWording } from '../../i18n/en/radioWording';
@@ -32,12 +31,12 @@ export function buildMessages(input: ReportInput, scope: ReportScope): string[] 
   return buildShortMessages(buildReport(setAsciiNotation(input), scope, strings.radio.compact));
 }
 
-export function buildSceneScript(input: ReportInput, otherNotes: Note[]): RadioScript {
-  return formatRadioScript(buildSceneReport(input, otherNotes, strings.radio.spoken));
+export function buildSceneScript(input: ReportInput, otherPatients: ScenePatient[]): RadioScript {
+  return formatRadioScript(buildSceneReport(input, otherPatients, strings.radio.spoken));
 }
 
-export function buildSceneMessages(input: ReportInput, otherNotes: Note[]): string[] {
+export function buildSceneMessages(input: ReportInput, otherPatients: ScenePatient[]): string[] {
   return buildShortMessages(
-    buildSceneReport(setAsciiNotation(input), otherNotes, strings.radio.compact),
+    buildSceneReport(setAsciiNotation(input), otherPatients, strings.radio.compact),
   );
 }

@@ -32,6 +32,7 @@ export interface UnreportedChanges {
   providerChanges: Changes<EntryOfKind<'providerChange'>>;
   urgencyChanges: Changes<EntryOfKind<'urgencyChange'>>;
   modeChanges: Changes<EntryOfKind<'modeChange'>>;
+  earlierOutcomes: Changes<EntryOfKind<'earlierOutcome'>>;
 }
 
 type Side = keyof Change<unknown>;
@@ -63,6 +64,8 @@ function addEntry(changes: UnreportedChanges, side: Side, entry: TimedEntry): Ch
       return setSide(changes.urgencyChanges, entry.id, side, entry);
     case 'modeChange':
       return setSide(changes.modeChanges, entry.id, side, entry);
+    case 'earlierOutcome':
+      return setSide(changes.earlierOutcomes, entry.id, side, entry);
   }
 }
 
@@ -97,6 +100,7 @@ export function groupUnreportedChanges(note: Note): UnreportedChanges {
     providerChanges: new Map(),
     urgencyChanges: new Map(),
     modeChanges: new Map(),
+    earlierOutcomes: new Map(),
   };
   for (const { before, after } of listUnreportedChanges(note)) {
     if (before) addFact(changes, 'before', before);

@@ -41,6 +41,22 @@ export const SCENARIOS: Scenario[] = [
     ],
   },
   {
+    name: 'restored',
+    states: [
+      defineState('exam-rewritten', /^Keep \d/, async (app) => {
+        await app.launchApp();
+        await app.tapButtons('New note', /^Exam/);
+        await app.tapControl('Head: Findings', 'radio');
+        await app.fillFields({ 'Head findings': 'Bruise' });
+        await app.tapControl('Head: No findings', 'radio');
+        await app.tapControl(/^Entered in error/);
+        await app.advanceClock(20 * 60);
+        await app.tapControl('Head: Findings', 'radio');
+        await app.fillFields({ 'Head findings': 'Swelling behind the ear' });
+      }),
+    ],
+  },
+  {
     name: 'samples',
     states: [
       defineState('exam', '9 of 13', async (app) => {

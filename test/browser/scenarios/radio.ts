@@ -64,6 +64,8 @@ export const SCENARIOS: Scenario[] = [
         await app.tapControl('Scene report');
       }),
       defineState('scene-messages', 'Short messages', (app) => app.tapControl('Messages')),
+      defineState('scene-messages-opened', 'Opened', shareFirstMessage),
+      defineState('scene-report-opened', /^Messages of/, (app) => app.tapControl('Close')),
     ],
   },
 ];

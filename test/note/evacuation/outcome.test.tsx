@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { strings } from '../../../src/i18n/en';
 import { parseLocalTime } from '../../builders/time';
 import { DEFAULT_NOW } from '../../fakes/fakeClock';
 import { blurInput, enterDigits, enterText, press, selectRadio } from '../../support/actions';
@@ -46,6 +47,14 @@ it('asks to confirm an outcome time with a large gap', async () => {
   expect(screen.getByText('12 h 00 min earlier than 13:20.')).toBeVisible();
 });
 
+it('offers no way to clear the time of an outcome', async () => {
+  await renderOutcome(DECLINED);
+
+  await press('Outcome time, Today 13:20');
+
+  expect(screen.queryByRole('button', { name: strings.time.clear })).toBeNull();
+});
+
 describe('replacing an outcome', () => {
   it.each([
     ['Use the current time', DEFAULT_NOW],
@@ -89,6 +98,44 @@ describe('replacing an outcome', () => {
     await selectRadio('Handed over');
 
     expect((await readEvacuation()).outcome).toBe('HandedOver');
+  });
+});
+
+describe('an earlier outcome', () => {
+  const ROW_NAME = '13:20, Earlier outcome: Declined care or evacuation';
+
+  async function renderEarlierOutcome() {
+    const app = await renderNote({ page: 'evacuation', seed: seedFields(DECLINED) });
+    await selectRadio('Handed over');
+    await press('Use the current time');
+    return app;
+  }
+
+  it('takes another time', async () => {
+    const { readNote } = await renderEarlierOutcome();
+
+    await press(ROW_NAME);
+    await press('Time, 13:20');
+    await enterDigits('1310');
+    await press('Set time');
+    await press('Save');
+
+    expect((await readNote()).historyEntries).toMatchObject([
+      { outcome: 'Declined', at: parseLocalTime('13:10') },
+    ]);
+  });
+
+  it('can be deleted', async () => {
+    const { readNote } = await renderEarlierOutcome();
+
+    await press(ROW_NAME);
+    await press('Delete entry');
+    await press('Delete entry');
+
+    expect(await readNote()).toMatchObject({
+      historyEntries: [],
+      evacuation: { outcome: 'HandedOver' },
+    });
   });
 });
 

@@ -19,6 +19,9 @@ const TYPED_MARKERS = {
   'field.outcome': ['Released', 'Released'],
   'field.outcomeAt': markTime('09:03'),
   'finding.notedAt': markTime('09:04'),
+  'unable.unableAt': markTime('09:15'),
+  'earlierOutcome.at': markTime('09:16'),
+  'earlierOutcome.outcome': ['Declined', 'Declined care or evacuation'],
   'intervention.at': markTime('09:05'),
   'intervention.category': ['FluidOut', 'Fluid out'],
   'intervention.volumeMl': [375, '375 mL'],
@@ -109,7 +112,10 @@ export function createMarkedNote() {
     {
       type: 'setFinding',
       region: unableRegion,
-      patch: { state: 'UnableToExamine', ...markValues('unable', { unableReason: '' }) },
+      patch: {
+        state: 'UnableToExamine',
+        ...markValues('unable', { unableReason: '', unableAt: null }),
+      },
     },
     ...examinedRegions.map((region) => ({
       type: 'setFinding',
@@ -129,7 +135,7 @@ export function createMarkedNote() {
     edits,
     paths,
     timedPaths: paths.filter(
-      (path) => TIMELINE_FIELD_PATHS.includes(path) || !/^(field|unable|problem)\./.test(path),
+      (path) => TIMELINE_FIELD_PATHS.includes(path) || !/^(field|problem)\./.test(path),
     ),
     isMarkerInText(path, text) {
       const expectedText = expectedTexts.get(path);

@@ -1,13 +1,14 @@
 import Satellite from 'lucide-react-native/icons/satellite';
 import { useState, type ReactElement } from 'react';
+import { createStore, useStore } from 'zustand';
 
-import { MessageList } from './MessageList';
+import { SnapshotNotice } from './BatchNotice';
+import { SceneMessagesSheet, type SceneMessagesState } from './SceneMessagesSheet';
 import { ScriptView } from './ScriptView';
-import { useOtherNotes } from './useOtherNotes';
+import { useOtherPatients } from './useOtherPatients';
 import { useRadioInput } from './useRadioInput';
 import { strings } from '../../../i18n/en';
-import { createUnopenedMessages, setMessageOpened } from '../../../reports/radio/messageBatch';
-import { buildSceneMessages, buildSceneScript } from '../../../reports/radio/radioText';
+import { buildSceneScript } from '../../../reports/radio/radioText';
 import { returnToPreviousScreen } from '../../../shell/navigation';
 import { BackButton } from '../../../ui/BackButton';
 import { Button } from '../../../ui/Button';
@@ -15,35 +16,21 @@ import { Header } from '../../../ui/Header';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { ScrollContent } from '../../../ui/ScrollContent';
-import { Sheet } from '../../../ui/Sheet';
 import { useSheets } from '../../../ui/SheetHost';
-import { Text } from '../../../ui/Text';
 import { useWakeLock } from '../../../ui/useWakeLock';
 import { usePatientHeader } from '../../useNoteFormat';
 
 const { scene } = strings;
 
-/** `texts` stay as they are while the sheet is open, so that parts sent minutes apart match. */
-function SceneMessagesSheet({ texts }: { texts: string[] }): ReactElement {
-  const [messages, setMessages] = useState(() => createUnopenedMessages(texts));
-  return (
-    <Sheet isFullHeight label={scene.title} title={strings.messages.title}>
-      <MessageList
-        messages={messages}
-        header={<Text color="textSecondary">{strings.messages.summary(texts.length)}</Text>}
-        onOpenedChange={(index, wasOpened) =>
-          setMessages((current) => setMessageOpened(current, index, wasOpened))
-        }
-      />
-    </Sheet>
-  );
-}
-
 export function SceneReportScreen(): ReactElement {
   const input = useRadioInput();
-  const { state, retry } = useOtherNotes();
+  const { state, retry } = useOtherPatients();
   const { openSheet } = useSheets();
   const { caption } = usePatientHeader();
+  const [messagesStore] = useState(() =>
+    createStore<SceneMessagesState>(() => ({ snapshot: null })),
+  );
+  const { snapshot } = useStore(messagesStore);
   useWakeLock();
 
   const header = (
@@ -73,13 +60,15 @@ export function SceneReportScreen(): ReactElement {
       variant="accent"
       icon={Satellite}
       onPress={() =>
-        openSheet(<SceneMessagesSheet texts={buildSceneMessages(input, state.notes)} />)
+        openSheet(<SceneMessagesSheet otherPatients={state.patients} store={messagesStore} />)
       }
     />
   );
   return (
     <Screen header={header} footer={footer}>
-      <ScriptView script={buildSceneScript(input, state.notes)} />
+      <ScriptView script={buildSceneScript(input, state.patients)}>
+        {snapshot && <SnapshotNotice snapshot={snapshot} />}
+      </ScriptView>
     </Screen>
   );
 }

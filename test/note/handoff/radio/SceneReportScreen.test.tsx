@@ -53,3 +53,37 @@ it('shows no partial report if another note cannot be read, and offers Retry', a
 
   expect(screen.getByText('2 patients.')).toBeVisible();
 });
+
+describe('messages that were opened 5 minutes ago', () => {
+  async function renderOpenedMessages(): Promise<void> {
+    const app = await renderNote({ page: 'scene', seed: seedIncident });
+    await press('Messages');
+    await press('Share 1 of 1');
+    await press('Close');
+    await app.advanceMinutes(5);
+  }
+
+  it('are dated on the screen', async () => {
+    await renderOpenedMessages();
+
+    expect(screen.getByText(/^Messages of 14:00, 5 min ago/)).toBeVisible();
+  });
+
+  it('keep their text and Opened mark when the sheet opens again', async () => {
+    await renderOpenedMessages();
+
+    await press('Messages');
+
+    expect(screen.getByText(/^Scene 14:00/)).toBeVisible();
+    expect(screen.getByText('Opened')).toBeVisible();
+  });
+
+  it('are replaced by current ones on Discard', async () => {
+    await renderOpenedMessages();
+    await press('Messages');
+
+    await press('Discard');
+
+    expect(screen.getByText(/^Scene 14:05/)).toBeVisible();
+  });
+});

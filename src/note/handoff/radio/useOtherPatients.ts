@@ -1,21 +1,22 @@
 import { useEffect, useState } from 'react';
 
-import type { Note } from '../../../domain/note';
+import type { ScenePatient } from '../../../reports/radio/buildSceneReport';
 import { useNote } from '../../../stores/NoteContext';
 import { useCommands } from '../../../stores/StoresContext';
 
-type OtherNotesState = { status: 'loading' | 'failed' } | { status: 'loaded'; notes: Note[] };
+type OtherPatientsState =
+  { status: 'loading' | 'failed' } | { status: 'loaded'; patients: ScenePatient[] };
 
 /** Reads the notes of the other patients of the incident. */
-export function useOtherNotes(): { state: OtherNotesState; retry(): void } {
+export function useOtherPatients(): { state: OtherPatientsState; retry(): void } {
   const { readNotes } = useCommands();
   const otherPatients = useNote((note) => note.otherPatients);
-  const [state, setState] = useState<OtherNotesState>({ status: 'loading' });
+  const [state, setState] = useState<OtherPatientsState>({ status: 'loading' });
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
     readNotes(otherPatients.map(({ id }) => id)).then(
-      (results) => setState({ status: 'loaded', notes: results.map(({ note }) => note) }),
+      (patients) => setState({ status: 'loaded', patients }),
       () => setState({ status: 'failed' }),
     );
   }, [readNotes, otherPatients, attemptCount]);

@@ -1,0 +1,41 @@
+import { parseLocalTime } from '../../builders/time';
+import { buildEditedNote, listLines, saveCare, setFields } from './radioNotes';
+
+const saveSaline = (time: string, values: object) =>
+  saveCare(time, 'NS IV', { category: 'FluidIn', ...values });
+
+it('reads each volume under the time of its own entry', () => {
+  const note = buildEditedNote(
+    saveSaline('14:00', { volumeMl: 1000, isOngoing: true, stoppedAt: parseLocalTime('14:50') }),
+    saveSaline('15:00', { volumeMl: 250 }),
+  );
+
+  expect(listLines(note, /^Fluid in/)).toEqual([
+    'Fluid in at 14:00 to 14:50 | NS IV, 1000 mL.',
+    'Fluid in at 15:00 | NS IV, 250 mL.',
+  ]);
+});
+
+it("reads a fluid's response with the volume that it followed", () => {
+  const note = buildEditedNote(
+    saveSaline('14:00', {
+      volumeMl: 1000,
+      response: 'Pulse back',
+      responseAt: parseLocalTime('14:20'),
+    }),
+    saveSaline('15:00', { volumeMl: 250 }),
+  );
+
+  expect(listLines(note, /Pulse back/)).toEqual([
+    'Fluid in at 14:00 | NS IV, 1000 mL. Response at 14:20: Pulse back.',
+  ]);
+});
+
+it('reads no elapsed time after an ending outcome that has no time', () => {
+  const note = buildEditedNote(
+    saveCare('14:00', 'CPR', { isOngoing: true }),
+    setFields({ outcome: 'Died' }),
+  );
+
+  expect(listLines(note, /^Ongoing/)).toEqual(['Ongoing | CPR, since 14:00.']);
+});
