@@ -5,6 +5,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
 import { AppProviders } from './AppProviders';
+import { RoutePreloader } from './RoutePreloader';
 import type { Services } from '../services/services';
 
 void preventAutoHideAsync();
@@ -15,6 +16,7 @@ export function App({ services }: { services: Services }): ReactElement {
   return (
     <AppProviders services={services}>
       <ExpoRoot context={ROUTES} />
+      <RoutePreloader routes={ROUTES} />
     </AppProviders>
   );
 }

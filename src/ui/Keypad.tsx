@@ -50,6 +50,7 @@ function KeySlot({
   const { height, gap } = useKeyMetrics();
   return (
     <View
+      cssInterop={false}
       style={{
         position: 'absolute',
         top: row * (height + gap),

@@ -1,4 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { BaseButton } from 'react-native-gesture-handler';
 
@@ -18,6 +25,36 @@ const FACE_STYLE: ViewStyle = {
 // click that matches a declared action, so under TalkBack the button does not also receive it.
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
+interface KeyFaceHandle {
+  setIsPressed(isPressed: boolean): void;
+}
+
+interface KeyFaceProps {
+  ref: Ref<KeyFaceHandle>;
+  isPrimary?: boolean;
+  children: ReactNode;
+}
+
+/** Holds the pressed state, because rendering BaseButton again reconfigures its native gesture. */
+function KeyFace({ ref, isPrimary, children }: KeyFaceProps): ReactElement {
+  const colors = useColors();
+  const [isPressed, setIsPressed] = useState(false);
+  useImperativeHandle(ref, () => ({ setIsPressed }), []);
+  return (
+    <View
+      cssInterop={false}
+      style={{
+        ...FACE_STYLE,
+        borderColor: isPrimary ? colors.primary : colors.outline,
+        backgroundColor: isPrimary ? colors.primary : colors.surfaceRaised,
+        opacity: isPressed ? 0.6 : 1,
+      }}
+    >
+      {children}
+    </View>
+  );
+}
+
 interface KeypadButtonProps {
   label: string;
   isPrimary?: boolean;
@@ -36,9 +73,8 @@ export function KeypadButton({
   children,
 }: KeypadButtonProps): ReactElement {
   const services = useServices();
-  const colors = useColors();
   const { isInputLocked } = useCommandControls();
-  const [isPressed, setIsPressed] = useState(false);
+  const faceRef = useRef<KeyFaceHandle>(null);
 
   function handlePress(): void {
     if (isInputLocked()) return;
@@ -55,19 +91,12 @@ export function KeypadButton({
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       style={BUTTON_STYLE}
       onAccessibilityAction={handlePress}
-      onActiveStateChange={setIsPressed}
+      onActiveStateChange={(isActive) => faceRef.current?.setIsPressed(isActive)}
       onPress={handlePress}
     >
-      <View
-        style={{
-          ...FACE_STYLE,
-          borderColor: isPrimary ? colors.primary : colors.outline,
-          backgroundColor: isPrimary ? colors.primary : colors.surfaceRaised,
-          opacity: isPressed ? 0.6 : 1,
-        }}
-      >
+      <KeyFace ref={faceRef} isPrimary={isPrimary}>
         {children}
-      </View>
+      </KeyFace>
     </BaseButton>
   );
 }
