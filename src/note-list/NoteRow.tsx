@@ -16,9 +16,8 @@ import { strings } from '../i18n/en';
 import { DeleteNoteSheet } from '../note/DeleteNoteSheet';
 import { openNote } from '../shell/navigation';
 import { useHasFailedSave } from '../stores/NoteContext';
-import { useCommands, useDeviceUtcOffset, useNow } from '../stores/StoresContext';
+import { useDeviceUtcOffset, useNow } from '../stores/StoresContext';
 import { Badge } from '../ui/Badge';
-import { useCommand } from '../ui/CommandRunner';
 import { Icon } from '../ui/Icon';
 import { useSheets } from '../ui/SheetHost';
 import { SwipeToDelete } from '../ui/SwipeToDelete';
@@ -60,17 +59,11 @@ function SplitLine({ children }: { children: ReactNode }): ReactElement {
 
 export function NoteRow({ note }: { note: NoteSummary }): ReactElement {
   const { openSheet } = useSheets();
-  const { loadNote } = useCommands();
   const now = useNow();
   const deviceUtcOffsetMinutes = useDeviceUtcOffset();
   const hasFailedSave = useHasFailedSave(note.id);
   const row = describeNoteRow(note, { now, deviceUtcOffsetMinutes, hasFailedSave });
   const { draftStatus } = row;
-  // With the note in memory, its screen mounts in one commit. That screen reports a failed read.
-  const showNote = useCommand(async () => {
-    await loadNote(note.id).catch(() => undefined);
-    openNote(note.id);
-  });
   const confirmDeletion = (): void =>
     openSheet(<DeleteNoteSheet noteId={note.id} patientTitle={row.uniqueTitle} />);
 
@@ -83,7 +76,7 @@ export function NoteRow({ note }: { note: NoteSummary }): ReactElement {
           nativeEvent.actionName === 'delete' && confirmDeletion()
         }
         className="gap-0.5 py-3"
-        onPress={showNote}
+        onPress={() => openNote(note.id)}
         onLongPress={confirmDeletion}
       >
         <SplitLine>
