@@ -15,3 +15,11 @@ jest.mock('react-native-keyboard-controller', () => ({
   ...jest.requireActual('react-native-keyboard-controller/jest'),
   useKeyboardState: jest.requireActual('../fakes/fakeDevice').useKeyboardState,
 }));
+
+// The library's mock button ignores the native touch states and moves its props to its child.
+jest.mock('react-native-gesture-handler', () => ({
+  ...jest.requireActual('react-native-gesture-handler'),
+  BaseButton: jest.requireActual(
+    'react-native-gesture-handler/lib/commonjs/components/GestureButtons',
+  ).BaseButton,
+}));

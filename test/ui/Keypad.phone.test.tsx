@@ -10,14 +10,6 @@ import { KeypadCell } from '../../src/ui/KeypadCell';
 import { enterDigits, getButton, press } from '../support/actions';
 import { renderComponent, startCommand } from './renderComponent';
 
-// The library's mock buttons ignore the native touch states, which the rollover test sends.
-jest.mock('react-native-gesture-handler', () => ({
-  ...jest.requireActual('react-native-gesture-handler'),
-  BaseButton: jest.requireActual(
-    'react-native-gesture-handler/lib/commonjs/components/GestureButtons',
-  ).BaseButton,
-}));
-
 const COMMAND_KEY = { label: 'Next', icon: Check, onPress: jest.fn() };
 
 function HeartRateEditor() {
