@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View, type FlatList, type ViewToken } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -19,25 +19,29 @@ export function AssessmentScreen(): ReactElement {
   const ids = useNote(useShallow((note) => listFilledDifferentials(note).map(({ id }) => id)));
   const listRef = useRef<FlatList<string>>(null);
   /** The id of a new problem, until its row has been in view. */
-  const unseenId = useRef<string | null>(null);
+  const scrollTargetId = useRef<string | null>(null);
 
-  function markUnseen(id: string): void {
-    unseenId.current = id;
+  function setScrollTarget(id: string): void {
+    scrollTargetId.current = id;
   }
 
   /** A long list grows in batches, so it takes several scrolls to reach its last row. */
-  function scrollToUnseenRow(): void {
-    if (ids.at(-1) === unseenId.current) listRef.current?.scrollToEnd({ animated: false });
-  }
-
-  const markSeen = useStableCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
-    if (viewableItems.some(({ key }) => key === unseenId.current)) unseenId.current = null;
+  const scrollToTarget = useStableCallback(() => {
+    if (ids.at(-1) === scrollTargetId.current) listRef.current?.scrollToEnd({ animated: false });
   });
+  useEffect(scrollToTarget, [ids, scrollToTarget]);
+
+  const clearVisibleTarget = useStableCallback(
+    ({ viewableItems }: { viewableItems: ViewToken[] }) => {
+      if (viewableItems.some(({ key }) => key === scrollTargetId.current))
+        scrollTargetId.current = null;
+    },
+  );
 
   return (
     <NoteScreen
       title={strings.sections.assessment}
-      footer={<AssessmentFooter problemCount={ids.length} onAdd={markUnseen} />}
+      footer={<AssessmentFooter problemCount={ids.length} onAdd={setScrollTarget} />}
     >
       <ListContent
         ref={listRef}
@@ -60,8 +64,8 @@ export function AssessmentScreen(): ReactElement {
             <NoteTextField name="anticipated" />
           </View>
         }
-        onContentSizeChange={scrollToUnseenRow}
-        onViewableItemsChanged={markSeen}
+        onContentSizeChange={scrollToTarget}
+        onViewableItemsChanged={clearVisibleTarget}
       />
     </NoteScreen>
   );

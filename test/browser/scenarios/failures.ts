@@ -105,8 +105,10 @@ export const SCENARIOS: Scenario[] = [
     states: [
       defineState('note', 'This screen stopped working', async (app) => {
         await launchWithSamples(app);
+        await app.tapButtons(PATIENT_ROW);
+        await app.page.getByRole('button', { name: 'Add vitals' }).waitFor();
         await app.page.evaluate('talusPreview.isBackButtonFailing = true');
-        await app.tapButtons(PATIENT_ROW, 'Add vitals');
+        await app.tapButtons('Add vitals');
       }),
       defineState('root', 'This screen stopped working', async (app) => {
         await app.tapButtons('Back to notes', 'Settings', /^Disclaimer/);
