@@ -101,6 +101,12 @@ export function findEntry(lists: EntryLists, entryId: string): TimedEntry | unde
   return listAllEntries(lists).find(({ id }) => id === entryId);
 }
 
+/** Validation rejects a typed stop time before the start, so only a clock change produces one. */
 export function hasClockChanged(lists: EntryLists): boolean {
-  return listAllEntries(lists).some(hasLoweredSortTime);
+  return (
+    listAllEntries(lists).some(hasLoweredSortTime) ||
+    lists.interventions.some(
+      ({ at, stoppedAt }) => stoppedAt !== null && getMinuteIndex(stoppedAt) < getMinuteIndex(at),
+    )
+  );
 }

@@ -74,6 +74,15 @@ export function findLatestValues<Value>(
   };
 }
 
+/** Orientation qualifies Alert, so it is not current once a later set has another AVPU level. */
+export function isOrientationSuperseded(vitalSets: VitalSet[]): boolean {
+  const { latest } = findLatestValues(vitalSets, ({ avpu, orientation }) => {
+    if (orientation !== null) return false;
+    return avpu !== null && avpu !== 'A' ? true : null;
+  });
+  return latest === true;
+}
+
 export function summarizeMetric(vitalSets: VitalSet[], metric: Metric): MetricSummary {
   const values = findLatestValues(vitalSets, (vitalSet) => getSummaryReading(vitalSet, metric));
   const { latest, previous } = values;

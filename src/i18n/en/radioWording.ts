@@ -58,6 +58,7 @@ export const SPOKEN_WORDING = {
   /** The summary reads this field without its label. */
   conditionsLabel: '',
   noteStarted: 'Recording started',
+  firstNoteStarted: 'First note of incident started',
   incidentLocation: 'Incident location',
   firstProvider: 'First provider',
   moved: 'Moved',
@@ -84,6 +85,7 @@ export const SPOKEN_WORDING = {
 
   ongoingHeading: 'Ongoing',
   ongoing: (text: string, start: string): string => `${text}, since ${start}`,
+  durationUntil: (duration: string, time: string): string => `${duration} as of ${time}`,
   withDuration: (time: string, duration: string): string => `${time} (${duration})`,
 
   vitals: 'Vitals',
@@ -102,6 +104,7 @@ export const SPOKEN_WORDING = {
   firstFinding: (region: string): string => `${region}, first`,
   examHeading: 'Exam',
   regionCount: (count: number): string => formatCount(count, 'region'),
+  otherRegionCount: (count: number): string => formatCount(count, 'other region'),
 
   careAt: (category: string, time: string): string => `${category} at ${time}`,
   timeSpan: (start: string, end: string): string => `${start} to ${end}`,

@@ -2,6 +2,7 @@ import type { Metric } from '../../domain/metrics';
 import type { TempUnit } from '../../domain/temperature';
 import {
   findLatestValues,
+  isOrientationSuperseded,
   LISTED_SIGNS,
   summarizeMetric,
   type MetricSummary,
@@ -111,7 +112,7 @@ function listPressureDisplays(
   ];
 }
 
-/** Null if no set has the sign. The previous value is given only if it differs. */
+/** Null if the sign has no current value. The previous value is given only if it differs. */
 function createUnchartedDisplay(
   vitalSets: VitalSet[],
   name: SignName,
@@ -122,8 +123,9 @@ function createUnchartedDisplay(
     formatSignValue(name, vitalSet, notation),
   );
   if (latest === undefined) return null;
+  if (name === 'orientation' && isOrientationSuperseded(vitalSets)) return null;
   const time = readingTime === null ? null : formatInstant(readingTime);
-  // A time needs a label to stand beside, which orientation otherwise does not have.
+  // A time is rendered after a label, which orientation otherwise does not have.
   const label = getSignLabel(name, notation) ?? (time && strings.observations.names.orientation);
   const captions = previous && previous !== latest ? [strings.trend.from(previous)] : [];
   const spokenValue = [label, latest, time && strings.trend.at(time)].filter(Boolean).join(' ');

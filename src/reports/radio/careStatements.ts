@@ -75,6 +75,7 @@ export function createCareStatement(
     label: formatLabel(getCategoryLabel(intervention), times),
     subject: formatCareSubject(intervention, context),
     text: response ? `${joinSentences([text])} ${response}` : text,
+    hasResponse: Boolean(response),
   };
 }
 
@@ -90,13 +91,26 @@ export function findLatestResponseEntry(group: Intervention[]): Intervention | u
     );
 }
 
+/** "50 min", or "50 min as of 00:20" if an outcome ended the elapsed time before now. */
+function formatOngoingDuration(
+  { at }: Intervention,
+  endTime: number,
+  context: RadioContext,
+): string {
+  const duration = formatElapsed(at, endTime);
+  if (endTime === context.now) return duration;
+  return context.wording.durationUntil(duration, context.formatInstant(endTime));
+}
+
 export function listOngoingStatements(context: RadioContext): Statement[] {
   const { note, now, wording, formatInstant } = context;
   const endTime = getOngoingEndTime(note.evacuation, now);
   return listRunningInterventions(note.interventions).map((intervention) => {
     const time = formatInstant(intervention.at);
     const start =
-      endTime === null ? time : wording.withDuration(time, formatElapsed(intervention.at, endTime));
+      endTime === null
+        ? time
+        : wording.withDuration(time, formatOngoingDuration(intervention, endTime, context));
     const description = formatCareText(intervention);
     const text = isFluid(intervention)
       ? `${getCategoryLabel(intervention)}, ${description}`
@@ -110,13 +124,14 @@ export function listOngoingStatements(context: RadioContext): Statement[] {
   });
 }
 
-/** "In 1500 mL, out 250 mL", since the first fluid entry. */
+/** "In 1500 mL, out 250 mL", since the first fluid entry. Empty if no entry has a volume. */
 export function listFluidTotalStatements(context: RadioContext): Statement[] {
   const { note, wording, formatInstant } = context;
   const firstFluid = note.interventions.find(isFluid);
-  if (!firstFluid) return [];
+  const totals = sumFluids(note.interventions);
+  if (!firstFluid || (totals.inMl === null && totals.outMl === null)) return [];
   const label = wording.since(wording.fluidTotals, formatInstant(firstFluid.at));
-  const text = formatCapitalizedFluidTotals(sumFluids(note.interventions));
+  const text = formatCapitalizedFluidTotals(totals);
   return [{ label, subject: wording.fluidTotals, text }];
 }
 

@@ -68,9 +68,12 @@ export function listRegionStateStatements(context: RadioContext): Statement[] {
   }
   const groups = [...regionsByState].sort(([, first], [, second]) => first.length - second.length);
   return groups.map(([state, regions], index) => {
+    // A message can be read alone, so a count of fewer than all regions says that others exist.
+    const formatRegionCount =
+      regions.length === EXAM_REGIONS.length ? wording.regionCount : wording.otherRegionCount;
     const names =
       index === groups.length - 1 && regions.length > 1
-        ? wording.regionCount(regions.length)
+        ? formatRegionCount(regions.length)
         : regions.map((region) => exam.regions[region].toLowerCase()).join(', ');
     const heading = wording.examHeading;
     return { heading, label: '', subject: heading, text: `${state}: ${names}`, isMovable: true };

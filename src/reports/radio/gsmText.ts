@@ -33,6 +33,8 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/↑/g, ' up '],
   [/↓/g, ' down '],
   [/•/g, '*'],
+  [/(?<=\d)·(?=\d)/g, '.'],
+  [/·/g, '*'],
 ];
 
 /** These decompose into ASCII: an ellipsis, subscript digits and full-width punctuation. */

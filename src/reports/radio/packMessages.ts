@@ -14,6 +14,8 @@ export interface MessageFact {
   subject: string;
   /** It goes into the first message that has space for it. */
   isMovable?: boolean;
+  /** The next fact does not share its label, because it would read as part of the response. */
+  hasResponse?: boolean;
 }
 
 interface MessageBody {
@@ -107,7 +109,7 @@ export function packMessages(facts: MessageFact[], prefix: string): string[] {
     const body = bodies.pop()?.text ?? '';
     const isLabelShared = fact.label !== '' && fact.label === sharedLabel;
     const extendedBody = isLabelShared ? `${body}; ${fact.text}` : appendSentence(body, sentence);
-    sharedLabel = fact.label;
+    sharedLabel = fact.hasResponse ? '' : fact.label;
     if (isFitting(extendedBody)) bodies.push({ text: extendedBody });
     else if (isFitting(sentence)) bodies.push({ text: body }, { text: sentence });
     else {

@@ -73,8 +73,11 @@ export function formatField(name: RadioFieldName, context: RadioContext): string
 }
 
 function getFieldLabel(name: RadioFieldName, { note, wording }: RadioContext): string {
-  // Until it is entered, incidentAt is the time at which recording started.
-  if (name === 'incidentAt' && !note.isIncidentTimeEntered) return wording.noteStarted;
+  // Until it is entered, incidentAt is the start of this note or of the incident's first note.
+  if (name === 'incidentAt' && !note.isIncidentTimeEntered)
+    return note.details.incidentAt === note.createdAt
+      ? wording.noteStarted
+      : wording.firstNoteStarted;
   return name === 'conditions' ? wording.conditionsLabel : wording.fields[name];
 }
 

@@ -25,11 +25,13 @@ function formatSentence(label: string, statement: Statement): string {
 /** Statements under one shared heading take a line each. Those under one label form a paragraph. */
 function listSections(statements: Statement[]): ScriptSection[] {
   const sections: ScriptSection[] = [];
-  for (const statement of statements) {
+  for (const [index, statement] of statements.entries()) {
     const heading = statement.heading ?? statement.label;
     const sentence = formatSentence(statement.heading ? statement.label : '', statement);
     const section = sections.at(-1);
-    if (section?.heading !== heading) sections.push({ heading, lines: [sentence] });
+    const followsResponse = statements[index - 1]?.hasResponse;
+    if (section?.heading !== heading || followsResponse)
+      sections.push({ heading, lines: [sentence] });
     else if (statement.heading) section.lines.push(sentence);
     else section.lines.push(`${section.lines.pop()} ${sentence}`);
   }

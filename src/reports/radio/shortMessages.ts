@@ -9,11 +9,12 @@ const wording = strings.radio.compact;
 
 /** A correction that needs several messages becomes two facts, so that no part has both values. */
 function listMessageFacts(statement: Statement, prefix: string): MessageFact[] {
-  const { label, subject = label, text, replacedText, isMovable } = statement;
+  const { label, subject = label, text, replacedText, isMovable, hasResponse } = statement;
   const fact = {
     label,
     subject,
     isMovable,
+    hasResponse,
     text: convertToGsm(formatStatementText(statement, wording)),
   };
   if (replacedText === undefined || fitsInMessage(`${prefix} ${prependLabel(label, fact.text)}`))

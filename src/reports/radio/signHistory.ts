@@ -1,5 +1,6 @@
 import { hasContent } from '../../domain/text';
 import { sortByRecency } from '../../domain/timedEntry';
+import { isOrientationSuperseded } from '../../domain/trend';
 import type { SignName, VitalSet } from '../../domain/vitalSet';
 import { SIGN_NAMES } from '../../formatting/formatSigns';
 import { mergeTemperatures } from '../mergeTemperatures';
@@ -61,5 +62,6 @@ export function buildSignHistory(storedSets: VitalSet[]): SignHistory {
     if (latestSet) history.latestSets.set(name, latestSet);
     if (previousSet) history.previousSets.set(name, previousSet);
   }
+  if (isOrientationSuperseded(storedSets)) history.latestSets.delete('orientation');
   return history;
 }

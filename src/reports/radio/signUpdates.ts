@@ -69,7 +69,10 @@ function listCorrections(
 /** The signs whose current value `change` can have replaced, or restored from an earlier set. */
 function listAffectedNames({ after, addedNames, editedNames, isRetimed }: SetChange): SignName[] {
   const retimedNames = after && isRetimed ? SIGN_NAMES.filter((name) => hasSign(after, name)) : [];
-  return [...addedNames, ...editedNames, ...retimedNames];
+  const correctedNames = [...editedNames, ...retimedNames];
+  // A corrected AVPU level can make an earlier orientation current again.
+  if (correctedNames.includes('avpu')) correctedNames.push('orientation');
+  return [...addedNames, ...correctedNames];
 }
 
 /** Whether a correction can have moved a note that was only counted in among those that are read. */

@@ -13,6 +13,8 @@ export interface Statement {
   isHighPriority?: boolean;
   /** Its position carries no meaning, so it can fill the free space of an earlier message. */
   isMovable?: boolean;
+  /** `text` ends with a response, so the next statement must repeat an equal label. */
+  hasResponse?: boolean;
   /** In an update, `text` without what the receiver already has. Empty if that is all of it. */
   briefText?: string;
 }

@@ -37,6 +37,12 @@ it('puts the time of a carried-over value beside its label', async () => {
   expect(getCard()).toHaveTextContent(/SpO₂ % 13:3092↓from 97/);
 });
 
+it('omits an orientation from before an AVPU level below Alert', async () => {
+  await renderNote({ seed: seedVitalSets({ avpu: 'A', orientation: 4 }, { avpu: 'P' }) });
+
+  expect(screen.queryByText(/A\+Ox4/)).toBeNull();
+});
+
 it('shows a change of orientation while AVPU is level', async () => {
   await renderNote({
     seed: seedVitalSets({ avpu: 'A', orientation: 4 }, { avpu: 'A', orientation: 1 }),

@@ -1,5 +1,5 @@
 import { parseLocalTime } from '../../builders/time';
-import { buildEditedNote, listLines, saveCare, setFields } from './radioNotes';
+import { buildEditedNote, listLines, listMessages, saveCare, setFields } from './radioNotes';
 
 const saveSaline = (time: string, values: object) =>
   saveCare(time, 'NS IV', { category: 'FluidIn', ...values });
@@ -38,4 +38,35 @@ it('reads no elapsed time after an ending outcome that has no time', () => {
   );
 
   expect(listLines(note, /^Ongoing/)).toEqual(['Ongoing | CPR, since 14:00.']);
+});
+
+describe('an entry in the same minute as one with a response', () => {
+  const note = buildEditedNote(
+    saveCare('14:00', 'Epinephrine', {
+      response: 'Wheeze gone',
+      responseAt: parseLocalTime('14:10'),
+    }),
+    saveCare('14:00', 'Diphenhydramine', { id: 'second' }),
+  );
+
+  it('has its own section in the script', () => {
+    expect(listLines(note, /Diphenhydramine/)).toEqual(['Treatment at 14:00 | Diphenhydramine.']);
+  });
+
+  it('repeats its time in the messages', () => {
+    expect(listMessages(note).join(' ')).toContain('14:00: Diphenhydramine');
+  });
+});
+
+it('reads no totals for fluids without a volume', () => {
+  expect(listLines(buildEditedNote(saveSaline('14:00', {})), /^Fluid/)).toEqual([
+    'Fluid in at 14:00 | NS IV.',
+  ]);
+});
+
+it('gives notice of a clock change for a stop time before the start', () => {
+  const note = buildEditedNote(saveCare('14:00', 'Oxygen', { isOngoing: true }));
+  const interventions = [{ ...note.interventions[0], stoppedAt: parseLocalTime('13:00') }];
+
+  expect(listLines({ ...note, interventions }, /clock/)).toHaveLength(1);
 });

@@ -18,6 +18,13 @@ import {
 } from './radioNotes';
 
 describe('the whole report', () => {
+  it("labels a linked note's default incident time as the start of the first note", () => {
+    const note = buildEditedNote();
+    const details = { ...note.details, incidentAt: note.createdAt - 3_600_000 };
+
+    expect(listLines({ ...note, details }, /First note of incident started/)).toHaveLength(1);
+  });
+
   it('gives the most decisive facts first', () => {
     const note = buildEditedNote(
       setFields({
@@ -62,7 +69,7 @@ describe('the whole report', () => {
       'Ongoing | Tourniquet, since 17:10 (1 h 50 min).',
       'Signs at 18:00 | HR 112.',
       'Left leg at 17:05 | Open shin.',
-      'Exam | Not examined: 12 regions.',
+      'Exam | Not examined: 12 other regions.',
       'Treatment at 17:30 | Splint.',
       'Event at 17:20 | Rockfall.',
       'Fluid in at 17:40 | Tea, 500 mL.',
@@ -191,7 +198,7 @@ describe('findings and care', () => {
 
     expect(listLines(note, /^Exam/)).toEqual([
       'Exam | Unable to examine (Harness): pelvis.',
-      'Exam | No findings: 12 regions.',
+      'Exam | No findings: 12 other regions.',
     ]);
   });
 
@@ -229,6 +236,8 @@ describe('findings and care', () => {
       setFields({ outcome: 'HandedOver', outcomeAt: parseLocalTime('17:40') }),
     );
 
-    expect(listLines(note, /Oxygen/)).toEqual(['Ongoing | Oxygen, since 17:00 (40 min).']);
+    expect(listLines(note, /Oxygen/)).toEqual([
+      'Ongoing | Oxygen, since 17:00 (40 min as of 17:40).',
+    ]);
   });
 });

@@ -135,6 +135,7 @@ describe('the GSM alphabet', () => {
     ['45° slope', '45 deg slope'],
     ['1½ tablets', '1 1/2 tablets'],
     ['50 µg', '50 ug'],
+    ['37·5 mg · 2', '37.5 mg * 2'],
     ['50 μg', '50 ug'],
     ['μύτη', 'μύτη'],
     ['10²', '10^2'],

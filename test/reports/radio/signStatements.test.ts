@@ -8,13 +8,29 @@ describe('signs', () => {
   it('carries over only the signs that the latest set lacks, and ends on that set', () => {
     expect(
       listSignLines(
-        saveSet('18:00', { avpu: 'A', sbp: 120, dbp: 80, tempC: 36.5, pupils: 'Perrl' }),
+        saveSet('18:00', {
+          avpu: 'A',
+          orientation: 4,
+          sbp: 120,
+          dbp: 80,
+          tempC: 36.5,
+          pupils: 'Perrl',
+        }),
         saveSet('18:30', { avpu: 'P', pupils: 'Unequal' }),
       ),
     ).toEqual([
       'Signs at 18:00 | BP 120/80. Temp 36.5\u00a0°C.',
       'Signs at 18:30 | Responds to pain (from Alert). Pupils unequal from PERRL.',
     ]);
+  });
+
+  it('carries over the orientation of a patient who is still alert', () => {
+    expect(
+      listSignLines(
+        saveSet('18:00', { avpu: 'A', orientation: 4 }),
+        saveSet('18:30', { avpu: 'A' }),
+      ),
+    ).toContain('Signs at 18:00 | A+Ox4.');
   });
 
   it('keeps breathing effort when a later set has only the rhythm', () => {
