@@ -35,7 +35,7 @@ module.exports = {
       ...Object.fromEntries(Object.keys(colors.Dark).map((name) => [name, `var(--${name})`])),
     },
     // One family per weight: Android falls back to the system font when fontWeight is set.
-    fontFamily: { regular: 'Manrope-Medium', strong: 'Manrope-Bold', heavy: 'Manrope-ExtraBold' },
+    fontFamily: { regular: 'Manrope-Medium' },
     // Text takes its size from src/ui/typography.json. Inputs have no line height, which would shift
     // their text on iOS.
     fontSize: { input: `${typography.input.fontSize}px`, body: `${typography.body.fontSize}px` },

@@ -28,7 +28,7 @@ export function createSampleStorage(options: NoteStorageOptions): NoteStorage {
       });
       const edits = steps.map(({ minute, createEdit }) => ({
         ...createEdit(options.createId(), getInstant),
-        context: { editedAt: getInstant(minute), visitId: options.createId() },
+        context: { editedAt: getInstant(minute), editSessionId: options.createId() },
       }));
       await repository.editNote(id, ...edits);
       previousNoteId = id;

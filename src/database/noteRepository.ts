@@ -98,7 +98,7 @@ export function createNoteRepository(
         // If COMMIT fails, the next edit reads what the file holds.
         cacheNote(null);
         const editedNote = edits.reduce((note, edit) => {
-          const context = edit.context ?? { editedAt: clock.getNow(), visitId: createId() };
+          const context = edit.context ?? { editedAt: clock.getNow(), editSessionId: createId() };
           validateEdit(note, edit, context.editedAt);
           return applyEdit(note, edit, context);
         }, storedNote);

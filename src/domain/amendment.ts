@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { FACT_CHANGE_SCHEMA, type FactChange } from './fact';
 import { INSTANT_SCHEMA } from './time';
 
-/** A change to a Complete note. Its id is shared by the autosaves of one visit to a field. */
+/** A change to a Complete note. Its id is shared by the autosaves of one edit session of a field. */
 export const AMENDMENT_SCHEMA = v.object({
   id: v.string(),
   at: INSTANT_SCHEMA,
@@ -13,13 +13,13 @@ export const AMENDMENT_SCHEMA = v.object({
 
 export type Amendment = v.InferOutput<typeof AMENDMENT_SCHEMA>;
 
-/** Merges `change` into the amendment of the same visit, and drops one that changes nothing. */
+/** Merges `change` into the amendment of the same edit session, and drops one that changes nothing. */
 export function appendAmendment(
   amendments: Amendment[],
   change: FactChange,
-  { at, visitId }: { at: number; visitId: string },
+  { at, editSessionId }: { at: number; editSessionId: string },
 ): Amendment[] {
-  const id = `${visitId}/${change.key}`;
+  const id = `${editSessionId}/${change.key}`;
   const earlier = amendments.find((amendment) => amendment.id === id);
   if (!earlier) return [...amendments, { ...change, id, at }];
   if (isDeepEqual(earlier.before, change.after))

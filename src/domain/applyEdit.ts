@@ -96,7 +96,7 @@ function recordFactChanges(
   before: Note,
   after: Note,
   edit: NoteEdit,
-  { editedAt, visitId }: EditContext,
+  { editedAt, editSessionId }: EditContext,
 ): Note {
   const isAmended = before.status === 'Complete';
   if (!isAmended && after.unreadableValues.length === 0) return after;
@@ -108,7 +108,7 @@ function recordFactChanges(
   return {
     ...after,
     amendments: (isAmended ? amendedChanges : []).reduce(
-      (amendments, change) => appendAmendment(amendments, change, { at: editedAt, visitId }),
+      (amendments, change) => appendAmendment(amendments, change, { at: editedAt, editSessionId }),
       after.amendments,
     ),
     unreadableValues: after.unreadableValues.filter(({ type, id }) =>

@@ -49,3 +49,7 @@ export function isSectionDone(note: Note, section: Section): boolean {
       return listMissingRequirements(note).every((missing) => missing.section !== section);
   }
 }
+
+export function hasMissingRequirements(note: Note): boolean {
+  return listMissingRequirements(note).length > 0;
+}

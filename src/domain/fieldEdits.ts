@@ -61,21 +61,21 @@ function createEarlierOutcome(
 export function setFields(note: Note, patch: Partial<Fields>, context: EditContext): Note {
   const before = getFields(note);
   const after = { ...before, ...omitUndefined(patch) };
-  const earlierOutcome = createEarlierOutcome(before, after, `${context.visitId}/outcome`);
+  const earlierOutcome = createEarlierOutcome(before, after, `${context.editSessionId}/outcome`);
   // The stored party belongs to the earlier outcome.
   const outcomeParty = earlierOutcome ? (patch.outcomeParty ?? '') : after.outcomeParty;
   const times = { at: context.editedAt, sortAt: context.editedAt };
   const changes: EvacuationChange[] = [
     {
       kind: 'urgencyChange',
-      id: `${context.visitId}/urgency`,
+      id: `${context.editSessionId}/urgency`,
       ...times,
       from: before.urgency,
       to: after.urgency,
     },
     {
       kind: 'modeChange',
-      id: `${context.visitId}/mode`,
+      id: `${context.editSessionId}/mode`,
       ...times,
       from: before.mode,
       to: after.mode,

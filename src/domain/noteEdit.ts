@@ -38,6 +38,6 @@ export type NoteEdit =
 export interface EditContext {
   /** When the provider made the edit, which precedes its write if that was delayed. */
   editedAt: number;
-  /** Equal for the autosaves of one visit to a field, and otherwise unique. */
-  visitId: string;
+  /** Equal for the autosaves of one edit session of a field, and otherwise unique. */
+  editSessionId: string;
 }

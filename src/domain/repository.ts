@@ -9,7 +9,7 @@ export interface NoteQuery {
   after?: Pick<NoteSummary, 'createdAt' | 'patientNumber'>;
 }
 
-/** An edit without a context is made now, as a visit of its own. */
+/** An edit without a context is made now, as its own edit session. */
 export type EditRequest = NoteEdit & { context?: EditContext };
 
 /**

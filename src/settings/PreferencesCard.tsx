@@ -23,7 +23,7 @@ const THEME_CHOICES = createChoices(THEMES, labels.themes).map((choice) => ({
 }));
 const TEMP_UNIT_CHOICES = createChoices(TEMP_UNITS, strings.metrics.tempUnits);
 
-/** The track stands beside its label, or under it on a narrow phone. */
+/** The track is laid out beside its label, or under it on a narrow phone. */
 function ChoiceRow<Value>(props: ChoiceGroupProps<Value>): ReactElement {
   const { isNarrow } = useLayout();
   return (

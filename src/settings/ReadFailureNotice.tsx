@@ -13,7 +13,7 @@ interface ReadFailureNoticeProps {
   reason: StorageErrorReason;
 }
 
-/** Stands in for data that a query could not read. For a corrupt file, it offers another. */
+/** Rendered instead of data that a query could not read. For a corrupt file, it offers another. */
 export function ReadFailureNotice({ message, reason }: ReadFailureNoticeProps): ReactElement {
   return (
     <Notice

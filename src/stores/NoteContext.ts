@@ -14,7 +14,7 @@ export interface OpenNoteCommands {
   /** Reads the note without subscribing, for event handlers. */
   getNote(): Note;
   stageEdit(edit: AutosavedEdit): void;
-  stageTextEdit(edit: AutosavedEdit, visitId: string): void;
+  stageTextEdit(edit: AutosavedEdit, editSessionId: string): void;
   flushEdits(): Promise<void>;
   /** Call it inside `useCommand`. */
   editNote(...edits: NoteEdit[]): Promise<void>;
@@ -54,7 +54,7 @@ export function useNoteCommands(): OpenNoteCommands {
     flushEdits: commands.flushEdits,
     getNote: () => requireNote(commands.getOpenNote(noteId), noteId),
     stageEdit: (edit) => commands.stageEdit(noteId, edit),
-    stageTextEdit: (edit, visitId) => commands.stageTextEdit(noteId, edit, visitId),
+    stageTextEdit: (edit, editSessionId) => commands.stageTextEdit(noteId, edit, editSessionId),
     editNote: (...edits) => commands.editNote(noteId, ...edits),
   };
 }

@@ -15,8 +15,8 @@ export const TEXT_SAVE_DELAY_MS = 400;
 export interface NoteWriter {
   /** Shows `edit` at once, and writes it now. Throws a ValidationError without staging it. */
   stageEdit(noteId: string, edit: AutosavedEdit): void;
-  /** As `stageEdit`, after TEXT_SAVE_DELAY_MS. Edits with one `visitId` make one amendment. */
-  stageTextEdit(noteId: string, edit: AutosavedEdit, visitId: string): void;
+  /** As `stageEdit`, after TEXT_SAVE_DELAY_MS. Edits with one `editSessionId` make one amendment. */
+  stageTextEdit(noteId: string, edit: AutosavedEdit, editSessionId: string): void;
   /** Writes the staged edits of every note, failed ones included. Never rejects. */
   flushEdits(): Promise<void>;
   /** Writes the note's staged edits and then `edits` in one transaction. A failure is not retried. */
@@ -92,10 +92,10 @@ export function createNoteWriter(options: NoteWriterOptions): NoteWriter {
     });
   }
 
-  function addStagedEdit(noteId: string, edit: AutosavedEdit, visitId: string): void {
+  function addStagedEdit(noteId: string, edit: AutosavedEdit, editSessionId: string): void {
     const openNote = openNotesStore.getState().openNotes[noteId];
     if (!openNote) throw new Error(`Cannot stage ${edit.type}: note ${noteId} is not open`);
-    const stagedEdit = { ...edit, context: { editedAt: clock.getNow(), visitId } };
+    const stagedEdit = { ...edit, context: { editedAt: clock.getNow(), editSessionId } };
     validateEdit(openNote.note, edit, stagedEdit.context.editedAt);
     const key = getEditKey(stagedEdit);
     const otherEdits = openNote.stagedEdits.filter((other) => getEditKey(other) !== key);
@@ -110,8 +110,8 @@ export function createNoteWriter(options: NoteWriterOptions): NoteWriter {
       void flushEdits();
     },
 
-    stageTextEdit(noteId, edit, visitId) {
-      addStagedEdit(noteId, edit, visitId);
+    stageTextEdit(noteId, edit, editSessionId) {
+      addStagedEdit(noteId, edit, editSessionId);
       flushTimer ??= setTimeout(flushEdits, TEXT_SAVE_DELAY_MS);
     },
 

@@ -11,7 +11,8 @@ import { strings } from '../i18n/en';
 export const BUSY_DELAY_MS = 250;
 
 /** Absorbs every touch while it is mounted, and shows an indicator after BUSY_DELAY_MS. */
-export function BusyOverlay({ label = strings.common.busy }: { label?: string }): ReactElement {
+export function BusyOverlay(): ReactElement {
+  const label = strings.common.busy;
   const colors = useColors();
   const [isIndicatorVisible, setIsIndicatorVisible] = useState(false);
   useAnnouncement(isIndicatorVisible ? label : null);

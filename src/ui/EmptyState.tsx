@@ -50,7 +50,7 @@ export function EmptyState({
   );
 }
 
-/** Stands in for an empty list inside a longer screen. */
+/** Rendered instead of an empty list inside a longer screen. */
 export function EmptyListHint({ children }: { children: string }): ReactElement {
   return (
     <View className="rounded-card border border-dashed border-outline px-4 py-5">

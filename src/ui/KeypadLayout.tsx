@@ -7,7 +7,7 @@ import { Text } from './Text';
 /** The value area shrinks first, down to one row of cells. Only then does the message shrink. */
 const VALUE_AREA_STYLE = { flexShrink: 1000, minHeight: 68 };
 /** With no message to shrink, a pinned notice can reduce it to the height of the digits. */
-const LONE_VALUE_AREA_STYLE = { ...VALUE_AREA_STYLE, minHeight: 40 };
+const COMPACT_VALUE_AREA_STYLE = { ...VALUE_AREA_STYLE, minHeight: 40 };
 const MESSAGE_AREA_STYLE = { flexGrow: 0, flexShrink: 1 };
 
 interface KeypadLayoutProps {
@@ -33,7 +33,7 @@ export function KeypadLayout({
         ref={scrollRef}
         persistentScrollbar
         onLayout={onViewportLayout}
-        style={message ? VALUE_AREA_STYLE : LONE_VALUE_AREA_STYLE}
+        style={message ? VALUE_AREA_STYLE : COMPACT_VALUE_AREA_STYLE}
         contentContainerClassName="grow gap-2 px-4"
       >
         {children}

@@ -14,7 +14,7 @@ const ACTION_WIDTH = 112;
 const TIMING = { duration: 160 };
 
 /**
- * A left swipe on a row of a card reveals a Delete button, mounted only while the row is aside.
+ * A left swipe on a row of a card reveals a Delete button, mounted only while the row is offset.
  * ReanimatedSwipeable keeps its actions mounted at opacity 0, where Android's screen reader finds a
  * Delete button behind every row, and its pan worklet cannot read the input lock.
  */

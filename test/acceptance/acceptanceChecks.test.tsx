@@ -15,7 +15,7 @@ import {
   getButton,
   getInput,
   getRadio,
-  press,
+  pressControl,
   selectRadio,
 } from '../support/actions';
 import {
@@ -31,7 +31,7 @@ import { renderApp, renderNote } from '../support/renderApp';
 it('1. shows "No notes yet" after the disclaimer of a fresh install', async () => {
   await renderApp({ settings: null });
 
-  await press('I understand');
+  await pressControl('I understand');
 
   expect(screen.getByText('No notes yet')).toBeVisible();
 });
@@ -39,7 +39,7 @@ it('1. shows "No notes yet" after the disclaimer of a fresh install', async () =
 it('2. creates a Draft at the current time with 13 unexamined regions', async () => {
   const app = await renderApp();
 
-  await press('New note');
+  await pressControl('New note');
 
   const repository = await app.services.getRepository();
   const note = await repository.getNote(app.getPathname().replace('/note/', ''));
@@ -49,7 +49,7 @@ it('2. creates a Draft at the current time with 13 unexamined regions', async ()
   expect(app.services.driver.countRows('exam_findings')).toBe(13);
 });
 
-it('3. refuses a heart rate of 310 and saves no set', async () => {
+it('3. rejects a heart rate of 310 and saves no set', async () => {
   const app = await renderNote();
 
   await addHeartRate('310');
@@ -75,7 +75,7 @@ it('4. shows an up arrow and two points in time order for heart rates 80 and 96'
 it('5. lists what is missing and stays a Draft on Mark complete', async () => {
   const app = await renderNote();
 
-  await press('Mark complete');
+  await pressControl('Mark complete');
 
   expect(getButton('Subjective, Chief complaint, mechanism')).toBeVisible();
   expect(getButton('Vitals, At least one set')).toBeVisible();
@@ -85,12 +85,12 @@ it('5. lists what is missing and stays a Draft on Mark complete', async () => {
 });
 
 it('6. completes a note that has every required field', async () => {
-  const app = await renderNote({ seed: fillRequiredFields });
+  const app = await renderNote({ seedDatabase: fillRequiredFields });
   await app.advanceMinutes(20);
 
-  await press('Mark complete');
-  await press('Back');
-  await press('Back');
+  await pressControl('Mark complete');
+  await pressControl('Back');
+  await pressControl('Back');
 
   expect(app.getPathname()).toBe('/');
   expect(within(getButton(/^Patient 1/)).getByText('Complete')).toBeVisible();
@@ -104,7 +104,7 @@ it('7. marks the 11 other regions as no findings and leaves 2 with findings', as
   await selectRadio('Left leg: Findings');
   await enterText('Left leg findings', 'Swollen ankle');
 
-  await press('Mark rest no findings');
+  await pressControl('Mark rest no findings');
 
   const { exam } = await app.readNote();
   expect(listRegionsInState(exam, 'NoFindings')).toHaveLength(11);
@@ -115,14 +115,14 @@ it('7. marks the 11 other regions as no findings and leaves 2 with findings', as
 
 it('8. stores 98.6 °F as 37.0 °C and displays it as entered', async () => {
   const app = await renderApp();
-  await press('Settings');
+  await pressControl('Settings');
   await selectRadio('°F');
-  await press('Back');
-  await press('New note');
+  await pressControl('Back');
+  await pressControl('New note');
 
-  await press('Add vitals');
+  await pressControl('Add vitals');
   await enterMetric('Temp °F', '98.6');
-  await press('Save set');
+  await pressControl('Save set');
   await openVitalSets();
 
   const database = app.services.driver.getDatabase();
@@ -132,7 +132,7 @@ it('8. stores 98.6 °F as 37.0 °C and displays it as entered', async () => {
 });
 
 it('9. shares the SOAP text with the vitals table', async () => {
-  const app = await renderNote({ seed: fillAndCompleteNote });
+  const app = await renderNote({ seedDatabase: fillAndCompleteNote });
   await openHandoff();
 
   const text = await shareHandoff(app);
@@ -145,7 +145,7 @@ it('9. shares the SOAP text with the vitals table', async () => {
 
 it('10. deletes a note with all of its child rows', async () => {
   const app = await renderNote({
-    async seed(repository, noteId) {
+    async seedDatabase(repository, noteId) {
       for (const hr of [80, 88, 96])
         await repository.editNote(noteId, { type: 'saveEntry', entry: buildVitalSet({ hr }) });
       await repository.editNote(noteId, { type: 'saveEntry', entry: buildIntervention() });
@@ -153,8 +153,8 @@ it('10. deletes a note with all of its child rows', async () => {
     },
   });
 
-  await press('Delete');
-  await press('Delete note');
+  await pressControl('Delete');
+  await pressControl('Delete note');
 
   expect(Object.values(readNoteRows(app.services.driver.getDatabase())).flat()).toEqual([]);
   expect(screen.getByText('No notes yet')).toBeVisible();
@@ -167,7 +167,7 @@ it('11. keeps committed fields through a force-quit', async () => {
   await enterText('Mechanism', 'Fell on');
 
   await app.relaunch();
-  await press(/^Patient 1, Draft/);
+  await pressControl(/^Patient 1, Draft/);
   await openSection('Subjective');
 
   expect(getInput('Chief complaint')).toHaveDisplayValue('Left ankle pain');
@@ -176,14 +176,14 @@ it('11. keeps committed fields through a force-quit', async () => {
 it('12. deletes all notes after DELETE is typed, and keeps the settings', async () => {
   const app = await renderApp({
     settings: { theme: 'Light', tempUnit: 'F', defaultProvider: 'KM' },
-    seed: (repository) => createBlankNotes(repository, 2),
+    seedDatabase: (repository) => createBlankNotes(repository, 2),
   });
   const storedSettings = app.services.keyValueStorage.items.get(SETTINGS_KEY);
-  await press('Settings');
+  await pressControl('Settings');
 
-  await press('Delete all notes');
+  await pressControl('Delete all notes');
   await enterText('Type DELETE to confirm', 'DELETE');
-  await press('Delete all notes');
+  await pressControl('Delete all notes');
 
   expect(screen.getByText('No notes yet')).toBeVisible();
   expect(app.services.driver.countRows('notes')).toBe(0);

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterDigits, enterText, press, pressElement, selectRadio } from '../support/actions';
+import {
+  enterDigits,
+  enterText,
+  pressControl,
+  pressElement,
+  selectRadio,
+} from '../support/actions';
 import { addHeartRate, openHandoff, openSection, shareHandoff } from '../support/flows';
 import { renderNote, type NoteApp } from '../support/renderApp';
 
@@ -9,43 +15,43 @@ import { renderNote, type NoteApp } from '../support/renderApp';
 async function editSection(title: string, edit: () => Promise<void>): Promise<void> {
   await openSection(title);
   await edit();
-  await press('Back');
+  await pressControl('Back');
 }
 
 async function editDetails(edit: () => Promise<void>): Promise<void> {
-  await press(/^Details/);
+  await pressControl(/^Details/);
   await edit();
-  await press('Back');
+  await pressControl('Back');
 }
 
 async function addIntervention(
   description: string,
   editFields: () => Promise<void>,
 ): Promise<void> {
-  await press('Intervention');
+  await pressControl('Intervention');
   await enterText('Description', description);
   await editFields();
-  await press('Save');
+  await pressControl('Save');
 }
 
 function addOngoingTreatment(description: string): Promise<void> {
-  return addIntervention(description, () => press('Ongoing', 'switch'));
+  return addIntervention(description, () => pressControl('Ongoing', 'switch'));
 }
 
 function addFluid(category: string, description: string, volumeDigits: string): Promise<void> {
   return addIntervention(description, async () => {
     await selectRadio(category);
-    await press(/^Volume/);
+    await pressControl(/^Volume/);
     await enterDigits(volumeDigits);
-    await press('Save');
+    await pressControl('Save');
   });
 }
 
 function addDetailsEntry(buttonName: string, fieldLabel: string, text: string): Promise<void> {
   return editDetails(async () => {
-    await press(buttonName);
+    await pressControl(buttonName);
     await enterText(fieldLabel, text);
-    await press('Save');
+    await pressControl('Save');
   });
 }
 
@@ -57,7 +63,7 @@ async function shareFullNote(app: NoteApp): Promise<string> {
 
 /** From a report screen, shares each short message and returns them, one per line. */
 async function shareMessages(app: NoteApp): Promise<string> {
-  await press('Messages');
+  await pressControl('Messages');
   for (const button of screen.getAllByRole('button', { name: /^Share \d+ of/ })) {
     await pressElement(button);
   }
@@ -73,9 +79,9 @@ it('reports each CSM check of a splinted limb, and the duration of its tournique
     await enterText('Left leg findings', 'Angulated shin');
     for (const text of ['CSM intact', 'Toes tingling', 'Foot numb']) {
       await app.advanceMinutes(10);
-      await press('Recheck left leg');
+      await pressControl('Recheck left leg');
       await enterText('Findings now', text);
-      await press('Save');
+      await pressControl('Save');
     }
   });
 
@@ -138,16 +144,16 @@ it('completes a refusal without reporting a normal exam', async () => {
   });
   await addHeartRate('88');
   await editSection('Exam', async () => {
-    await press('Mark rest unable to examine');
+    await pressControl('Mark rest unable to examine');
     await enterText('Reason', 'Patient refused');
-    await press('Done');
+    await pressControl('Done');
   });
   await editSection('Evacuation', async () => {
     await selectRadio('Urgent');
     await selectRadio('Declined care or evacuation');
     await enterText('Received or witnessed by', 'Trip leader');
   });
-  await press('Mark complete');
+  await pressControl('Mark complete');
 
   const text = await shareHandoff(app);
 
@@ -163,7 +169,7 @@ it('reports stopped CPR with its start and end, and not as ongoing', async () =>
   await addHeartRate('0');
   await addOngoingTreatment('CPR');
   await app.advanceMinutes(30);
-  await editSection('Plan', () => press('Stop'));
+  await editSection('Plan', () => pressControl('Stop'));
   await editSection('Evacuation', () => selectRadio('Died'));
 
   const text = await shareFullNote(app);
@@ -182,13 +188,13 @@ it('reports three avalanche patients in one scene report', async () => {
   }
   await editDetails(() => enterText('Location', 'Toe of the north slide'));
   await recordPatient('Knee pain', 'Non-urgent');
-  await press('Another patient, same incident');
+  await pressControl('Another patient, same incident');
   await recordPatient('Buried, unresponsive', 'Emergent');
-  await press('Another patient, same incident');
+  await pressControl('Another patient, same incident');
   await recordPatient('Chest pain', 'Urgent');
   await app.relaunch();
 
-  await press('Scene report');
+  await pressControl('Scene report');
   const text = await shareMessages(app);
 
   expect(text).toContain('Toe of the north slide. 3 patients.');

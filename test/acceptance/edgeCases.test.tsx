@@ -5,7 +5,13 @@ import { fillAndCompleteNote } from '../builders/completedNote';
 import { seedVitalSets } from '../builders/storedEntries';
 import { DEFAULT_NOW } from '../fakes/fakeClock';
 import { createFakeServices } from '../fakes/fakeServices';
-import { enterDigits, enterText, press, pressElement, renderAllListRows } from '../support/actions';
+import {
+  enterDigits,
+  enterText,
+  pressControl,
+  pressElement,
+  renderAllListRows,
+} from '../support/actions';
 import { setAppState } from '../support/device';
 import {
   addHeartRate,
@@ -23,17 +29,17 @@ const WRITE_DELAY_MS = 500;
 
 describe('numbers', () => {
   it('shares no other value for a set with only a respiratory rate', async () => {
-    const app = await renderNote({ page: 'handoff', seed: seedVitalSets({ rr: 16 }) });
+    const app = await renderNote({ page: 'handoff', seedDatabase: seedVitalSets({ rr: 16 }) });
 
     expect(await shareHandoff(app)).toContain('14:00 | - | 16 | - | - | - | -');
   });
 
   it('reports no prefix of a rejected heart rate when the sheet is closed', async () => {
     const app = await renderNote();
-    await press('Add vitals');
+    await pressControl('Add vitals');
     await enterDigits('310');
 
-    await press('Close');
+    await pressControl('Close');
     await openHandoff();
 
     expect(await shareHandoff(app)).not.toContain('31');
@@ -41,13 +47,13 @@ describe('numbers', () => {
 
   it('keeps 100.3 °F when only the heart rate of its set is edited', async () => {
     const app = await renderNote({ settings: { tempUnit: 'F' } });
-    await press('Add vitals');
+    await pressControl('Add vitals');
     await enterMetric('Temp °F', '100.3');
-    await press('Save set');
+    await pressControl('Save set');
     const [savedSet] = (await app.readNote()).vitalSets;
     await openVitalSets();
 
-    await press('Edit set');
+    await pressControl('Edit set');
     await correctHeartRate('', '88');
 
     expect((await app.readNote()).vitalSets).toEqual([{ ...savedSet, hr: 88 }]);
@@ -57,8 +63,8 @@ describe('numbers', () => {
 describe('a double tap during a slow write', () => {
   async function pressTwiceSlowly(app, name) {
     app.services.driver.setWriteDelay(WRITE_DELAY_MS);
-    await press(name);
-    await press(name);
+    await pressControl(name);
+    await pressControl(name);
     await advanceTimers(4 * WRITE_DELAY_MS);
   }
 
@@ -66,14 +72,14 @@ describe('a double tap during a slow write', () => {
     const app = await renderApp();
 
     await pressTwiceSlowly(app, 'New note');
-    await press('Back');
+    await pressControl('Back');
 
     expect(listNoteTitles()).toEqual(['Patient 1']);
   });
 
   it('saves one vital set', async () => {
     const app = await renderNote();
-    await press('Add vitals');
+    await pressControl('Add vitals');
     await enterDigits('96');
 
     await pressTwiceSlowly(app, 'Save set');
@@ -83,7 +89,7 @@ describe('a double tap during a slow write', () => {
 
   it('saves one intervention', async () => {
     const app = await renderNote();
-    await press('Intervention');
+    await pressControl('Intervention');
     await enterText('Description', 'Splint');
 
     await pressTwiceSlowly(app, 'Save');
@@ -100,7 +106,7 @@ describe('text', () => {
     await renderNote({ page: 'subjective' });
     await enterText('Symptoms', 'CRT <3 sec');
 
-    await press('Back');
+    await pressControl('Back');
     await openHandoff();
     await renderAllListRows();
 
@@ -131,7 +137,7 @@ describe('time', () => {
   });
 
   it('keeps and names the offset of the note after the phone changes zone', async () => {
-    const app = await renderNote({ seed: seedVitalSets({ hr: 80 }) });
+    const app = await renderNote({ seedDatabase: seedVitalSets({ hr: 80 }) });
     await setAppState('background');
     app.services.clock.setUtcOffsetMinutes(-480);
     await app.advanceMinutes(10);
@@ -146,12 +152,12 @@ describe('time', () => {
   });
 
   it('saves a correction after the clock is set back', async () => {
-    const app = await renderNote({ seed: fillAndCompleteNote });
+    const app = await renderNote({ seedDatabase: fillAndCompleteNote });
     app.services.clock.setNow(DEFAULT_NOW - 61 * millisecondsInMinute);
     await app.advanceMinutes(1);
     await openVitalSets();
 
-    await press('Edit set');
+    await pressControl('Edit set');
     await correctHeartRate('80', '88');
 
     expect((await app.readNote()).vitalSets).toMatchObject([{ takenAt: DEFAULT_NOW, hr: 88 }]);

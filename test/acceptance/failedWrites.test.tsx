@@ -4,7 +4,7 @@ import { buildPendingVitalSet } from '../builders/entries';
 import { seedInterventions, seedVitalSets } from '../builders/storedEntries';
 import { fillRequiredFields } from '../builders/storedNote';
 import { DEFAULT_NOW } from '../fakes/fakeClock';
-import { blurInput, enterDigits, enterText, press, selectRadio } from '../support/actions';
+import { blurInput, enterDigits, enterText, pressControl, selectRadio } from '../support/actions';
 import { listAnnouncements } from '../support/device';
 import { openVitalSets } from '../support/flows';
 import { renderNote } from '../support/renderApp';
@@ -41,15 +41,15 @@ const WRITE_PATHS = [
   {
     name: 'an optional time',
     page: 'subjective',
-    prepare: () => press('Onset, Not set'),
-    write: () => press('Set time'),
+    prepare: () => pressControl('Onset, Not set'),
+    write: () => pressControl('Set time'),
     expectedNote: { subjective: { onsetAt: DEFAULT_NOW } },
   },
   {
     name: 'the incident time',
     page: 'details',
-    prepare: () => press(/^Incident time/).then(() => enterDigits('1330')),
-    write: () => press('Set time'),
+    prepare: () => pressControl(/^Incident time/).then(() => enterDigits('1330')),
+    write: () => pressControl('Set time'),
     expectedNote: { details: { incidentAt: Date.parse('2027-01-10T13:30-07:00') } },
   },
   {
@@ -61,100 +61,100 @@ const WRITE_PATHS = [
   {
     name: 'marking the rest of the regions',
     page: 'exam',
-    write: () => press('Mark rest no findings'),
+    write: () => pressControl('Mark rest no findings'),
     expectedNote: { exam: { skin: { state: 'NoFindings' } } },
   },
   {
     name: 'undoing the marked regions',
     page: 'exam',
-    prepare: () => press('Mark rest no findings'),
-    write: () => press('Undo'),
+    prepare: () => pressControl('Mark rest no findings'),
+    write: () => pressControl('Undo'),
     expectedNote: { exam: { skin: { state: 'NotExamined' } } },
   },
   {
     name: 'a new problem',
     page: 'assessment',
-    prepare: () => press('Add problem').then(() => enterText('Problem', 'Sprain')),
-    write: () => press('Done'),
+    prepare: () => pressControl('Add problem').then(() => enterText('Problem', 'Sprain')),
+    write: () => pressControl('Done'),
     expectedNote: { differentials: [{ text: 'Sprain' }] },
   },
   {
     name: 'moving a problem',
     page: 'assessment',
-    seed: seedTwoProblems,
-    prepare: () => press('2, Fracture'),
-    write: () => press('Move up'),
+    seedDatabase: seedTwoProblems,
+    prepare: () => pressControl('2, Fracture'),
+    write: () => pressControl('Move up'),
     expectedNote: { differentials: [{ text: 'Fracture' }, { text: 'Sprain' }] },
   },
   {
     name: 'removing a problem',
     expectedMessage: NOTHING_DELETED,
     page: 'assessment',
-    seed: seedTwoProblems,
-    prepare: () => press('2, Fracture').then(() => press('Remove problem')),
-    write: () => press('Remove problem'),
+    seedDatabase: seedTwoProblems,
+    prepare: () => pressControl('2, Fracture').then(() => pressControl('Remove problem')),
+    write: () => pressControl('Remove problem'),
     expectedNote: { differentials: [{ text: 'Sprain' }] },
   },
   {
     name: 'a pending vital set',
-    prepare: () => press('Add vitals'),
+    prepare: () => pressControl('Add vitals'),
     write: () => enterDigits('96'),
     expectedNote: { vitalSets: [], pendingEntries: [{ typedText: { hr: '96' } }] },
   },
   {
     name: 'discarding a pending vital set',
     expectedMessage: NOTHING_DELETED,
-    seed: (repository, noteId) =>
+    seedDatabase: (repository, noteId) =>
       repository.editNote(noteId, {
         type: 'savePendingEntry',
         pendingEntry: buildPendingVitalSet({ typedText: { hr: '96' } }),
       }),
-    prepare: () => press('Resume'),
-    write: () => press('Discard'),
+    prepare: () => pressControl('Resume'),
+    write: () => pressControl('Discard'),
     expectedNote: { pendingEntries: [] },
   },
   {
     name: 'a vital set',
-    prepare: () => press('Add vitals'),
-    write: () => enterDigits('96').then(() => press('Save set')),
+    prepare: () => pressControl('Add vitals'),
+    write: () => enterDigits('96').then(() => pressControl('Save set')),
     expectedNote: { vitalSets: [{ hr: 96 }], pendingEntries: [] },
   },
   {
     name: 'deleting a vital set',
     expectedMessage: NOTHING_DELETED,
-    seed: seedVitalSets({ hr: 80 }),
-    prepare: () => openVitalSets().then(() => press('Delete set')),
-    write: () => press('Delete set'),
+    seedDatabase: seedVitalSets({ hr: 80 }),
+    prepare: () => openVitalSets().then(() => pressControl('Delete set')),
+    write: () => pressControl('Delete set'),
     expectedNote: { vitalSets: [] },
   },
   {
     name: 'an intervention',
-    prepare: () => press('Intervention'),
-    write: () => enterText('Description', 'Splint').then(() => press('Save')),
+    prepare: () => pressControl('Intervention'),
+    write: () => enterText('Description', 'Splint').then(() => pressControl('Save')),
     expectedNote: { interventions: [{ description: 'Splint' }], pendingEntries: [] },
   },
   {
     name: 'deleting an intervention',
     expectedMessage: NOTHING_DELETED,
     page: 'plan',
-    seed: seedInterventions({}),
-    prepare: () => press(/^14:00, Splinted/).then(() => press('Delete intervention')),
-    write: () => press('Delete intervention'),
+    seedDatabase: seedInterventions({}),
+    prepare: () => pressControl(/^14:00, Splinted/).then(() => pressControl('Delete intervention')),
+    write: () => pressControl('Delete intervention'),
     expectedNote: { interventions: [] },
   },
   {
     name: 'completion',
-    seed: fillRequiredFields,
-    write: () => press('Mark complete'),
+    seedDatabase: fillRequiredFields,
+    write: () => pressControl('Mark complete'),
     expectedNote: { status: 'Complete' },
   },
 ];
 
 describe.each(WRITE_PATHS)('a failed write of $name', (path) => {
-  const { page, seed, prepare, write, expectedNote, expectedMessage = SAVE_FAILED } = path;
+  const { page, seedDatabase, prepare, write, expectedNote, expectedMessage = SAVE_FAILED } = path;
 
   async function failWrite() {
-    const app = await renderNote({ page, seed });
+    const app = await renderNote({ page, seedDatabase });
     await prepare?.();
     app.services.driver.injectFailure('write');
     await write();
@@ -171,7 +171,7 @@ describe.each(WRITE_PATHS)('a failed write of $name', (path) => {
     const app = await failWrite();
     app.services.driver.clearFailures();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await app.readNote()).toMatchObject(expectedNote);
     expect(screen.queryByRole('alert')).toBeNull();
@@ -179,11 +179,11 @@ describe.each(WRITE_PATHS)('a failed write of $name', (path) => {
 });
 
 it.each([
-  { name: 'a new note', prepare: () => press('Back'), button: 'New note', expectedCount: 2 },
+  { name: 'a new note', prepare: () => pressControl('Back'), button: 'New note', expectedCount: 2 },
   { name: 'another patient', button: 'Another patient, same incident', expectedCount: 2 },
   {
     name: 'deleting a note',
-    prepare: () => press('Delete'),
+    prepare: () => pressControl('Delete'),
     button: 'Delete note',
     expectedCount: 0,
   },
@@ -191,10 +191,10 @@ it.each([
   const { driver } = (await renderNote()).services;
   await prepare?.();
   driver.injectFailure('write');
-  await press(button);
+  await pressControl(button);
   driver.clearFailures();
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(driver.countRows('notes')).toBe(expectedCount);
 });

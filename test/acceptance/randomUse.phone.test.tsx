@@ -87,7 +87,7 @@ function createScreenObserver(driver) {
 }
 
 async function runSteps(steps) {
-  const app = await renderApp({ seed: (repository) => createBlankNotes(repository, 2) });
+  const app = await renderApp({ seedDatabase: (repository) => createBlankNotes(repository, 2) });
   const { driver } = app.services;
   const { observeScreen, getExpectedValues } = createScreenObserver(driver);
 

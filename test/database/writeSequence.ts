@@ -48,7 +48,7 @@ export function getWrite(index) {
     if (step === 0) return repository.createNote({ providerName: `Provider ${cycle}` });
     const noteIds = await listNoteIds(repository);
     if (step === cycleLength - 1) return repository.deleteNote(noteIds[MAX_NOTE_COUNT] ?? 'none');
-    const context = { editedAt: DEFAULT_NOW, visitId: `visit-${index}` };
+    const context = { editedAt: DEFAULT_NOW, editSessionId: `visit-${index}` };
     return repository.editNote(noteIds[0], { ...CYCLE_EDITS[step - 1](cycle), context });
   };
 }

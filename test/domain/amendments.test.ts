@@ -13,10 +13,10 @@ const COMPLETE_NOTE = buildNote({
   vitalSets: [VITAL_SET],
 });
 
-const buildAllergyStep = (minute, allergies, visitId) => [
+const buildAllergyStep = (minute, allergies, editSessionId) => [
   minute,
   buildFieldEdit({ allergies }),
-  visitId,
+  editSessionId,
 ];
 const listValuePairs = ({ amendments }) =>
   amendments.map(({ before, after }) => [before?.value, after?.value]);
@@ -35,18 +35,18 @@ it('keeps a deleted entry', () => {
   expect(note.amendments).toMatchObject([{ before: { entry: VITAL_SET }, after: null }]);
 });
 
-it('merges the autosaves of one visit to a field', () => {
+it('merges the autosaves of one edit session of a field', () => {
   const note = applySteps(
     COMPLETE_NOTE,
-    buildAllergyStep(1, '', 'visit'),
-    buildAllergyStep(1, 'Be', 'visit'),
-    buildAllergyStep(2, 'Bees', 'visit'),
+    buildAllergyStep(1, '', 'session'),
+    buildAllergyStep(1, 'Be', 'session'),
+    buildAllergyStep(2, 'Bees', 'session'),
   );
 
   expect(listValuePairs(note)).toEqual([['None', 'Bees']]);
 });
 
-it('keeps two visits to a field apart', () => {
+it('keeps two edit sessions of a field apart', () => {
   const note = applySteps(
     COMPLETE_NOTE,
     buildAllergyStep(1, 'Bees', 'first'),
@@ -59,11 +59,11 @@ it('keeps two visits to a field apart', () => {
   ]);
 });
 
-it('does not count a visit that restores the value as an edit', () => {
+it('does not count an edit session that restores the value as an edit', () => {
   const note = applySteps(
     COMPLETE_NOTE,
-    buildAllergyStep(1, 'Non', 'visit'),
-    buildAllergyStep(1, 'None', 'visit'),
+    buildAllergyStep(1, 'Non', 'session'),
+    buildAllergyStep(1, 'None', 'session'),
   );
 
   expect(isEditedAfterCompletion(note)).toBe(false);

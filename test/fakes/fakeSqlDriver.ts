@@ -106,7 +106,7 @@ export function createFakeSqlDriver(directory?: string): FakeSqlDriver {
     },
     async deleteFile(fileName) {
       throwInjectedFailure('deleteFile');
-      // expo-sqlite also refuses to delete a database that is open.
+      // expo-sqlite also throws on deleting a database that is open.
       if (connections.has(fileName)) throw new Error(`Cannot delete open database ${fileName}`);
       closeDatabase(fileName);
       if (directory) rmSync(join(directory, fileName), { force: true });

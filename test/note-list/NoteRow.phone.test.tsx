@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fillAndCompleteNote } from '../builders/completedNote';
 import { fillRequiredFields } from '../builders/storedNote';
-import { enterText, getButton, press } from '../support/actions';
+import { enterText, getButton, pressControl } from '../support/actions';
 import { setAppState } from '../support/device';
 import { listNoteTitles, openSection } from '../support/flows';
 import { renderNotesWithFields, renderOneNote } from './renderNoteList';
@@ -130,13 +130,13 @@ describe('a note with a malformed age', () => {
 
 it('marks a note that has an unsaved change', async () => {
   const app = await renderOneNote();
-  await press(/^Ridge/);
+  await pressControl(/^Ridge/);
   await openSection('Subjective');
   app.services.driver.injectFailure('write');
   await enterText('Allergies', 'Latex');
 
-  await press('Back');
-  await press('Back');
+  await pressControl('Back');
+  await pressControl('Back');
 
   expect(getButton(/^Ridge/)).toHaveTextContent(/A change is not saved/);
 });

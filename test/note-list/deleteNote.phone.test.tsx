@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { getButton, press, queryButton } from '../support/actions';
+import { getButton, pressControl, queryButton } from '../support/actions';
 import { listNoteTitles } from '../support/flows';
 import { advanceTimers, runAndFlush } from '../support/time';
 import { renderNotesWithFields, renderOneNote, renderThreeNotes } from './renderNoteList';
@@ -29,7 +29,7 @@ function swipeRow(translationX) {
 describe('the confirmation', () => {
   it.each([
     ['a long press', () => longPressRow()],
-    ['a swipe and Delete', () => swipeRow(-100).then(() => press('Delete'))],
+    ['a swipe and Delete', () => swipeRow(-100).then(() => pressControl('Delete'))],
     ['the accessibility action', performDeleteAction],
   ])('precedes the deletion after %s', async (_, requestDeletion) => {
     const { driver } = (await renderOneNote()).services;
@@ -52,7 +52,7 @@ describe('the confirmation', () => {
     await renderOneNote();
     await longPressRow();
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(listNoteTitles()).toEqual(['Ridge · Pt 1']);
   });
@@ -78,7 +78,7 @@ it('deletes only the chosen note', async () => {
   await renderThreeNotes();
   await longPressRow();
 
-  await press('Delete note');
+  await pressControl('Delete note');
 
   expect(listNoteTitles()).toEqual(['Creek · Pt 3', 'Col · Pt 2']);
 });
@@ -87,7 +87,7 @@ it('shows the empty state after the last note is deleted', async () => {
   await renderOneNote();
   await longPressRow();
 
-  await press('Delete note');
+  await pressControl('Delete note');
 
   expect(screen.getByText('No notes yet')).toBeVisible();
 });
@@ -97,7 +97,7 @@ it('says that nothing was deleted after a failure', async () => {
   await longPressRow();
   driver.injectFailure('write');
 
-  await press('Delete note');
+  await pressControl('Delete note');
 
   expect(screen.getByText('Could not delete. Nothing was deleted.')).toBeVisible();
 });
@@ -107,8 +107,8 @@ it('does not leave the confirmation during a slow deletion', async () => {
   await longPressRow();
   driver.setWriteDelay(800);
 
-  await press('Delete note');
-  await press('Cancel');
+  await pressControl('Delete note');
+  await pressControl('Cancel');
   await advanceTimers(400);
 
   expect(screen.getByText('Delete this note?')).toBeVisible();

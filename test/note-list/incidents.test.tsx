@@ -4,7 +4,13 @@ import { PAGE_SIZE } from '../../src/stores/noteListStore';
 import { fillAndCompleteNote } from '../builders/completedNote';
 import { addIncidentPatient } from '../builders/incident';
 import { createBlankNotes } from '../builders/labeledNotes';
-import { enterText, press, queryButton, renderAllListRows, selectRadio } from '../support/actions';
+import {
+  enterText,
+  pressControl,
+  queryButton,
+  renderAllListRows,
+  selectRadio,
+} from '../support/actions';
 import { listNoteTitles } from '../support/flows';
 import { renderOneNote, SEARCH_LABEL } from './renderNoteList';
 
@@ -37,7 +43,7 @@ it('lists the patients of an incident together, above a note started between the
 it('opens the scene report', async () => {
   const app = await renderIncident();
 
-  await press('Scene report');
+  await pressControl('Scene report');
 
   expect(app.getPathname()).toMatch(/^\/note\/.+\/scene$/);
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { enterText, getButton, getInput, press } from '../support/actions';
+import { enterText, getButton, getInput, pressControl } from '../support/actions';
 import { listNoteTitles, openSection } from '../support/flows';
 import { renderApp } from '../support/renderApp';
 import { advanceTimers, runAndFlush } from '../support/time';
@@ -21,9 +21,9 @@ it('creates one note on a fast double tap', async () => {
   const { driver } = (await renderApp()).services;
   driver.setWriteDelay(WRITE_DELAY_MS);
 
-  await press('New note');
+  await pressControl('New note');
   await advanceTimers(120);
-  await press('New note');
+  await pressControl('New note');
   await advanceTimers(2 * WRITE_DELAY_MS);
 
   expect(driver.countRows('notes')).toBe(1);
@@ -33,8 +33,8 @@ it('opens no other note while a slow New note is pending', async () => {
   const app = await renderOneNote();
   app.services.driver.setWriteDelay(WRITE_DELAY_MS);
 
-  await press('New note');
-  await press(/^Ridge/);
+  await pressControl('New note');
+  await pressControl(/^Ridge/);
 
   expect(app.getPathname()).toBe('/');
 });
@@ -44,8 +44,8 @@ describe('on return to the list, a new note is in view', () => {
     await renderThreeNotes();
     await enterText(SEARCH_LABEL, 'ridge');
 
-    await press('New note');
-    await press('Back');
+    await pressControl('New note');
+    await pressControl('Back');
 
     expect(listNoteTitles()[0]).toBe('Patient 4');
   });
@@ -53,10 +53,10 @@ describe('on return to the list, a new note is in view', () => {
   it('after Another patient during a search', async () => {
     await renderThreeNotes();
     await enterText(SEARCH_LABEL, 'ridge');
-    await press(/^Ridge/);
+    await pressControl(/^Ridge/);
 
-    await press('Another patient, same incident');
-    await press('Back');
+    await pressControl('Another patient, same incident');
+    await pressControl('Back');
 
     expect(listNoteTitles()[0]).toBe('Patient 4');
   });
@@ -67,8 +67,8 @@ describe('on return to the list, a new note is in view', () => {
     // The header has its hairline only while the list is scrolled.
     expect(screen.getByTestId('header-hairline')).toBeOnTheScreen();
 
-    await press('New note');
-    await press('Back');
+    await pressControl('New note');
+    await pressControl('Back');
 
     expect(screen.queryByTestId('header-hairline')).toBeNull();
   });
@@ -78,10 +78,10 @@ describe('Retry on the list', () => {
   it('creates the note after New note failed', async () => {
     const { driver } = (await renderApp()).services;
     driver.injectFailure('write');
-    await press('New note');
+    await pressControl('New note');
     driver.clearFailures();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(driver.countRows('notes')).toBe(1);
   });
@@ -89,15 +89,15 @@ describe('Retry on the list', () => {
   it('saves a later failed edit, and creates no note', async () => {
     const { driver } = (await renderOneNote()).services;
     driver.injectFailure('write');
-    await press('New note');
-    await press(/^Ridge/);
+    await pressControl('New note');
+    await pressControl(/^Ridge/);
     await openSection('Subjective');
     await enterText('Chief complaint', 'Headache');
-    await press('Back');
-    await press('Back');
+    await pressControl('Back');
+    await pressControl('Back');
     driver.clearFailures();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(listNoteTitles()).toEqual(['Ridge · Pt 1']);
     expect(getButton(/^Ridge/)).toHaveTextContent(/Headache/);

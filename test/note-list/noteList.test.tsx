@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { PAGE_SIZE } from '../../src/stores/noteListStore';
 import COLORS from '../../src/ui/colors.json';
 import { createBlankNotes } from '../builders/labeledNotes';
-import { enterText, press, renderAllListRows, selectRadio } from '../support/actions';
+import { enterText, pressControl, renderAllListRows, selectRadio } from '../support/actions';
 import { listNoteTitles, openSection } from '../support/flows';
 import { renderApp } from '../support/renderApp';
 import { advanceTimers } from '../support/time';
@@ -18,7 +18,7 @@ describe('the list', () => {
 
   it('loads the next page at its end', async () => {
     const noteCount = PAGE_SIZE + 2;
-    await renderApp({ seed: (repository) => createBlankNotes(repository, noteCount) });
+    await renderApp({ seedDatabase: (repository) => createBlankNotes(repository, noteCount) });
 
     await renderAllListRows();
 
@@ -29,13 +29,13 @@ describe('the list', () => {
 
   it('shows an edit whose save finishes after returning to it', async () => {
     const app = await renderOneNote();
-    await press(/^Ridge/);
+    await pressControl(/^Ridge/);
     await openSection('Subjective');
     app.services.driver.setWriteDelay(500);
     await enterText('Chief complaint', 'Headache');
 
-    await press('Back');
-    await press('Back');
+    await pressControl('Back');
+    await pressControl('Back');
     await advanceTimers(500);
 
     expect(screen.getByText('Headache')).toBeVisible();
@@ -47,7 +47,7 @@ describe('the list', () => {
     await selectRadio('Draft');
     driver.clearFailures();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(listNoteTitles()).toEqual(['Ridge · Pt 1']);
   });
@@ -79,7 +79,7 @@ describe('the filter', () => {
     await selectRadio('Draft');
     await enterText(SEARCH_LABEL, 'ankle');
 
-    await press('Show all notes');
+    await pressControl('Show all notes');
 
     expect(listNoteTitles()).toHaveLength(3);
   });
@@ -89,7 +89,7 @@ describe('the theme button', () => {
   it('switches the theme', async () => {
     await renderApp();
 
-    await press('Switch to light theme');
+    await pressControl('Switch to light theme');
 
     expect(screen.getByText('Notes')).toHaveStyle({ color: COLORS.Light.text });
   });
@@ -97,16 +97,16 @@ describe('the theme button', () => {
   it('switches once on a double tap', async () => {
     await renderApp();
 
-    await press('Switch to light theme');
+    await pressControl('Switch to light theme');
     await advanceTimers(120);
-    await press('Switch to dark theme');
+    await pressControl('Switch to dark theme');
 
     expect(screen.getByText('Notes')).toHaveStyle({ color: COLORS.Light.text });
   });
 
   it('stores the theme for the next launch', async () => {
     const app = await renderApp();
-    await press('Switch to light theme');
+    await pressControl('Switch to light theme');
 
     await app.relaunch();
 

@@ -8,7 +8,7 @@ export const SEARCH_LABEL = 'Search label or complaint';
 /** "Ridge" and "Creek" are Drafts. "Col" is Complete, with the complaint "Left ankle pain". */
 export function renderThreeNotes(): Promise<App> {
   return renderApp({
-    async seed(repository) {
+    async seedDatabase(repository) {
       const noteIds = await createLabeledNotes(repository, ['Ridge', 'Col', 'Creek']);
       await fillAndCompleteNote(repository, noteIds[1]);
     },
@@ -16,9 +16,9 @@ export function renderThreeNotes(): Promise<App> {
 }
 
 /** The note is labeled "Ridge". */
-export function renderOneNote(seedNote?: RenderNoteOptions['seed']): Promise<App> {
+export function renderOneNote(seedNote?: RenderNoteOptions['seedDatabase']): Promise<App> {
   return renderApp({
-    async seed(repository, services) {
+    async seedDatabase(repository, services) {
       const [noteId] = await createLabeledNotes(repository, ['Ridge']);
       await seedNote?.(repository, noteId, services);
     },
@@ -28,7 +28,7 @@ export function renderOneNote(seedNote?: RenderNoteOptions['seed']): Promise<App
 /** Creates one Draft per patch, oldest first. */
 export function renderNotesWithFields(...patches: Partial<Fields>[]): Promise<App> {
   return renderApp({
-    async seed(repository) {
+    async seedDatabase(repository) {
       for (const patch of patches) {
         const { id } = await repository.createNote({ providerName: '' });
         await repository.editNote(id, { type: 'setFields', patch });

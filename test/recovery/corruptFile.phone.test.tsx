@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createLabeledNotes } from '../builders/labeledNotes';
-import { blurInput, enterText, getButton, getInput, press } from '../support/actions';
+import { blurInput, enterText, getButton, getInput, pressControl } from '../support/actions';
 import { renderApp, renderNote } from '../support/renderApp';
 import { CORRUPTION_ERROR, DISK_FULL_ERROR } from './failureSteps';
 
@@ -11,10 +11,10 @@ const SMALLEST_WINDOW = { width: 320, height: 568 };
 async function failAllergyWrite(error, options = {}) {
   const app = await renderNote({
     ...options,
-    seed: (repository, noteId) =>
+    seedDatabase: (repository, noteId) =>
       repository.editNote(noteId, { type: 'setFields', patch: { chiefComplaint: 'Ankle pain' } }),
   });
-  await press(/^Subjective/);
+  await pressControl(/^Subjective/);
   app.services.driver.injectFailure('write', error);
   await enterText('Allergies', 'Penicillin');
   await blurInput('Allergies');
@@ -53,7 +53,7 @@ describe('after a corrupt write', () => {
   async function openFileRecovery() {
     const app = await failAllergyWrite(CORRUPTION_ERROR);
     confineCorruptionToFirstFile(app.services);
-    await press('Use another file');
+    await pressControl('Use another file');
     return app;
   }
 
@@ -66,7 +66,7 @@ describe('after a corrupt write', () => {
   it('returns to the note, with no notice, after the switch', async () => {
     await openFileRecovery();
 
-    await press('Continue in a new file');
+    await pressControl('Continue in a new file');
 
     expect(getInput('Allergies')).toHaveDisplayValue('Penicillin');
     expect(screen.queryByRole('alert')).toBeNull();
@@ -75,7 +75,7 @@ describe('after a corrupt write', () => {
   it('keeps the stored and the unsaved values through a force-quit', async () => {
     const app = await openFileRecovery();
 
-    await press('Continue in a new file');
+    await pressControl('Continue in a new file');
 
     await app.relaunch();
     expect((await app.readNote()).subjective).toMatchObject({
@@ -88,7 +88,7 @@ describe('after a corrupt write', () => {
     const app = await openFileRecovery();
     app.services.driver.injectFailure('open', DISK_FULL_ERROR);
 
-    await press('Continue in a new file');
+    await pressControl('Continue in a new file');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Could not switch files. Storage is full.');
   });
@@ -96,22 +96,24 @@ describe('after a corrupt write', () => {
   it('switches on Retry after a failed switch', async () => {
     const app = await openFileRecovery();
     app.services.driver.injectFailure('open', DISK_FULL_ERROR);
-    await press('Continue in a new file');
+    await pressControl('Continue in a new file');
     app.services.driver.clearFailures();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect((await app.readNote()).subjective.allergies).toBe('Penicillin');
   });
 });
 
 it('offers a new file when corruption prevents a new note', async () => {
-  const app = await renderApp({ seed: (repository) => createLabeledNotes(repository, ['Ridge']) });
+  const app = await renderApp({
+    seedDatabase: (repository) => createLabeledNotes(repository, ['Ridge']),
+  });
   confineCorruptionToFirstFile(app.services);
-  await press('New note');
+  await pressControl('New note');
 
-  await press('Use another file');
-  await press('Continue in a new file');
+  await pressControl('Use another file');
+  await pressControl('Continue in a new file');
 
   expect(screen.getByText('No notes yet')).toBeVisible();
 });
@@ -120,24 +122,27 @@ describe('after a corrupt read', () => {
   const failReads = ({ driver }) => driver.injectFailure('read', CORRUPTION_ERROR);
 
   it('continues in a new file from a note that does not load', async () => {
-    const app = await renderNote({ seed: async (_, __, services) => failReads(services) });
+    const app = await renderNote({ seedDatabase: async (_, __, services) => failReads(services) });
     app.services.driver.clearFailures();
 
-    await press('Continue in a new file');
+    await pressControl('Continue in a new file');
 
     expect(screen.getByText('No notes yet')).toBeVisible();
   });
 
   it('offers a new file on the notes list', async () => {
-    await renderApp({ seed: async (_, services) => failReads(services) });
+    await renderApp({ seedDatabase: async (_, services) => failReads(services) });
 
     expect(getButton('Continue in a new file')).toBeVisible();
   });
 
   it('offers a new file in Settings', async () => {
-    await renderApp({ initialUrl: '/settings', seed: async (_, services) => failReads(services) });
+    await renderApp({
+      initialUrl: '/settings',
+      seedDatabase: async (_, services) => failReads(services),
+    });
 
-    await press('New file');
+    await pressControl('New file');
 
     expect(getButton('Continue in a new file')).toBeVisible();
   });

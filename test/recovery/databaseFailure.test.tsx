@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createLabeledNotes } from '../builders/labeledNotes';
 import { createFakeServices } from '../fakes/fakeServices';
-import { getRadio, press, selectRadio } from '../support/actions';
+import { getRadio, pressControl, selectRadio } from '../support/actions';
 import { listAnnouncements } from '../support/device';
 import { listNoteTitles } from '../support/flows';
 import { renderApp } from '../support/renderApp';
@@ -11,7 +11,7 @@ import { CORRUPTION_ERROR } from './failureSteps';
 /** Stores the note "Ridge", calls `causeFailure` with the SQL driver, and starts the app. */
 function renderWithFailure(causeFailure) {
   return renderApp({
-    async seed(repository, { driver }) {
+    async seedDatabase(repository, { driver }) {
       await createLabeledNotes(repository, ['Ridge']);
       causeFailure(driver);
     },
@@ -23,8 +23,8 @@ function setNewerVersion(driver) {
 }
 
 async function selectFile(fileName) {
-  await press('Settings');
-  await press(/^Your data/);
+  await pressControl('Settings');
+  await pressControl(/^Your data/);
   await selectRadio(fileName);
 }
 
@@ -53,7 +53,7 @@ describe('a database that cannot be opened', () => {
     const app = await renderWithFailure((driver) => driver.injectFailure('open'));
     app.services.driver.clearFailures();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(listNoteTitles()).toEqual(['Ridge · Pt 1']);
   });
@@ -62,7 +62,7 @@ describe('a database that cannot be opened', () => {
     const app = await renderWithFailure(setNewerVersion);
     app.services.keyValueStorage.injectFailure('write');
 
-    await press('Continue in a new file');
+    await pressControl('Continue in a new file');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Could not switch files');
   });
@@ -72,9 +72,9 @@ describe('continuing in a new file', () => {
   async function recordInNewFile() {
     const app = await renderWithFailure(setNewerVersion);
     const originalBytes = app.services.driver.getDatabase().serialize();
-    await press('Continue in a new file');
-    await press('New note');
-    await press('Back');
+    await pressControl('Continue in a new file');
+    await pressControl('New note');
+    await pressControl('Back');
     return { app, originalBytes };
   }
 
@@ -101,8 +101,8 @@ describe('continuing in a new file', () => {
     driver.getDatabase().pragma(`user_version = ${supportedVersion}`);
 
     await selectFile('File 1');
-    await press('Close');
-    await press('Back');
+    await pressControl('Close');
+    await pressControl('Back');
 
     expect(listNoteTitles()).toEqual(['Ridge · Pt 1']);
   });
@@ -120,14 +120,14 @@ describe('continuing in a new file', () => {
 
   it('offers the old file if the new one fails', async () => {
     await renderApp({
-      async seed(repository, { noteStorage, driver }) {
+      async seedDatabase(repository, { noteStorage, driver }) {
         await createLabeledNotes(repository, ['Ridge']);
         await noteStorage.selectFile(2);
         driver.getDatabase('talus-2.db').pragma('user_version = 999');
       },
     });
 
-    await press('Continue in file 1');
+    await pressControl('Continue in file 1');
 
     expect(listNoteTitles()).toEqual(['Ridge · Pt 1']);
   });
@@ -145,7 +145,7 @@ describe('a notes list that cannot be read', () => {
     const app = await renderWithFailure((driver) => driver.injectFailure('read'));
     app.services.driver.clearFailures();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(listNoteTitles()).toEqual(['Ridge · Pt 1']);
   });

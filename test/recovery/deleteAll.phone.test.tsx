@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createLabeledNotes } from '../builders/labeledNotes';
-import { getButton, press } from '../support/actions';
+import { getButton, pressControl } from '../support/actions';
 import { renderApp } from '../support/renderApp';
 import { CORRUPTION_ERROR, submitDeleteAll } from './failureSteps';
 
 function openSettings() {
   return renderApp({
     initialUrl: '/settings',
-    seed: (repository) => createLabeledNotes(repository, ['Ridge', 'Creek']),
+    seedDatabase: (repository) => createLabeledNotes(repository, ['Ridge', 'Creek']),
   });
 }
 
@@ -16,7 +16,7 @@ function openSettings() {
 function openSettingsWithKeptFile() {
   return renderApp({
     initialUrl: '/settings',
-    async seed(repository, { noteStorage }) {
+    async seedDatabase(repository, { noteStorage }) {
       await createLabeledNotes(repository, ['Ridge']);
       await noteStorage.selectFile(2);
       await createLabeledNotes(await noteStorage.openRepository(), ['Creek']);
@@ -27,7 +27,7 @@ function openSettingsWithKeptFile() {
 it('says how many notes it erases', async () => {
   await openSettings();
 
-  await press('Delete all notes');
+  await pressControl('Delete all notes');
 
   expect(screen.getByText('Erases 2 notes from this phone')).toBeVisible();
 });
@@ -45,14 +45,14 @@ it('leaves the app ready for a new note', async () => {
   await openSettings();
   await submitDeleteAll();
 
-  await press('New note');
+  await pressControl('New note');
 
   expect(getButton('Mark complete')).toBeVisible();
 });
 
 it('deletes a file that does not open', async () => {
   const app = await renderApp({
-    async seed(repository, { driver }) {
+    async seedDatabase(repository, { driver }) {
       await createLabeledNotes(repository, ['Ridge']);
       driver.getDatabase().pragma('user_version = 999');
     },
@@ -68,7 +68,7 @@ it('omits the count if the notes cannot be read', async () => {
   const app = await openSettings();
   app.services.driver.injectFailure('read', CORRUPTION_ERROR);
 
-  await press('Delete all notes');
+  await pressControl('Delete all notes');
 
   expect(screen.getByText('Erases every note from this phone')).toBeVisible();
 });
@@ -93,7 +93,7 @@ describe('when a file cannot be deleted', () => {
   it('deletes on Retry', async () => {
     await failDeletion();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('No notes yet')).toBeVisible();
   });
@@ -109,7 +109,7 @@ describe('with a kept file', () => {
   it('mentions it in the confirmation', async () => {
     await openSettingsWithKeptFile();
 
-    await press('Delete all notes');
+    await pressControl('Delete all notes');
 
     expect(screen.getByText('Erases 1 note, plus every note in 1 kept file')).toBeVisible();
   });

@@ -4,7 +4,7 @@ import { renderApp } from '../support/renderApp';
 
 it('erases the remnant of a deleted note when the phone backgrounds the app', async () => {
   const app = await renderApp({
-    async seed(repository, { driver }) {
+    async seedDatabase(repository, { driver }) {
       const [noteId] = await createLabeledNotes(repository, ['Ridge']);
       driver.getDatabase().pragma('secure_delete = OFF');
       await repository.deleteNote(noteId);

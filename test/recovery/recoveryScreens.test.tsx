@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/fakeServices';
 import { takeConsoleMessages } from '../setup/failOnConsole';
-import { getButton, press } from '../support/actions';
+import { getButton, pressControl } from '../support/actions';
 import { listNoteTitles } from '../support/flows';
 import { renderApp, renderNote } from '../support/renderApp';
 
@@ -35,19 +35,19 @@ it.each([
   await renderApp({ initialUrl });
   expect(screen.getByText(expectedTitle)).toBeVisible();
 
-  await press('Back to notes');
+  await pressControl('Back to notes');
 
   expect(screen.getByText('No notes yet')).toBeVisible();
 });
 
 it('loads a note on Try again after a failed read', async () => {
   const app = await renderNote({
-    seed: async (repository, noteId, { driver }) => driver.injectFailure('read'),
+    seedDatabase: async (repository, noteId, { driver }) => driver.injectFailure('read'),
   });
   expect(screen.getByText('Could not load this note')).toBeVisible();
   app.services.driver.clearFailures();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(getButton('Mark complete')).toBeVisible();
 });
@@ -70,7 +70,7 @@ describe('a render error in a note', () => {
   it('leads back to the notes list', async () => {
     await renderFailingHandoff();
 
-    await press('Back to notes');
+    await pressControl('Back to notes');
 
     expect(listNoteTitles()).toEqual(['Patient 1']);
   });
@@ -79,7 +79,7 @@ describe('a render error in a note', () => {
     const device = await renderFailingHandoff();
     device.isFailing = false;
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(getButton('Share as text')).toBeVisible();
   });
@@ -88,11 +88,11 @@ describe('a render error in a note', () => {
 it('recovers from a render error outside a note on Try again', async () => {
   const { services, device } = createFailingServices('interceptBackButton');
   await renderApp({ services, initialUrl: '/settings' });
-  await press(/^Disclaimer/);
+  await pressControl(/^Disclaimer/);
   expectOnlyRenderErrorsLogged();
   device.isFailing = false;
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.queryByText('This screen stopped working')).toBeNull();
 });

@@ -5,11 +5,11 @@ import type { Note } from '../../src/domain/note';
 import type { NoteEdit } from '../../src/domain/noteEdit';
 import { parseLocalTime } from '../builders/time';
 
-/** Applies each of `edits` as a visit of its own at `time` ("HH:mm"). */
+/** Applies each of `edits` as its own edit session at `time` ("HH:mm"). */
 export function editNoteAt(note: Note, time: string, ...edits: NoteEdit[]): Note {
   return edits.reduce(
     (edited, edit) =>
-      applyEdit(edited, edit, { editedAt: parseLocalTime(time), visitId: randomUUID() }),
+      applyEdit(edited, edit, { editedAt: parseLocalTime(time), editSessionId: randomUUID() }),
     note,
   );
 }

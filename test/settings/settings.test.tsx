@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import COLORS from '../../src/ui/colors.json';
 import { createBlankNotes } from '../builders/labeledNotes';
-import { enterText, getInput, getRadio, press, selectRadio } from '../support/actions';
+import { enterText, getInput, getRadio, pressControl, selectRadio } from '../support/actions';
 import { renderApp } from '../support/renderApp';
 
 function openSettings() {
   return renderApp({
     initialUrl: '/settings',
-    seed: (repository) => createBlankNotes(repository, 2),
+    seedDatabase: (repository) => createBlankNotes(repository, 2),
   });
 }
 
@@ -40,8 +40,8 @@ it('uses the name as the provider of a new note', async () => {
   const app = await openSettings();
   await enterText('Your name or initials', 'KM');
 
-  await press('Back');
-  await press('New note');
+  await pressControl('Back');
+  await pressControl('New note');
 
   const noteId = app.getPathname().split('/').at(-1);
   const note = await (await app.services.getRepository()).getNote(noteId);
@@ -66,7 +66,7 @@ describe('a setting that could not be stored', () => {
   it('is stored by Retry', async () => {
     const app = await changeUnitWithFailure();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     await app.relaunch('/settings');
     expect(getRadio('°F')).toBeChecked();
@@ -76,7 +76,7 @@ describe('a setting that could not be stored', () => {
 it('shows the disclaimer text', async () => {
   await openSettings();
 
-  await press(/^Disclaimer/);
+  await pressControl(/^Disclaimer/);
 
   expect(
     screen.getByText(/no diagnosis, recommendation, training or medical advice/),
@@ -86,7 +86,7 @@ it('shows the disclaimer text', async () => {
 it('says that notes are on this phone only and do not move to a new one', async () => {
   await openSettings();
 
-  await press('Your data, 2 notes, On this phone only');
+  await pressControl('Your data, 2 notes, On this phone only');
 
   expect(screen.getByText(/not backed up, and they do not move to a new phone/)).toBeVisible();
 });

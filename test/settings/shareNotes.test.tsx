@@ -6,7 +6,7 @@ import { DOUBLE_TAP_INTERVAL_MS } from '../../src/ui/DoubleTapGuard';
 import { createBlankNotes, createLabeledNotes } from '../builders/labeledNotes';
 import { DEFAULT_NOW } from '../fakes/fakeClock';
 import { createFakeServices } from '../fakes/fakeServices';
-import { getButton, getRadio, press, selectRadio } from '../support/actions';
+import { getButton, getRadio, pressControl, selectRadio } from '../support/actions';
 import { renderApp } from '../support/renderApp';
 import { advanceTimers } from '../support/time';
 
@@ -25,8 +25,8 @@ async function seedLongNotes(repository) {
 }
 
 async function openShareSheet(options = {}) {
-  const app = await renderApp({ initialUrl: '/settings', seed: seedAgedNotes, ...options });
-  await press(/^Share notes/);
+  const app = await renderApp({ initialUrl: '/settings', seedDatabase: seedAgedNotes, ...options });
+  await pressControl(/^Share notes/);
   return app.services;
 }
 
@@ -40,21 +40,21 @@ it('shares the notes of the selected period, oldest first', async () => {
   const { share } = await openShareSheet();
   await selectRadio('7 days (2)');
 
-  await press('Share 2 notes');
+  await pressControl('Share 2 notes');
 
   expect(share.messages).toEqual([expect.stringMatching(/Creek[^]*Ridge/)]);
   expect(share.messages[0]).not.toContain('Glacier');
 });
 
 it('says that there are no notes to share', async () => {
-  await openShareSheet({ seed: undefined });
+  await openShareSheet({ seedDatabase: undefined });
 
   expect(screen.getByText('No notes to share')).toBeVisible();
 });
 
 it('says that a period has no notes', async () => {
   await openShareSheet({
-    async seed(repository, services) {
+    async seedDatabase(repository, services) {
       await seedAgedNotes(repository, services);
       services.clock.setNow(DEFAULT_NOW + millisecondsInDay);
     },
@@ -65,7 +65,7 @@ it('says that a period has no notes', async () => {
 });
 
 it('says that a kept file is not included', async () => {
-  await openShareSheet({ seed: (_, { noteStorage }) => noteStorage.selectFile(2) });
+  await openShareSheet({ seedDatabase: (_, { noteStorage }) => noteStorage.selectFile(2) });
 
   expect(screen.getByText('The notes in 1 kept file are not included.')).toBeVisible();
 });
@@ -75,7 +75,7 @@ it('names the count of unreadable notes before it shares', async () => {
   driver.getDatabase().exec('DELETE FROM assessments WHERE rowid = 1');
   await selectRadio('All (4)');
 
-  await press('Share 4 notes');
+  await pressControl('Share 4 notes');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
     '1 note could not be read and is not included.',
@@ -87,7 +87,7 @@ it('shows a busy state while it reads the notes', async () => {
   const { driver } = await openShareSheet();
   driver.setStatementHook(() => new Promise((resolve) => setTimeout(resolve, 2 * BUSY_DELAY_MS)));
 
-  await press('Share 1 note');
+  await pressControl('Share 1 note');
   await advanceTimers(BUSY_DELAY_MS);
 
   expect(screen.getByRole('progressbar')).toBeVisible();
@@ -96,8 +96,8 @@ it('shows a busy state while it reads the notes', async () => {
 it('shares once on a double tap', async () => {
   const { share } = await openShareSheet();
 
-  await press('Share 1 note');
-  await press('Share 1 note');
+  await pressControl('Share 1 note');
+  await pressControl('Share 1 note');
 
   expect(share.messages).toHaveLength(1);
 });
@@ -105,10 +105,10 @@ it('shares once on a double tap', async () => {
 it('shares again while the promise of an earlier share is pending', async () => {
   const shareText = jest.fn(() => new Promise<void>(() => undefined));
   await openShareSheet({ services: { ...createFakeServices(), shareText } });
-  await press('Share 1 note');
+  await pressControl('Share 1 note');
   await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
 
-  await press('Share 1 note');
+  await pressControl('Share 1 note');
 
   expect(shareText).toHaveBeenCalledTimes(2);
 });
@@ -117,7 +117,7 @@ describe('a rejected share', () => {
   async function failShare() {
     const { share } = await openShareSheet();
     share.injectFailure();
-    await press('Share 1 note');
+    await pressControl('Share 1 note');
     share.clearFailures();
     return share;
   }
@@ -131,7 +131,7 @@ describe('a rejected share', () => {
   it('is repeated by Retry', async () => {
     const share = await failShare();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(share.messages).toEqual([expect.stringContaining('Ridge')]);
   });
@@ -139,7 +139,7 @@ describe('a rejected share', () => {
   it('is no longer reported once its sheet closes', async () => {
     await failShare();
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.queryByRole('alert')).toBeNull();
   });
@@ -147,15 +147,15 @@ describe('a rejected share', () => {
 
 describe('text that needs several parts', () => {
   async function openParts() {
-    const { share } = await openShareSheet({ seed: seedLongNotes });
-    await press('Share 50 notes');
+    const { share } = await openShareSheet({ seedDatabase: seedLongNotes });
+    await pressControl('Share 50 notes');
     return share;
   }
 
   it('shares the part that is tapped', async () => {
     const share = await openParts();
 
-    await press('Share 2 of 2');
+    await pressControl('Share 2 of 2');
 
     expect(share.messages).toEqual([expect.stringMatching(/^PART 2 OF 2/)]);
   });
@@ -163,7 +163,7 @@ describe('text that needs several parts', () => {
   it('marks a part as opened', async () => {
     await openParts();
 
-    await press('Share 1 of 2');
+    await pressControl('Share 1 of 2');
 
     expect(screen.getByText('Opened')).toBeVisible();
   });
@@ -171,7 +171,7 @@ describe('text that needs several parts', () => {
   it('does not mark a part whose share was rejected', async () => {
     (await openParts()).injectFailure();
 
-    await press('Share 1 of 2');
+    await pressControl('Share 1 of 2');
 
     expect(screen.queryByText('Opened')).toBeNull();
   });

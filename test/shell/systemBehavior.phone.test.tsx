@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '../../src/ui/DoubleTapGuard';
-import { enterDigits, enterText, getButton, press, queryButton } from '../support/actions';
+import { enterDigits, enterText, getButton, pressControl, queryButton } from '../support/actions';
 import {
   isKeyboardVisible,
   listAnnouncements,
@@ -38,9 +38,9 @@ function leaveScreenBySystem() {
 async function openTwoSheets() {
   const app = await renderNote();
   await openSection('Vitals');
-  await press('Add set');
+  await pressControl('Add set');
   await enterDigits('96');
-  await press('Time, 14:00');
+  await pressControl('Time, 14:00');
   return app;
 }
 
@@ -74,8 +74,8 @@ describe('going back by the system', () => {
   it('returns to the overview from a section that was opened with Next', async () => {
     const app = await renderNote();
     await openSection('Subjective');
-    await press('Next: Vitals');
-    await press('Next: Physical exam');
+    await pressControl('Next: Vitals');
+    await pressControl('Next: Physical exam');
 
     await leaveScreenBySystem();
 
@@ -94,8 +94,8 @@ describe('going back by the system', () => {
 
   it('returns to the notes list from another patient of the same incident', async () => {
     const app = await renderApp();
-    await press('New note');
-    await press('Another patient, same incident');
+    await pressControl('New note');
+    await pressControl('Another patient, same incident');
 
     await leaveScreenBySystem();
 
@@ -106,8 +106,8 @@ describe('going back by the system', () => {
 describe('the back swipe', () => {
   async function openSheetOverNote() {
     await renderApp();
-    await press('New note');
-    await press('Add vitals');
+    await pressControl('New note');
+    await pressControl('Add vitals');
   }
 
   it('is disabled while a sheet is open', async () => {
@@ -119,7 +119,7 @@ describe('the back swipe', () => {
   it('is restored when the sheet closes', async () => {
     await openSheetOverNote();
 
-    await press('Close');
+    await pressControl('Close');
 
     // Android has no back swipe, so the navigator never enables it there.
     expect(listPushedScreens()[0]).toHaveProp('gestureEnabled', Platform.OS === 'ios');
@@ -169,7 +169,7 @@ describe('the keyboard', () => {
       await renderNote({ page });
       await showKeyboard();
 
-      await press('Hide keyboard');
+      await pressControl('Hide keyboard');
 
       expect(isKeyboardVisible()).toBe(false);
     },
@@ -187,7 +187,7 @@ describe('the keyboard', () => {
     await renderNote({ page: 'subjective' });
     await showKeyboard();
 
-    await press(name);
+    await pressControl(name);
 
     expect(isKeyboardVisible()).toBe(false);
   });
@@ -201,7 +201,7 @@ it.each([
   async (isMotionReduced, expectedAnimation) => {
     await renderApp({ isMotionReduced });
 
-    await press('Settings');
+    await pressControl('Settings');
 
     expect(listPushedScreens().at(-1)).toHaveProp('stackAnimation', expectedAnimation);
   },
@@ -211,7 +211,7 @@ describe('after a change of screen, touches', () => {
   async function openSettings() {
     await renderApp();
     await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
-    await press('Settings');
+    await pressControl('Settings');
   }
 
   it('are absorbed', async () => {

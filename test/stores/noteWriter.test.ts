@@ -18,7 +18,7 @@ async function openNote() {
     noteId,
     readNote: () => repository.getNote(noteId),
     typeAllergies: (allergies) =>
-      commands.stageTextEdit(noteId, buildFieldEdit({ allergies }), 'visit'),
+      commands.stageTextEdit(noteId, buildFieldEdit({ allergies }), 'session'),
   };
 }
 

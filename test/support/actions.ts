@@ -25,7 +25,7 @@ export async function pressElement(element): Promise<void> {
   await flushPendingWork();
 }
 
-export function press(name: Name, role = 'button'): Promise<void> {
+export function pressControl(name: Name, role = 'button'): Promise<void> {
   return pressElement(screen.getByRole(role, { name }));
 }
 

@@ -1,36 +1,36 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterDigits, press, pressElement } from './actions';
+import { enterDigits, pressControl, pressElement } from './actions';
 
 /** From the overview, opens the section whose tile starts with `title`. */
 export function openSection(title: string): Promise<void> {
-  return press(new RegExp(`^${title}, .*done$`));
+  return pressControl(new RegExp(`^${title}, .*done$`));
 }
 
 /** In the vitals editor, selects the empty cell named `cellLabel` and keys in `digits`. */
 export async function enterMetric(cellLabel: string, digits: string): Promise<void> {
-  await press(cellLabel);
+  await pressControl(cellLabel);
   await enterDigits(digits);
 }
 
 /** From the overview, saves a set that has only a heart rate. */
 export async function addHeartRate(digits: string): Promise<void> {
-  await press('Add vitals');
+  await pressControl('Add vitals');
   await enterDigits(digits);
-  await press('Save set');
+  await pressControl('Save set');
 }
 
 /** In the vitals editor, replaces the heart rate `previousDigits` and saves the set. */
 export async function correctHeartRate(previousDigits: string, digits: string): Promise<void> {
-  for (let index = 0; index < previousDigits.length; index++) await press('Delete digit');
+  for (let index = 0; index < previousDigits.length; index++) await pressControl('Delete digit');
   await enterDigits(digits);
-  await press('Save set');
+  await pressControl('Save set');
 }
 
 /** From the overview, opens the list of vital sets. */
 export async function openVitalSets(): Promise<void> {
   await openSection('Vitals');
-  await press(/^Sets/, 'tab');
+  await pressControl(/^Sets/, 'tab');
 }
 
 /** Presses the header's button, which precedes the overview's row of the same name. */
@@ -40,7 +40,7 @@ export function openHandoff(): Promise<void> {
 
 /** Presses "Share as text" on the handoff, and returns what the share sheet received. */
 export async function shareHandoff(app): Promise<string> {
-  await press('Share as text');
+  await pressControl('Share as text');
   return app.services.share.messages.at(-1);
 }
 

@@ -18,14 +18,18 @@ export interface RenderAppOptions extends DeviceOptions {
   /** Merged into the defaults, with the disclaimer accepted. Null stores none, as on first launch. */
   settings?: Partial<Settings> | null;
   /** Writes notes before the app starts. */
-  seed?(repository: NoteRepository, services: FakeServices): Promise<unknown>;
+  seedDatabase?(repository: NoteRepository, services: FakeServices): Promise<unknown>;
 }
 
-export interface RenderNoteOptions extends Omit<RenderAppOptions, 'initialUrl' | 'seed'> {
+export interface RenderNoteOptions extends Omit<RenderAppOptions, 'initialUrl' | 'seedDatabase'> {
   /** Defaults to the overview. */
   page?: NotePage;
   /** Writes to the new Draft before the app starts. */
-  seed?(repository: NoteRepository, noteId: string, services: FakeServices): Promise<unknown>;
+  seedDatabase?(
+    repository: NoteRepository,
+    noteId: string,
+    services: FakeServices,
+  ): Promise<unknown>;
 }
 
 export interface App {
@@ -60,14 +64,14 @@ export async function renderApp({
   initialUrl = '/',
   services = createFakeServices(),
   settings = {},
-  seed,
+  seedDatabase,
   ...device
 }: RenderAppOptions = {}): Promise<App> {
   if (settings) {
     const storedSettings = { ...DEFAULT_SETTINGS, disclaimerAcceptedAt: DEFAULT_NOW, ...settings };
     services.keyValueStorage.items.set(SETTINGS_KEY, JSON.stringify(storedSettings));
   }
-  await seed?.(await services.getRepository(), services);
+  await seedDatabase?.(await services.getRepository(), services);
   let rendering = await launchApp(services, initialUrl, device);
 
   const app: App = {
@@ -90,13 +94,13 @@ export async function renderApp({
 /** Creates one Draft, "Patient 1", and starts the app on one of its screens. */
 export async function renderNote({
   page,
-  seed,
+  seedDatabase,
   services = createFakeServices(),
   ...options
 }: RenderNoteOptions = {}): Promise<NoteApp> {
   const repository = await services.getRepository();
   const { id: noteId } = await repository.createNote({ providerName: '' });
-  await seed?.(repository, noteId, services);
+  await seedDatabase?.(repository, noteId, services);
   const notePath = `/note/${noteId}`;
   const initialUrl = page ? `${notePath}/${page}` : notePath;
   const app = await renderApp({ ...options, services, initialUrl });

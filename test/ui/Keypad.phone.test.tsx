@@ -7,7 +7,7 @@ import { BaseButton, State } from 'react-native-gesture-handler';
 import COLORS from '../../src/ui/colors.json';
 import { applyKeypadKey, Keypad } from '../../src/ui/Keypad';
 import { KeypadCell } from '../../src/ui/KeypadCell';
-import { enterDigits, getButton, press } from '../support/actions';
+import { enterDigits, getButton, pressControl } from '../support/actions';
 import { renderComponent, startCommand } from './renderComponent';
 
 const COMMAND_KEY = { label: 'Next', icon: Check, onPress: jest.fn() };
@@ -48,7 +48,7 @@ it('removes the last digit', async () => {
   renderComponent(<HeartRateEditor />);
   await enterDigits('104');
 
-  await press('Delete digit');
+  await pressControl('Delete digit');
 
   expect(getButton('HR, 10')).toBeVisible();
 });

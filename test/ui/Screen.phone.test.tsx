@@ -11,7 +11,7 @@ import { ListContent, ScrollContent } from '../../src/ui/ScrollContent';
 import { Sheet } from '../../src/ui/Sheet';
 import { SheetHost } from '../../src/ui/SheetHost';
 import { Text } from '../../src/ui/Text';
-import { getButton, press } from '../support/actions';
+import { getButton, pressControl } from '../support/actions';
 import { showKeyboard } from '../support/device';
 import { OpenSheetButton, renderComponent, SMALL_WINDOW } from './renderComponent';
 
@@ -101,7 +101,7 @@ describe('the pinned notice', () => {
   it('moves to a sheet that opens', async () => {
     renderScreen();
 
-    await press('Open');
+    await pressControl('Open');
 
     expect(within(screen.getByLabelText('Weight')).getByText(MESSAGE)).toBeVisible();
     expect(screen.getAllByText(MESSAGE, { includeHiddenElements: true })).toHaveLength(1);

@@ -10,7 +10,7 @@ import { PinnedNoticeContext } from '../../src/ui/PinnedNoticeContext';
 import { Sheet } from '../../src/ui/Sheet';
 import { SheetHost } from '../../src/ui/SheetHost';
 import { Text } from '../../src/ui/Text';
-import { press, pressElement } from '../support/actions';
+import { pressControl, pressElement } from '../support/actions';
 import { pressAndroidBack } from '../support/device';
 import { advanceTimers, runAndFlush } from '../support/time';
 import { OpenSheetButton, querySheet, renderComponent, startCommand } from './renderComponent';
@@ -34,7 +34,7 @@ function Host({ sheet, isActive = true, onOpenChange }) {
 
 async function openSheet(sheet, hostProps = {}): Promise<void> {
   renderComponent(<Host sheet={sheet} {...hostProps} />);
-  await press('Open');
+  await pressControl('Open');
 }
 
 function dragSheet(translationY: number): Promise<void> {
@@ -48,7 +48,7 @@ function dragSheet(translationY: number): Promise<void> {
 }
 
 const DISMISSALS = {
-  Close: () => press('Close'),
+  Close: () => pressControl('Close'),
   'the scrim': () => pressElement(screen.getByTestId('sheet-scrim', HIDDEN)),
   'a drag': () => dragSheet(150),
   'the escape gesture': () =>
@@ -100,7 +100,7 @@ if (Platform.OS === 'android') {
         <OpenSheetButton label="Count" sheet={<Sheet title="Timer" />} />
       </Sheet>,
     );
-    await press('Count');
+    await pressControl('Count');
 
     await pressAndroidBack();
 
@@ -129,7 +129,7 @@ describe('SheetHost', () => {
     await openSheet(<Sheet title="Weight" />);
     await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
   });
@@ -150,7 +150,7 @@ describe('ConfirmationSheet', () => {
   it('closes from inside its command', async () => {
     await openConfirmation(() => Promise.resolve());
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(querySheet('Delete set?')).toBeNull();
   });
@@ -158,7 +158,7 @@ describe('ConfirmationSheet', () => {
   it('says that nothing was deleted when onConfirm rejects', async () => {
     await openConfirmation(() => Promise.reject(new Error('disk I/O error')));
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByText('Could not delete. Nothing was deleted.')).toBeVisible();
   });

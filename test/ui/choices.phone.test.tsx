@@ -6,7 +6,7 @@ import { ChoiceGroup } from '../../src/ui/ChoiceGroup';
 import COLORS from '../../src/ui/colors.json';
 import { SegmentedControl } from '../../src/ui/SegmentedControl';
 import { SwitchRow } from '../../src/ui/SwitchRow';
-import { getRadio, press, selectRadio } from '../support/actions';
+import { getRadio, pressControl, selectRadio } from '../support/actions';
 import { advanceTimers } from '../support/time';
 import { renderComponent } from './renderComponent';
 
@@ -115,17 +115,17 @@ describe('SwitchRow', () => {
   beforeEach(() => renderComponent(<OngoingSwitch />));
 
   it('stays on after a double tap', async () => {
-    await press('Ongoing', 'switch');
+    await pressControl('Ongoing', 'switch');
     await advanceTimers(120);
-    await press('Ongoing', 'switch');
+    await pressControl('Ongoing', 'switch');
 
     expect(screen.getByRole('switch')).toBeChecked();
   });
 
   it('turns off when pressed again after 600 ms', async () => {
-    await press('Ongoing', 'switch');
+    await pressControl('Ongoing', 'switch');
     await advanceTimers(600);
-    await press('Ongoing', 'switch');
+    await pressControl('Ongoing', 'switch');
 
     expect(screen.getByRole('switch')).not.toBeChecked();
   });

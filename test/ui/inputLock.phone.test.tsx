@@ -8,7 +8,7 @@ import { SwipeToDelete } from '../../src/ui/SwipeToDelete';
 import { Text } from '../../src/ui/Text';
 import { TextField } from '../../src/ui/TextField';
 import { Touchable } from '../../src/ui/Touchable';
-import { getButton, getInput, press, queryButton } from '../support/actions';
+import { getButton, getInput, pressControl, queryButton } from '../support/actions';
 import { pressAndroidBack } from '../support/device';
 import { advanceTimers, runAndFlush } from '../support/time';
 import { finishCommand, renderComponent, startCommand } from './renderComponent';
@@ -86,7 +86,7 @@ describe('a swipe', () => {
   it('reveals Delete', async () => {
     await swipeRowLeft();
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(onDelete).toHaveBeenCalledTimes(1);
   });

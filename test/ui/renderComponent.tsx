@@ -8,7 +8,7 @@ import { Button } from '../../src/ui/Button';
 import { CommandRunner, useCommand } from '../../src/ui/CommandRunner';
 import { useSheets } from '../../src/ui/SheetHost';
 import { ThemeRoot } from '../../src/ui/theme';
-import { press } from '../support/actions';
+import { pressControl } from '../support/actions';
 import { configureDevice, type DeviceOptions } from '../support/device';
 import { runAndFlush } from '../support/time';
 
@@ -47,7 +47,7 @@ export function renderComponent(element: ReactElement, device: DeviceOptions = {
 
 /** Starts a command that runs until `finishCommand` is called. */
 export function startCommand(): Promise<void> {
-  return press('Start command');
+  return pressControl('Start command');
 }
 
 export function finishCommand(): Promise<void> {

@@ -22,7 +22,7 @@ interface ResumeSheetProps<Entry extends PendingEntry> {
   entry: Entry;
   Editor: EntryEditor<Entry>;
   /** The entry that the provider asked to open, if they did not ask for this one. */
-  createFreshEntry?(): Entry;
+  createNewEntry?(): Entry;
 }
 
 /** A response cannot precede its intervention, so its time moves too. */
@@ -36,7 +36,7 @@ function moveEntry(record: TimedEntry, instant: number): TimedEntry {
 export function ResumeSheet<Entry extends PendingEntry>({
   entry,
   Editor,
-  createFreshEntry,
+  createNewEntry,
 }: ResumeSheetProps<Entry>): ReactElement {
   const { unsaved } = strings;
   const { clock } = useServices();
@@ -50,7 +50,7 @@ export function ResumeSheet<Entry extends PendingEntry>({
 
   const discardEntry = useCommand(async () => {
     await editNote({ type: 'deletePendingEntry', entryId: entry.record.id });
-    if (createFreshEntry) openEditor(createFreshEntry());
+    if (createNewEntry) openEditor(createNewEntry());
     else closeSheet();
   }, strings.common.deleteFailed);
 
@@ -75,8 +75,8 @@ export function ResumeSheet<Entry extends PendingEntry>({
           <Text variant="handoff">{text}</Text>
         </Card>
         <Button label={unsaved.discard} variant="dangerOutline" onPress={discardEntry} />
-        {!isEdit && createFreshEntry && (
-          <Button label={unsaved.startNew} onPress={() => openEditor(createFreshEntry())} />
+        {!isEdit && createNewEntry && (
+          <Button label={unsaved.startNew} onPress={() => openEditor(createNewEntry())} />
         )}
         {!isEdit && <Button label={unsaved.resumeNow} onPress={resumeNow} />}
       </ScrollContent>

@@ -39,14 +39,14 @@ export function useEntrySheets<Entry extends PendingEntry>(
 
   return {
     openEntry(createEntry) {
-      const createFreshEntry = (): Entry => createEntry(clock.getNow(), createId());
-      const freshEntry = createFreshEntry();
-      const pendingEntry = findPendingEntry(freshEntry);
+      const createNewEntry = (): Entry => createEntry(clock.getNow(), createId());
+      const newEntry = createNewEntry();
+      const pendingEntry = findPendingEntry(newEntry);
       openSheet(
         pendingEntry ? (
-          <ResumeSheet entry={pendingEntry} Editor={Editor} createFreshEntry={createFreshEntry} />
+          <ResumeSheet entry={pendingEntry} Editor={Editor} createNewEntry={createNewEntry} />
         ) : (
-          <Editor initialEntry={freshEntry} />
+          <Editor initialEntry={newEntry} />
         ),
       );
     },

@@ -24,12 +24,12 @@ export function UnableReasonSheet({ regions }: { regions: ExamRegion[] }): React
   const { createId } = useServices();
   const { closeSheet } = useSheets();
   const { stageTextEdit, flushEdits } = useNoteCommands();
-  const [visitId] = useState(createId);
+  const [editSessionId] = useState(createId);
   const reason = useNote(({ exam }) => regions[0] && exam[regions[0]].unableReason) ?? '';
 
   function stageReason(unableReason: string): void {
     for (const region of regions)
-      stageTextEdit({ type: 'setFinding', region, patch: { unableReason } }, visitId);
+      stageTextEdit({ type: 'setFinding', region, patch: { unableReason } }, editSessionId);
   }
 
   return (

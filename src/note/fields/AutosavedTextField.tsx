@@ -23,29 +23,29 @@ export function AutosavedTextField({
 }: AutosavedTextFieldProps): ReactElement {
   const { createId } = useServices();
   const { stageTextEdit, flushEdits } = useNoteCommands();
-  /** Null outside a visit, which lasts from the first keystroke until the field loses focus. */
-  const visitId = useRef<string | null>(null);
+  /** Null outside an edit session, which lasts from the first keystroke until the field loses focus. */
+  const editSessionId = useRef<string | null>(null);
 
   function stageText(text: string): void {
-    visitId.current = visitId.current ?? createId();
-    stageTextEdit(createEdit(text), visitId.current);
+    editSessionId.current = editSessionId.current ?? createId();
+    stageTextEdit(createEdit(text), editSessionId.current);
     onChangeText?.(text);
   }
 
-  function endVisit(): void {
-    visitId.current = null;
+  function endEditSession(): void {
+    editSessionId.current = null;
     void flushEdits();
   }
 
   // An input that unmounts receives no blur event.
   useEffect(
     () => () => {
-      if (visitId.current !== null) void flushEdits();
+      if (editSessionId.current !== null) void flushEdits();
     },
     [flushEdits],
   );
 
-  return <TextField {...props} onChangeText={stageText} onBlur={endVisit} />;
+  return <TextField {...props} onChangeText={stageText} onBlur={endEditSession} />;
 }
 
 interface NoteTextFieldProps extends Partial<

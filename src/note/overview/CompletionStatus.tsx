@@ -2,8 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { hasMissingRequirements, MissingRequirementList } from './MissingRequirementList';
+import { MissingRequirementList } from './MissingRequirementList';
 import { useNoticeMessages } from './useNoticeMessages';
+import { hasMissingRequirements } from '../../domain/completion';
 import { strings } from '../../i18n/en';
 import { useNote } from '../../stores/NoteContext';
 import { Card } from '../../ui/Card';

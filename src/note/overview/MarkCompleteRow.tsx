@@ -2,8 +2,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 
-import { hasMissingRequirements, MissingRequirementList } from './MissingRequirementList';
+import { MissingRequirementList } from './MissingRequirementList';
 import { useNoticeMessages } from './useNoticeMessages';
+import { hasMissingRequirements } from '../../domain/completion';
 import { strings } from '../../i18n/en';
 import { useServices } from '../../services/ServicesContext';
 import { openNotePage } from '../../shell/navigation';

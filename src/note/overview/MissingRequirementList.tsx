@@ -38,10 +38,6 @@ function selectDescriptions(note: Note): Partial<Record<Section, string>> {
   );
 }
 
-export function hasMissingRequirements(note: Note): boolean {
-  return listMissingRequirements(note).length > 0;
-}
-
 /** One row for each section that lacks something required. A row opens its section. */
 export function MissingRequirementList(): ReactElement {
   const noteId = useNoteId();

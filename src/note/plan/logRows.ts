@@ -7,7 +7,7 @@ import {
 import { getDayIndex } from '../../domain/time';
 import { sortByRecency } from '../../domain/timedEntry';
 
-/** Where an entry stands among those with its category and description. `position` starts at 1. */
+/** The ordinal of an entry among those with its category and description. `position` starts at 1. */
 export interface Occurrence {
   position: number;
   count: number;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { TEXT_SAVE_DELAY_MS } from '../../../src/stores/noteWriter';
-import { enterText, getButton, getInput, press, queryButton } from '../../support/actions';
+import { enterText, getButton, getInput, pressControl, queryButton } from '../../support/actions';
 import { listReachableSheets } from '../../support/flows';
 import { renderNote } from '../../support/renderApp';
 import { advanceTimers } from '../../support/time';
@@ -9,7 +9,7 @@ import { advanceTimers } from '../../support/time';
 async function renderAssessment(...texts) {
   const app = await renderNote({
     page: 'assessment',
-    async seed(repository, noteId) {
+    async seedDatabase(repository, noteId) {
       for (const text of texts)
         await repository.editNote(noteId, {
           type: 'saveDifferential',
@@ -25,10 +25,10 @@ const createTexts = (count) => Array.from({ length: count }, (_, index) => `Prob
 
 it.each(['Done', 'Close'])('appends a problem on %s', async (buttonLabel) => {
   const { readTexts } = await renderAssessment('Sprain');
-  await press('Add problem');
+  await pressControl('Add problem');
   await enterText('Problem', 'Fracture');
 
-  await press(buttonLabel);
+  await pressControl(buttonLabel);
 
   expect(getButton('2, Fracture')).toBeVisible();
   expect(await readTexts()).toEqual(['Sprain', 'Fracture']);
@@ -36,10 +36,10 @@ it.each(['Done', 'Close'])('appends a problem on %s', async (buttonLabel) => {
 
 it('edits a problem at its position', async () => {
   const { readTexts } = await renderAssessment('Sprain', 'Fracture');
-  await press('1, Sprain');
+  await pressControl('1, Sprain');
 
   await enterText('Problem', 'Ankle sprain');
-  await press('Done');
+  await pressControl('Done');
 
   expect(await readTexts()).toEqual(['Ankle sprain', 'Fracture']);
 });
@@ -50,9 +50,9 @@ describe('reordering', () => {
     ['Move down', ['Sprain', 'Cold', 'Fracture']],
   ])('moves a problem by one position on %s', async (buttonLabel, expectedTexts) => {
     const { readTexts } = await renderAssessment('Sprain', 'Fracture', 'Cold');
-    await press('2, Fracture');
+    await pressControl('2, Fracture');
 
-    await press(buttonLabel);
+    await pressControl(buttonLabel);
 
     expect(await readTexts()).toEqual(expectedTexts);
   });
@@ -63,7 +63,7 @@ describe('reordering', () => {
   ])('disables %s for "%s"', async (buttonLabel, rowName) => {
     await renderAssessment('Sprain', 'Fracture');
 
-    await press(rowName);
+    await pressControl(rowName);
 
     expect(getButton(buttonLabel)).toBeDisabled();
   });
@@ -72,9 +72,9 @@ describe('reordering', () => {
 describe('Remove problem', () => {
   it('removes nothing before the confirmation', async () => {
     const { readTexts } = await renderAssessment('Sprain');
-    await press('1, Sprain');
+    await pressControl('1, Sprain');
 
-    await press('Remove problem');
+    await pressControl('Remove problem');
 
     expect(screen.getByText('Remove this problem?')).toBeVisible();
     expect(await readTexts()).toEqual(['Sprain']);
@@ -82,11 +82,11 @@ describe('Remove problem', () => {
 
   it('removes a problem whose text is not saved yet', async () => {
     const { readTexts } = await renderAssessment('Sprain', 'Fracture');
-    await press('1, Sprain');
+    await pressControl('1, Sprain');
     await enterText('Problem', 'Ankle sprain');
 
-    await press('Remove problem');
-    await press('Remove problem');
+    await pressControl('Remove problem');
+    await pressControl('Remove problem');
 
     expect(await readTexts()).toEqual(['Fracture']);
   });
@@ -95,7 +95,7 @@ describe('Remove problem', () => {
 describe('a problem whose text is cleared', () => {
   async function clearFirstProblem() {
     const app = await renderAssessment('Sprain', 'Fracture');
-    await press('1, Sprain');
+    await pressControl('1, Sprain');
     for (const text of ['Spr', 'S', ' ']) await enterText('Problem', text);
     return app;
   }
@@ -103,8 +103,8 @@ describe('a problem whose text is cleared', () => {
   it.each(['Done', 'Close'])('is removed after %s and one confirmation', async (buttonLabel) => {
     const { readTexts } = await clearFirstProblem();
 
-    await press(buttonLabel);
-    await press('Remove problem');
+    await pressControl(buttonLabel);
+    await pressControl('Remove problem');
 
     expect(getButton('1, Fracture')).toBeVisible();
     expect(await readTexts()).toEqual(['Fracture']);
@@ -112,9 +112,9 @@ describe('a problem whose text is cleared', () => {
 
   it('has its text again when the removal is canceled', async () => {
     const { readTexts } = await clearFirstProblem();
-    await press('Done');
+    await pressControl('Done');
 
-    await press('Cancel');
+    await pressControl('Cancel');
     await advanceTimers(TEXT_SAVE_DELAY_MS);
 
     expect(getInput('Problem')).toHaveDisplayValue('Sprain');
@@ -134,11 +134,11 @@ describe('a problem whose text is cleared', () => {
 describe('a new problem that is left blank', () => {
   it.each(['Done', 'Close'])('is not stored on %s', async (buttonLabel) => {
     const { readTexts } = await renderAssessment();
-    await press('Add problem');
+    await pressControl('Add problem');
     await enterText('Problem', 'S');
     await enterText('Problem', '');
 
-    await press(buttonLabel);
+    await pressControl(buttonLabel);
 
     expect(screen.getByText('No problems listed yet.')).toBeVisible();
     expect(await readTexts()).toEqual([]);
@@ -147,10 +147,10 @@ describe('a new problem that is left blank', () => {
   it('does not keep its sheet open when writes fail', async () => {
     const { services } = await renderAssessment();
     services.driver.injectFailure('write');
-    await press('Add problem');
+    await pressControl('Add problem');
     await enterText('Problem', ' ');
 
-    await press('Done');
+    await pressControl('Done');
 
     expect(listReachableSheets()).toEqual([]);
   });
@@ -166,9 +166,9 @@ describe('a stored blank problem', () => {
 
   it('is skipped by a move', async () => {
     await renderAssessment('Sprain', ' ', 'Fracture');
-    await press('2, Fracture');
+    await pressControl('2, Fracture');
 
-    await press('Move up');
+    await pressControl('Move up');
 
     expect(screen.getByText('Number 1 of 2')).toBeVisible();
   });
@@ -176,9 +176,9 @@ describe('a stored blank problem', () => {
   it('does not count toward the limit', async () => {
     const { readTexts } = await renderAssessment(' ', ...createTexts(99));
 
-    await press('Add problem');
+    await pressControl('Add problem');
     await enterText('Problem', 'Cold');
-    await press('Done');
+    await pressControl('Done');
 
     expect(await readTexts()).toEqual([...createTexts(99), 'Cold']);
   });

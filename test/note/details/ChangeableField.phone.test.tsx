@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildHistoryEntry } from '../../builders/entries';
 import { parseLocalTime } from '../../builders/time';
 import { DEFAULT_NOW } from '../../fakes/fakeClock';
-import { blurInput, enterText, getButton, getInput, press } from '../../support/actions';
+import { blurInput, enterText, getButton, getInput, pressControl } from '../../support/actions';
 import { renderNote } from '../../support/renderApp';
 
 describe.each([
@@ -32,7 +32,7 @@ describe.each([
     }));
     return renderNote({
       page: 'details',
-      seed: (repository, noteId) =>
+      seedDatabase: (repository, noteId) =>
         repository.editNote(
           noteId,
           { type: 'setFields', patch: { [name]: 'First' } },
@@ -44,9 +44,9 @@ describe.each([
   it('adds a timed entry and keeps the first value', async () => {
     const { readNote } = await renderDetails();
 
-    await press(addLabel);
+    await pressControl(addLabel);
     await enterText(inputLabel, 'Second');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await readNote()).toMatchObject({
       details: { [name]: 'First' },
@@ -56,9 +56,9 @@ describe.each([
 
   it('rejects blank text', async () => {
     await renderDetails();
-    await press(addLabel);
+    await pressControl(addLabel);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert', { name: 'Fill in the required field.' })).toBeVisible();
   });
@@ -80,9 +80,9 @@ describe.each([
   it('edits an entry', async () => {
     const { readNote } = await renderDetails({ '13:30': 'Second' });
 
-    await press(/^13:30/);
+    await pressControl(/^13:30/);
     await enterText(inputLabel, 'Corrected');
-    await press('Save');
+    await pressControl('Save');
 
     expect((await readNote()).historyEntries).toMatchObject([{ [name]: 'Corrected' }]);
   });
@@ -90,9 +90,9 @@ describe.each([
   it('makes the earlier entry current when the latest is deleted', async () => {
     await renderDetails({ '13:30': 'Second', '13:50': 'Third' });
 
-    await press(/^13:50/);
-    await press('Delete entry');
-    await press('Delete entry');
+    await pressControl(/^13:50/);
+    await pressControl('Delete entry');
+    await pressControl('Delete entry');
 
     expect(getButton(`13:30, ${currentLabel}: Second`)).toBeVisible();
   });
@@ -111,12 +111,12 @@ describe.each([
 
   it('resumes a half-entered entry after a force-quit', async () => {
     const app = await renderDetails();
-    await press(addLabel);
+    await pressControl(addLabel);
     await enterText(inputLabel, 'Sec');
 
     await app.relaunch(`${app.notePath}/details`);
-    await press('Resume');
-    await press('Resume at 14:00');
+    await pressControl('Resume');
+    await pressControl('Resume at 14:00');
 
     expect(getInput(inputLabel)).toHaveDisplayValue('Sec');
   });

@@ -1,4 +1,10 @@
-import { blurInput, enterDigits, enterText, press, selectRadio } from '../../support/actions';
+import {
+  blurInput,
+  enterDigits,
+  enterText,
+  pressControl,
+  selectRadio,
+} from '../../support/actions';
 import { renderNote } from '../../support/renderApp';
 import { seedFields } from '../fields/seedFields';
 
@@ -13,7 +19,10 @@ it('stores the sex', async () => {
 });
 
 it('clears the sex when its selected choice is pressed', async () => {
-  const { readNote } = await renderNote({ page: 'details', seed: seedFields({ sex: 'Female' }) });
+  const { readNote } = await renderNote({
+    page: 'details',
+    seedDatabase: seedFields({ sex: 'Female' }),
+  });
 
   await selectRadio('Female');
 
@@ -43,9 +52,9 @@ it.each([
 ])('treats the incident time as entered once it is %s', async (_, digits) => {
   const { readNote } = await renderDetails();
 
-  await press('Incident time, Today 14:00');
+  await pressControl('Incident time, Today 14:00');
   await enterDigits(digits);
-  await press('Set time');
+  await pressControl('Set time');
 
   expect((await readNote()).isIncidentTimeEntered).toBe(true);
 });

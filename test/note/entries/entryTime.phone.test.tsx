@@ -2,27 +2,30 @@ import { screen } from '@testing-library/react-native';
 
 import { parseLocalTime } from '../../builders/time';
 import { createFakeServices } from '../../fakes/fakeServices';
-import { enterDigits, getButton, press } from '../../support/actions';
+import { enterDigits, getButton, pressControl } from '../../support/actions';
 import { renderNote } from '../../support/renderApp';
 
 /** Opens a new set with a heart rate at `openedAt`, in a note that started at `incidentAt`. */
 async function startVitalSet(incidentAt, openedAt) {
   const services = createFakeServices();
   services.clock.setNow(incidentAt);
-  const app = await renderNote({ services, seed: async () => services.clock.setNow(openedAt) });
-  await press('Add vitals');
+  const app = await renderNote({
+    services,
+    seedDatabase: async () => services.clock.setNow(openedAt),
+  });
+  await pressControl('Add vitals');
   await enterDigits('96');
   return app;
 }
 
 async function enterTime(digits) {
-  await press(/^Time, /);
+  await pressControl(/^Time, /);
   await enterDigits(digits);
-  await press('Set time');
+  await pressControl('Set time');
 }
 
 async function saveAndReadTime(app) {
-  await press('Save set');
+  await pressControl('Save set');
   return (await app.readNote()).vitalSets[0].takenAt;
 }
 
@@ -59,7 +62,7 @@ describe('230 keyed at 14:52, with the incident at 14:00', () => {
     const app = await startAfternoonSet();
     await enterTime('230');
 
-    await press('Use 02:30');
+    await pressControl('Use 02:30');
 
     expect(await saveAndReadTime(app)).toBe(parseLocalTime('02:30'));
   });
@@ -68,19 +71,19 @@ describe('230 keyed at 14:52, with the incident at 14:00', () => {
     const app = await startAfternoonSet();
     await enterTime('230');
 
-    await press('Change time');
+    await pressControl('Change time');
     await enterDigits('1430');
-    await press('Set time');
+    await pressControl('Set time');
 
     expect(await saveAndReadTime(app)).toBe(parseLocalTime('14:30'));
   });
 
   it('needs the confirmation also when the sheet is closed', async () => {
     await startAfternoonSet();
-    await press(/^Time, /);
+    await pressControl(/^Time, /);
     await enterDigits('230');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(getButton('Use 02:30')).toBeVisible();
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterDigits, getButton, getRadio, press, selectRadio } from '../../support/actions';
+import { enterDigits, getButton, getRadio, pressControl, selectRadio } from '../../support/actions';
 import { renderNote } from '../../support/renderApp';
 import { seedFields } from '../fields/seedFields';
 
@@ -45,7 +45,10 @@ describe('a change of urgency', () => {
   const ROW_NAME = /^14:30, Urgency: Emergent/;
 
   async function changeUrgency() {
-    const app = await renderNote({ page: 'evacuation', seed: seedFields({ urgency: 'Urgent' }) });
+    const app = await renderNote({
+      page: 'evacuation',
+      seedDatabase: seedFields({ urgency: 'Urgent' }),
+    });
     await app.advanceMinutes(30);
     await selectRadio('Emergent');
     return app;
@@ -60,22 +63,22 @@ describe('a change of urgency', () => {
 
   it('has an editable time', async () => {
     await changeUrgency();
-    await press(ROW_NAME);
+    await pressControl(ROW_NAME);
 
-    await press('Time, 14:30');
+    await pressControl('Time, 14:30');
     await enterDigits('1420');
-    await press('Set time');
-    await press('Save');
+    await pressControl('Set time');
+    await pressControl('Save');
 
     expect(screen.getByText('Since 14:20')).toBeVisible();
   });
 
   it('is deleted without a change to the current urgency', async () => {
     const { readNote } = await changeUrgency();
-    await press(ROW_NAME);
+    await pressControl(ROW_NAME);
 
-    await press('Delete entry');
-    await press('Delete entry');
+    await pressControl('Delete entry');
+    await pressControl('Delete entry');
 
     expect(await readNote()).toMatchObject({
       evacuation: { urgency: 'Emergent' },

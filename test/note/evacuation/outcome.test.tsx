@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { strings } from '../../../src/i18n/en';
 import { parseLocalTime } from '../../builders/time';
 import { DEFAULT_NOW } from '../../fakes/fakeClock';
-import { blurInput, enterDigits, enterText, press, selectRadio } from '../../support/actions';
+import {
+  blurInput,
+  enterDigits,
+  enterText,
+  pressControl,
+  selectRadio,
+} from '../../support/actions';
 import { renderNote } from '../../support/renderApp';
 import { seedFields } from '../fields/seedFields';
 
@@ -11,7 +17,7 @@ const DECLINED_AT = parseLocalTime('13:20');
 const DECLINED = { outcome: 'Declined', outcomeAt: DECLINED_AT } as const;
 
 async function renderOutcome(fields = {}) {
-  const { readNote } = await renderNote({ page: 'evacuation', seed: seedFields(fields) });
+  const { readNote } = await renderNote({ page: 'evacuation', seedDatabase: seedFields(fields) });
   return { readEvacuation: async () => (await readNote()).evacuation };
 }
 
@@ -40,9 +46,9 @@ it('stores who received the patient', async () => {
 it('asks to confirm an outcome time with a large gap', async () => {
   await renderOutcome(DECLINED);
 
-  await press('Outcome time, Today 13:20');
+  await pressControl('Outcome time, Today 13:20');
   await enterDigits('120');
-  await press('Set time');
+  await pressControl('Set time');
 
   expect(screen.getByText('12 h 00 min earlier than 13:20.')).toBeVisible();
 });
@@ -50,7 +56,7 @@ it('asks to confirm an outcome time with a large gap', async () => {
 it('offers no way to clear the time of an outcome', async () => {
   await renderOutcome(DECLINED);
 
-  await press('Outcome time, Today 13:20');
+  await pressControl('Outcome time, Today 13:20');
 
   expect(screen.queryByRole('button', { name: strings.time.clear })).toBeNull();
 });
@@ -63,7 +69,7 @@ describe('replacing an outcome', () => {
     const { readEvacuation } = await renderOutcome(DECLINED);
     await selectRadio('Handed over');
 
-    await press(buttonLabel);
+    await pressControl(buttonLabel);
 
     expect(await readEvacuation()).toMatchObject({ outcome: 'HandedOver', outcomeAt });
   });
@@ -72,9 +78,9 @@ describe('replacing an outcome', () => {
     const { readEvacuation } = await renderOutcome(DECLINED);
     await selectRadio('Handed over');
 
-    await press('Enter another time');
+    await pressControl('Enter another time');
     await enterDigits('1345');
-    await press('Set time');
+    await pressControl('Set time');
 
     expect(await readEvacuation()).toMatchObject({
       outcome: 'HandedOver',
@@ -86,7 +92,7 @@ describe('replacing an outcome', () => {
     const { readEvacuation } = await renderOutcome(DECLINED);
     await selectRadio('Handed over');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(await readEvacuation()).toMatchObject(DECLINED);
   });
@@ -105,20 +111,20 @@ describe('an earlier outcome', () => {
   const ROW_NAME = '13:20, Earlier outcome: Declined care or evacuation';
 
   async function renderEarlierOutcome() {
-    const app = await renderNote({ page: 'evacuation', seed: seedFields(DECLINED) });
+    const app = await renderNote({ page: 'evacuation', seedDatabase: seedFields(DECLINED) });
     await selectRadio('Handed over');
-    await press('Use the current time');
+    await pressControl('Use the current time');
     return app;
   }
 
   it('takes another time', async () => {
     const { readNote } = await renderEarlierOutcome();
 
-    await press(ROW_NAME);
-    await press('Time, 13:20');
+    await pressControl(ROW_NAME);
+    await pressControl('Time, 13:20');
     await enterDigits('1310');
-    await press('Set time');
-    await press('Save');
+    await pressControl('Set time');
+    await pressControl('Save');
 
     expect((await readNote()).historyEntries).toMatchObject([
       { outcome: 'Declined', at: parseLocalTime('13:10') },
@@ -128,9 +134,9 @@ describe('an earlier outcome', () => {
   it('can be deleted', async () => {
     const { readNote } = await renderEarlierOutcome();
 
-    await press(ROW_NAME);
-    await press('Delete entry');
-    await press('Delete entry');
+    await pressControl(ROW_NAME);
+    await pressControl('Delete entry');
+    await pressControl('Delete entry');
 
     expect(await readNote()).toMatchObject({
       historyEntries: [],
@@ -144,7 +150,7 @@ describe('clearing an outcome', () => {
     const { readEvacuation } = await renderOutcome(DECLINED);
     await selectRadio('Declined care or evacuation');
 
-    await press('Clear outcome');
+    await pressControl('Clear outcome');
 
     expect(await readEvacuation()).toMatchObject({ outcome: null, outcomeAt: null });
   });
@@ -153,7 +159,7 @@ describe('clearing an outcome', () => {
     const { readEvacuation } = await renderOutcome(DECLINED);
     await selectRadio('Declined care or evacuation');
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(await readEvacuation()).toMatchObject(DECLINED);
   });

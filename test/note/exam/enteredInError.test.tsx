@@ -1,7 +1,7 @@
 import { buildHistoryEntry } from '../../builders/entries';
 import { parseLocalTime } from '../../builders/time';
 import { DEFAULT_NOW } from '../../fakes/fakeClock';
-import { blurInput, enterText, getButton, press, selectRadio } from '../../support/actions';
+import { blurInput, enterText, getButton, pressControl, selectRadio } from '../../support/actions';
 import { renderExam, renderLegFinding } from './renderExam';
 
 const FIRST_NOTED_AT = parseLocalTime('13:20');
@@ -44,7 +44,7 @@ describe('a restored finding', () => {
     const { readFindingTime } = await renderRestoredFinding();
     await enterFinding('Open knee');
 
-    await press('Keep 13:20');
+    await pressControl('Keep 13:20');
     await enterFinding('Open knee, bleeding');
 
     expect(await readFindingTime()).toBe(FIRST_NOTED_AT);
@@ -62,7 +62,7 @@ describe('a pending recheck', () => {
     );
 
     await selectRadio('Left leg: No findings');
-    await press(/^Entered in error/);
+    await pressControl(/^Entered in error/);
 
     expect((await readNote()).pendingEntries).toMatchObject([{ record: { region: 'chest' } }]);
   });

@@ -10,7 +10,7 @@ import {
   getButton,
   getInput,
   getRadio,
-  press,
+  pressControl,
   queryButton,
   selectRadio,
 } from '../../support/actions';
@@ -49,9 +49,9 @@ describe('a first finding', () => {
   it('takes another time', async () => {
     const { readNote } = await renderLegFinding();
 
-    await press('Left leg time, 13:20');
+    await pressControl('Left leg time, 13:20');
     await enterDigits('1310');
-    await press('Set time');
+    await pressControl('Set time');
 
     expect((await readNote()).exam.leftLeg.notedAt).toBe(parseLocalTime('13:10'));
   });
@@ -65,9 +65,9 @@ describe('a first finding', () => {
   it('can be corrected after a recheck', async () => {
     await renderLegFinding([RECHECK]);
 
-    await press('13:20, Open shin');
+    await pressControl('13:20, Open shin');
     await enterText('Left leg findings', 'Open knee');
-    await press('Done');
+    await pressControl('Done');
 
     expect(getButton('13:20, Open knee')).toBeVisible();
   });
@@ -94,7 +94,7 @@ describe('leaving Findings', () => {
     await renderLegFinding();
 
     await selectRadio('Left leg: No findings');
-    await press('Close');
+    await pressControl('Close');
 
     expect(getRadio('Left leg: Findings')).toBeChecked();
   });
@@ -103,7 +103,7 @@ describe('leaving Findings', () => {
     const { readNote } = await renderLegFinding();
 
     await selectRadio('Left leg: No findings');
-    await press(/^Resolved/);
+    await pressControl(/^Resolved/);
 
     expect(await readNote()).toMatchObject({
       exam: { leftLeg: { state: 'NoFindings' } },
@@ -115,7 +115,7 @@ describe('leaving Findings', () => {
     const { readNote } = await renderLegFinding();
 
     await selectRadio('Left leg: Not examined');
-    await press(/^Entered in error/);
+    await pressControl(/^Entered in error/);
 
     expect(await readNote()).toMatchObject({
       exam: { leftLeg: { state: 'NotExamined' } },
@@ -126,7 +126,7 @@ describe('leaving Findings', () => {
   it('as Entered in error keeps the text for switching back', async () => {
     await renderLegFinding();
     await selectRadio('Left leg: No findings');
-    await press(/^Entered in error/);
+    await pressControl(/^Entered in error/);
     await advanceTimers(CHOICE_REPEAT_INTERVAL_MS);
 
     await selectRadio('Left leg: Findings');
@@ -148,7 +148,7 @@ describe('a resolved region', () => {
     await renderLegFinding([RESOLUTION]);
 
     await selectRadio('Left leg: Findings');
-    await press('Close');
+    await pressControl('Close');
 
     expect(getRadio('Left leg: No findings')).toBeChecked();
   });
@@ -158,7 +158,7 @@ describe('a resolved region', () => {
 
     await selectRadio('Left leg: Findings');
     await enterText('Findings now', 'Bleeding again');
-    await press('Save');
+    await pressControl('Save');
 
     expect(getRadio('Left leg: Findings')).toBeChecked();
     expect(getButton('14:00, Bleeding again')).toBeVisible();
@@ -166,22 +166,22 @@ describe('a resolved region', () => {
 
   it('takes another time for its resolution', async () => {
     await renderLegFinding([RESOLUTION]);
-    await press('13:50, Resolved');
+    await pressControl('13:50, Resolved');
 
-    await press('Time, 13:50');
+    await pressControl('Time, 13:50');
     await enterDigits('1345');
-    await press('Set time');
-    await press('Save');
+    await pressControl('Set time');
+    await pressControl('Save');
 
     expect(getButton('13:45, Resolved')).toBeVisible();
   });
 
   it('returns to Findings when its resolution is deleted', async () => {
     await renderLegFinding([RESOLUTION]);
-    await press('13:50, Resolved');
+    await pressControl('13:50, Resolved');
 
-    await press('Delete entry');
-    await press('Delete entry');
+    await pressControl('Delete entry');
+    await pressControl('Delete entry');
 
     expect(getRadio('Left leg: Findings')).toBeChecked();
   });

@@ -4,7 +4,7 @@ import {
   enterText,
   getButton,
   getRadio,
-  press,
+  pressControl,
   queryButton,
   selectRadio,
 } from '../../support/actions';
@@ -24,7 +24,7 @@ describe('"Mark rest no findings"', () => {
   it('skips regions that could not be examined', async () => {
     const { readNote } = await renderUnableRegions();
 
-    await press('Mark rest no findings');
+    await pressControl('Mark rest no findings');
 
     expect(listRegionsInState((await readNote()).exam, 'UnableToExamine')).toEqual([
       'upperBack',
@@ -35,28 +35,28 @@ describe('"Mark rest no findings"', () => {
   it('is undone for only the regions that it marked', async () => {
     const { readNote } = await renderExam();
     await selectRadio('Head: No findings');
-    await press('Mark rest no findings');
+    await pressControl('Mark rest no findings');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(listRegionsInState((await readNote()).exam, 'NoFindings')).toEqual(['head']);
   });
 
   it('offers Undo once', async () => {
     await renderExam();
-    await press('Mark rest no findings');
+    await pressControl('Mark rest no findings');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(queryButton('Undo')).toBeNull();
   });
 
   it('keeps findings that were entered before Undo', async () => {
     await renderExam();
-    await press('Mark rest no findings');
+    await pressControl('Mark rest no findings');
     await selectRadio('Chest: Findings');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(getRadio('Chest: Findings')).toBeChecked();
   });
@@ -67,18 +67,18 @@ describe('"Mark rest unable to examine"', () => {
     const { readNote } = await renderExam();
     await selectRadio('Head: No findings');
 
-    await press('Mark rest unable to examine');
-    await press('Done');
+    await pressControl('Mark rest unable to examine');
+    await pressControl('Done');
 
     expect(listRegionsInState((await readNote()).exam, 'UnableToExamine')).toHaveLength(12);
   });
 
   it('stores the reason for each region when its sheet is closed', async () => {
     const { readNote } = await renderExam();
-    await press('Mark rest unable to examine');
+    await pressControl('Mark rest unable to examine');
 
     await enterText('Reason', 'Declined');
-    await press('Close');
+    await pressControl('Close');
     await advanceTimers(TEXT_SAVE_DELAY_MS);
 
     const reasons = Object.values((await readNote()).exam).map(({ unableReason }) => unableReason);
@@ -88,9 +88,9 @@ describe('"Mark rest unable to examine"', () => {
   it('leaves the reason of regions that were marked earlier', async () => {
     await renderUnableRegions();
 
-    await press('Mark rest unable to examine');
+    await pressControl('Mark rest unable to examine');
     await enterText('Reason', 'CPR');
-    await press('Done');
+    await pressControl('Done');
 
     expect(getButton('Unable to examine 2 regions, On a litter')).toBeVisible();
     expect(getButton('Unable to examine 11 regions, CPR')).toBeVisible();
@@ -99,19 +99,19 @@ describe('"Mark rest unable to examine"', () => {
   it('has a reason that can be edited later', async () => {
     await renderUnableRegions();
 
-    await press('Unable to examine 2 regions, On a litter');
+    await pressControl('Unable to examine 2 regions, On a litter');
     await enterText('Reason', 'In a wrap');
-    await press('Done');
+    await pressControl('Done');
 
     expect(getButton('Unable to examine 2 regions, In a wrap')).toBeVisible();
   });
 
   it('can be undone', async () => {
     const { readNote } = await renderExam();
-    await press('Mark rest unable to examine');
-    await press('Done');
+    await pressControl('Mark rest unable to examine');
+    await pressControl('Done');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(listRegionsInState((await readNote()).exam, 'NotExamined')).toHaveLength(13);
   });

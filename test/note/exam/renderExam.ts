@@ -11,7 +11,7 @@ export const RESOLUTION = { kind: 'resolution', at: parseLocalTime('13:50') } as
 export function renderExam(...edits: NoteEdit[]): Promise<NoteApp> {
   return renderNote({
     page: 'exam',
-    seed: async (repository, noteId) => {
+    seedDatabase: async (repository, noteId) => {
       for (const edit of edits) await repository.editNote(noteId, edit);
     },
   });

@@ -1,14 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
 import { seedFields } from './seedFields';
-import { enterDigits, getButton, press, pressElement, selectRadio } from '../../support/actions';
+import {
+  enterDigits,
+  getButton,
+  pressControl,
+  pressElement,
+  selectRadio,
+} from '../../support/actions';
 import { renderNote } from '../../support/renderApp';
 
 const SAVED_WEIGHT = { value: 180, unit: 'lb' } as const;
 
 async function openNumberSheet(label, fields = {}) {
-  const { readNote } = await renderNote({ page: 'details', seed: seedFields(fields) });
-  await press(new RegExp(`^${label},`));
+  const { readNote } = await renderNote({ page: 'details', seedDatabase: seedFields(fields) });
+  await pressControl(new RegExp(`^${label},`));
   return { readDetails: async () => (await readNote()).details };
 }
 
@@ -22,7 +28,7 @@ it.each([
   await enterDigits(digits);
   await selectRadio(unitLabel);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(getButton(expectedName)).toBeVisible();
 });
@@ -34,7 +40,7 @@ it.each([
   const { readDetails } = await openNumberSheet(label);
   await enterDigits(digits);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert', { name: expectedMessage })).toBeVisible();
   expect(await readDetails()).toMatchObject({ age: null, weight: null });
@@ -44,7 +50,7 @@ it('replaces a saved number with the first digit', async () => {
   const { readDetails } = await openNumberSheet('Age', { age: { value: 3, unit: 'years' } });
 
   await enterDigits('4');
-  await press('Save');
+  await pressControl('Save');
 
   expect((await readDetails()).age).toEqual({ value: 4, unit: 'years' });
 });
@@ -52,8 +58,8 @@ it('replaces a saved number with the first digit', async () => {
 it('clears a saved number that is deleted and saved', async () => {
   const { readDetails } = await openNumberSheet('Weight', { weight: SAVED_WEIGHT });
 
-  await press('Delete digit');
-  await press('Save');
+  await pressControl('Delete digit');
+  await pressControl('Save');
 
   expect((await readDetails()).weight).toBeNull();
 });
@@ -67,7 +73,7 @@ describe('a keyed number', () => {
   }
 
   it.each([
-    ['Close', () => press('Close')],
+    ['Close', () => pressControl('Close')],
     [
       'the scrim',
       () => pressElement(screen.getByTestId('sheet-scrim', { includeHiddenElements: true })),
@@ -83,7 +89,7 @@ describe('a keyed number', () => {
   it('keeps the sheet open on Close if it is invalid', async () => {
     await enterWeight('700');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByRole('alert', { name: 'Weight in kg must be 0.5 to 500.' })).toBeVisible();
   });
@@ -91,7 +97,7 @@ describe('a keyed number', () => {
   it('is dropped by Cancel', async () => {
     await enterWeight('61');
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(getButton('Weight, Not set')).toBeVisible();
   });
@@ -107,7 +113,7 @@ describe('choosing another unit for a saved number', () => {
   it('requires the number to be keyed again', async () => {
     const { readDetails } = await selectKilograms();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert', { name: 'Enter the number in this unit.' })).toBeVisible();
     expect((await readDetails()).weight).toEqual(SAVED_WEIGHT);
@@ -117,7 +123,7 @@ describe('choosing another unit for a saved number', () => {
     const { readDetails } = await selectKilograms();
 
     await enterDigits('82');
-    await press('Save');
+    await pressControl('Save');
 
     expect((await readDetails()).weight).toEqual({ value: 82, unit: 'kg' });
   });
@@ -125,7 +131,7 @@ describe('choosing another unit for a saved number', () => {
   it('keeps the saved number when the sheet is closed', async () => {
     await selectKilograms();
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(getButton('Weight, 180 lb')).toBeVisible();
   });

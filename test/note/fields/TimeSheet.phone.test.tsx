@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { parseLocalTime } from '../../builders/time';
 import { DEFAULT_NOW } from '../../fakes/fakeClock';
-import { enterDigits, getButton, press } from '../../support/actions';
+import { enterDigits, getButton, pressControl } from '../../support/actions';
 import { renderNote } from '../../support/renderApp';
 
 const STORED_ONSET = parseLocalTime('09:30');
@@ -10,12 +10,12 @@ const STORED_ONSET = parseLocalTime('09:30');
 async function openOnsetSheet(adjustClock?) {
   const app = await renderNote({
     page: 'subjective',
-    async seed(repository, noteId, { clock }) {
+    async seedDatabase(repository, noteId, { clock }) {
       await repository.editNote(noteId, { type: 'setFields', patch: { onsetAt: STORED_ONSET } });
       adjustClock?.(clock);
     },
   });
-  await press(/^Onset/);
+  await pressControl(/^Onset/);
   return app;
 }
 
@@ -44,8 +44,8 @@ it.each([
 ])('stores the keys %j as %s', async (keyNames, expectedTime) => {
   const app = await openOnsetSheet();
 
-  for (const keyName of keyNames) await press(keyName);
-  await press('Set time');
+  for (const keyName of keyNames) await pressControl(keyName);
+  await pressControl('Set time');
 
   expect(await readOnset(app)).toBe(Date.parse(`${expectedTime}-07:00`));
 });
@@ -58,7 +58,7 @@ it.each([
   const app = await openOnsetSheet();
 
   await enterDigits(digits);
-  await press('Set time');
+  await pressControl('Set time');
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   expect(await readOnset(app)).toBe(STORED_ONSET);
@@ -68,7 +68,7 @@ it('stores a keyed time when it is closed', async () => {
   const app = await openOnsetSheet();
   await enterDigits('1200');
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(await readOnset(app)).toBe(parseLocalTime('12:00'));
 });
@@ -77,16 +77,16 @@ it('stays open with its message when it is closed with an invalid time', async (
   await openOnsetSheet();
   await enterDigits('12');
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter hours and minutes, 0000 to 2359.');
 });
 
 it('leaves a blank time blank when it is closed without input', async () => {
   await renderNote({ page: 'subjective' });
-  await press('Onset, Not set');
+  await pressControl('Onset, Not set');
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(getButton('Onset, Not set')).toBeVisible();
 });
@@ -95,7 +95,7 @@ it('asks for no confirmation of a time that is not a time of care', async () => 
   const app = await openOnsetSheet();
   await enterDigits('0100');
 
-  await press('Set time');
+  await pressControl('Set time');
 
   expect(await readOnset(app)).toBe(parseLocalTime('01:00'));
 });
@@ -104,7 +104,7 @@ it('drops a keyed time on Cancel', async () => {
   const app = await openOnsetSheet();
   await enterDigits('1200');
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(await readOnset(app)).toBe(STORED_ONSET);
 });
@@ -112,7 +112,7 @@ it('drops a keyed time on Cancel', async () => {
 it('clears an optional time', async () => {
   const app = await openOnsetSheet();
 
-  await press('Clear time');
+  await pressControl('Clear time');
 
   expect(getButton('Onset, Not set')).toBeVisible();
   expect(await readOnset(app)).toBeNull();
@@ -124,7 +124,7 @@ it('takes a time in the offset of the note, and shows it by the clock of the pho
   await enterDigits('1400');
   expect(screen.getByText('By this phone’s clock: 13:00.')).toBeVisible();
 
-  await press('Set time');
+  await pressControl('Set time');
   expect(await readOnset(app)).toBe(DEFAULT_NOW);
 });
 
@@ -139,7 +139,7 @@ it('says that the clock of the phone is earlier than the newest entry', async ()
 it('accepts an unchanged time that is in the future after the clock was set back', async () => {
   await openOnsetSheet((clock) => clock.setNow(STORED_ONSET - 3_600_000));
 
-  await press('Set time');
+  await pressControl('Set time');
 
   expect(getButton('Onset, Today 09:30')).toBeVisible();
   expect(screen.queryByText('Could not save, try again')).toBeNull();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fillAndCompleteNote } from '../../builders/completedNote';
 import { fillRequiredFields } from '../../builders/storedNote';
-import { blurInput, enterText, getInput, press } from '../../support/actions';
+import { blurInput, enterText, getInput, pressControl } from '../../support/actions';
 import { listAnnouncements, setAppState } from '../../support/device';
 import { openHandoff, openSection, shareHandoff } from '../../support/flows';
 import { renderNote } from '../../support/renderApp';
@@ -12,8 +12,8 @@ describe('typed text', () => {
   it.each([
     ['on blur', () => blurInput('Allergies')],
     ['within 500 ms', () => advanceTimers(500)],
-    ['on Back', () => press('Back')],
-    ['on opening the next section', () => press('Next: Vitals')],
+    ['on Back', () => pressControl('Back')],
+    ['on opening the next section', () => pressControl('Next: Vitals')],
     ['when the app enters the background', () => setAppState('background')],
     ['when the app switcher opens', () => setAppState('inactive')],
   ])('is saved %s', async (_, triggerSave) => {
@@ -36,7 +36,7 @@ describe('typed text', () => {
   });
 
   it('does not mark a Complete note as edited if it is typed and then reverted', async () => {
-    const app = await renderNote({ page: 'subjective', seed: fillAndCompleteNote });
+    const app = await renderNote({ page: 'subjective', seedDatabase: fillAndCompleteNote });
 
     await enterText('Allergies', 'p');
     await enterText('Allergies', '');
@@ -45,14 +45,14 @@ describe('typed text', () => {
     expect((await app.readNote()).amendments).toEqual([]);
   });
 
-  it('makes one amendment for each visit to a field of a Complete note', async () => {
-    const app = await renderNote({ page: 'subjective', seed: fillAndCompleteNote });
+  it('makes one amendment for each edit session in a field of a Complete note', async () => {
+    const app = await renderNote({ page: 'subjective', seedDatabase: fillAndCompleteNote });
 
-    for (const visitTexts of [
+    for (const sessionTexts of [
       ['Be', 'Bees'],
       ['Bees, n', 'Bees, nuts'],
     ]) {
-      for (const text of visitTexts) {
+      for (const text of sessionTexts) {
         await enterText('Allergies', text);
         await advanceTimers(500);
       }
@@ -80,20 +80,20 @@ describe('typed text', () => {
 
 describe('text whose save failed', () => {
   /** Ends on the overview. Writes fail until the test clears the failure. */
-  async function leaveFailedAllergies() {
-    const app = await renderNote({ seed: fillRequiredFields });
+  async function exitAfterFailedAllergyWrite() {
+    const app = await renderNote({ seedDatabase: fillRequiredFields });
     await openSection('Subjective');
     app.services.driver.injectFailure('write');
     await enterText('Allergies', 'penicillin');
-    await press('Back');
+    await pressControl('Back');
     return app;
   }
 
   it('is still in its field after leaving the note and returning', async () => {
-    await leaveFailedAllergies();
+    await exitAfterFailedAllergyWrite();
 
-    await press('Back');
-    await press(/^Patient 1/);
+    await pressControl('Back');
+    await pressControl(/^Patient 1/);
     await openSection('Subjective');
 
     expect(getInput('Allergies')).toHaveDisplayValue('penicillin');
@@ -101,11 +101,11 @@ describe('text whose save failed', () => {
 
   it.each([
     ['the next section', () => openSection('Plan')],
-    ['a sheet', () => press('Add vitals')],
-    ['the notes list', () => press('Back')],
-    ['Settings', () => press('Back').then(() => press('Settings'))],
+    ['a sheet', () => pressControl('Add vitals')],
+    ['the notes list', () => pressControl('Back')],
+    ['Settings', () => pressControl('Back').then(() => pressControl('Settings'))],
   ])('has one pinned notice on %s', async (_name, navigate) => {
-    await leaveFailedAllergies();
+    await exitAfterFailedAllergyWrite();
 
     await navigate();
 
@@ -113,27 +113,27 @@ describe('text whose save failed', () => {
   });
 
   it('is saved with the next write once storage has recovered', async () => {
-    const app = await leaveFailedAllergies();
+    const app = await exitAfterFailedAllergyWrite();
     await openSection('Evacuation');
     app.services.driver.clearFailures();
 
-    await press('Urgent', 'radio');
+    await pressControl('Urgent', 'radio');
 
     expect((await app.readNote()).subjective.allergies).toBe('penicillin');
   });
 
   it('is saved by Retry on the overview', async () => {
-    const app = await leaveFailedAllergies();
+    const app = await exitAfterFailedAllergyWrite();
     app.services.driver.clearFailures();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect((await app.readNote()).subjective.allergies).toBe('penicillin');
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('is in the shared text, which says that it is not saved', async () => {
-    const app = await leaveFailedAllergies();
+    const app = await exitAfterFailedAllergyWrite();
 
     await openHandoff();
 
@@ -141,10 +141,10 @@ describe('text whose save failed', () => {
   });
 
   it('is saved before the note is completed', async () => {
-    const app = await leaveFailedAllergies();
+    const app = await exitAfterFailedAllergyWrite();
     app.services.driver.clearFailures();
 
-    await press('Mark complete');
+    await pressControl('Mark complete');
 
     expect(await app.readNote()).toMatchObject({
       status: 'Complete',
@@ -154,7 +154,7 @@ describe('text whose save failed', () => {
   });
 
   it('is saved before the handoff is shared', async () => {
-    const app = await leaveFailedAllergies();
+    const app = await exitAfterFailedAllergyWrite();
     await openHandoff();
     app.services.driver.clearFailures();
 

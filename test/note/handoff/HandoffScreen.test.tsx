@@ -5,7 +5,7 @@ import { buildVitalSet } from '../../builders/entries';
 import { seedInterventions, seedVitalSets } from '../../builders/storedEntries';
 import { parseLocalTime } from '../../builders/time';
 import { createFakeServices } from '../../fakes/fakeServices';
-import { press, renderAllListRows } from '../../support/actions';
+import { pressControl, renderAllListRows } from '../../support/actions';
 import { renderNote } from '../../support/renderApp';
 import { advanceTimers } from '../../support/time';
 import { listTexts } from '../../ui/listTexts';
@@ -17,7 +17,7 @@ const renderHandoff = (options) => renderNote({ page: 'handoff', ...options });
 it('opens on the full note, also after a report was given', async () => {
   const checkpoint = { id: 'first', at: parseLocalTime('14:00'), changes: [] };
   await renderHandoff({
-    seed: (repository, noteId) =>
+    seedDatabase: (repository, noteId) =>
       repository.editNote(noteId, { type: 'addCheckpoint', checkpoint }),
   });
 
@@ -27,13 +27,15 @@ it('opens on the full note, also after a report was given', async () => {
 it.each(['Full note', 'Timeline'])('marks a draft on the %s tab', async (tabName) => {
   await renderHandoff();
 
-  await press(tabName, 'tab');
+  await pressControl(tabName, 'tab');
 
   expect(screen.getByText('Draft, not marked complete')).toBeVisible();
 });
 
 it('splits the vitals into tables, oldest first, and keeps the latest sets together', async () => {
-  await renderHandoff({ seed: seedVitalSets({ hr: 0 }, { rr: 16 }, { hr: 82 }, { hr: 83 }) });
+  await renderHandoff({
+    seedDatabase: seedVitalSets({ hr: 0 }, { rr: 16 }, { hr: 82 }, { hr: 83 }),
+  });
   await renderAllListRows();
 
   expect(screen.getAllByLabelText(/^HR,/).map(({ props }) => props['aria-label'])).toEqual([
@@ -48,13 +50,17 @@ it('mounts only the first tables of a note with many sets', async () => {
     entry: buildVitalSet({ hr: 80 }),
   }));
 
-  await renderHandoff({ seed: (repository, noteId) => repository.editNote(noteId, ...edits) });
+  await renderHandoff({
+    seedDatabase: (repository, noteId) => repository.editNote(noteId, ...edits),
+  });
 
   expect(screen.getAllByLabelText(/^HR,/).length).toBeLessThan(10);
 });
 
 it('advances the elapsed time of an Ongoing entry', async () => {
-  const { advanceMinutes } = await renderHandoff({ seed: seedInterventions({ isOngoing: true }) });
+  const { advanceMinutes } = await renderHandoff({
+    seedDatabase: seedInterventions({ isOngoing: true }),
+  });
 
   await advanceMinutes(5);
 
@@ -63,10 +69,13 @@ it('advances the elapsed time of an Ongoing entry', async () => {
 
 it('shows the timeline with a heading at each change of day', async () => {
   await renderHandoff({
-    seed: seedInterventions({ at: parseLocalTime('23:50', 9) }, { at: parseLocalTime('00:10') }),
+    seedDatabase: seedInterventions(
+      { at: parseLocalTime('23:50', 9) },
+      { at: parseLocalTime('00:10') },
+    ),
   });
 
-  await press('Timeline', 'tab');
+  await pressControl('Timeline', 'tab');
 
   expect(listTexts(/^\d\d:\d\d$|2027$/)).toEqual([
     'Sat 9 Jan 2027',
@@ -81,7 +90,7 @@ describe('the wake lock', () => {
   it('is held on every tab', async () => {
     const { services } = await renderHandoff();
 
-    await press('Radio', 'tab');
+    await pressControl('Radio', 'tab');
 
     expect(services.getWakeLockCount()).toBe(1);
   });
@@ -89,7 +98,7 @@ describe('the wake lock', () => {
   it('is released when the screen closes', async () => {
     const { services } = await renderHandoff();
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(services.getWakeLockCount()).toBe(0);
   });
@@ -101,9 +110,9 @@ describe('Share as text', () => {
     ['Timeline', 'TIMELINE'],
   ])('shares the %s tab under the title %s', async (tabName, expectedTitle) => {
     const { services } = await renderHandoff();
-    await press(tabName, 'tab');
+    await pressControl(tabName, 'tab');
 
-    await press('Share as text');
+    await pressControl('Share as text');
 
     expect(services.share.messages.map((text) => text.split('\n')[0])).toEqual([expectedTitle]);
   });
@@ -112,16 +121,16 @@ describe('Share as text', () => {
     const { services } = await renderHandoff();
     services.share.injectFailure();
 
-    await press('Share as text');
+    await pressControl('Share as text');
 
     expect(screen.getByRole('alert', { name: SHARE_FAILURE })).toBeVisible();
   });
 
   it('shares the displayed note when the database cannot be read', async () => {
-    const { services } = await renderHandoff({ seed: seedVitalSets({ hr: 143 }) });
+    const { services } = await renderHandoff({ seedDatabase: seedVitalSets({ hr: 143 }) });
     services.driver.injectFailure('read');
 
-    await press('Share as text');
+    await pressControl('Share as text');
 
     expect(services.share.messages).toEqual([expect.stringContaining('14:00 | 143')]);
   });
@@ -129,8 +138,8 @@ describe('Share as text', () => {
   it('opens one share sheet on a double tap', async () => {
     const { services } = await renderHandoff();
 
-    await press('Share as text');
-    await press('Share as text');
+    await pressControl('Share as text');
+    await pressControl('Share as text');
 
     expect(services.share.messages).toHaveLength(1);
   });
@@ -138,10 +147,10 @@ describe('Share as text', () => {
   it('works again after a share that never settles', async () => {
     const shareText = jest.fn(() => new Promise(() => {}));
     await renderHandoff({ services: { ...createFakeServices(), shareText } });
-    await press('Share as text');
+    await pressControl('Share as text');
 
     await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
-    await press('Share as text');
+    await pressControl('Share as text');
 
     expect(shareText).toHaveBeenCalledTimes(2);
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillAndCompleteNote } from '../../builders/completedNote';
-import { blurInput, enterText, press, renderAllListRows } from '../../support/actions';
+import { blurInput, enterText, pressControl, renderAllListRows } from '../../support/actions';
 import { openHandoff } from '../../support/flows';
 import { renderNote } from '../../support/renderApp';
 
@@ -32,7 +32,7 @@ describe('after a save fails', () => {
   it('shares the value, and that it is not saved', async () => {
     const { services } = await renderWithFailedSave();
 
-    await press('Share as text');
+    await pressControl('Share as text');
 
     expect(services.share.messages[0].split('\n')).toEqual(
       expect.arrayContaining([NOT_SAVED, 'Allergies: Sulfa']),
@@ -43,17 +43,17 @@ describe('after a save fails', () => {
     const { services } = await renderWithFailedSave();
     services.driver.clearFailures();
 
-    await press('Share as text');
+    await pressControl('Share as text');
 
     expect(services.share.messages[0]).not.toContain(NOT_SAVED);
   });
 });
 
 it('states an edit after completion on the Timeline tab', async () => {
-  await renderNote({ page: 'subjective', seed: fillAndCompleteNote });
+  await renderNote({ page: 'subjective', seedDatabase: fillAndCompleteNote });
   await enterAllergyAndOpenHandoff();
 
-  await press('Timeline', 'tab');
+  await pressControl('Timeline', 'tab');
 
   expect(screen.getByText(/^Edited after completion/)).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { press, renderAllListRows } from '../../support/actions';
+import { pressControl, renderAllListRows } from '../../support/actions';
 import { renderNote } from '../../support/renderApp';
 import { listTexts } from '../../ui/listTexts';
 import { createMarkedNote } from './markedNote';
@@ -14,9 +14,9 @@ describe.each([
   async function renderTab() {
     const app = await renderNote({
       page: 'handoff',
-      seed: (repository, noteId) => repository.editNote(noteId, ...edits),
+      seedDatabase: (repository, noteId) => repository.editNote(noteId, ...edits),
     });
-    await press(tabName, 'tab');
+    await pressControl(tabName, 'tab');
     return app;
   }
 
@@ -30,7 +30,7 @@ describe.each([
   it(`shares every ${valueKind} value`, async () => {
     const { services } = await renderTab();
 
-    await press('Share as text');
+    await pressControl('Share as text');
 
     expect(listMissingPaths(services.share.messages[0])).toEqual([]);
   });

@@ -3,14 +3,14 @@ import { minutesInDay } from 'date-fns/constants';
 
 import { seedVitalSets } from '../../builders/storedEntries';
 import { parseLocalTime } from '../../builders/time';
-import { getButton, press } from '../../support/actions';
+import { getButton, pressControl } from '../../support/actions';
 import { addHeartRate } from '../../support/flows';
 import { renderNote } from '../../support/renderApp';
 
 const getCard = () => getButton(/^Latest vitals, .*\. /);
 
 it('shows a saved value with its arrow and the previous value', async () => {
-  await renderNote({ seed: seedVitalSets({ hr: 96 }) });
+  await renderNote({ seedDatabase: seedVitalSets({ hr: 96 }) });
 
   await addHeartRate('104');
 
@@ -18,7 +18,7 @@ it('shows a saved value with its arrow and the previous value', async () => {
 });
 
 it('says how long ago the latest set was taken', async () => {
-  const app = await renderNote({ seed: seedVitalSets({ hr: 96 }) });
+  const app = await renderNote({ seedDatabase: seedVitalSets({ hr: 96 }) });
 
   await app.advanceMinutes(5);
 
@@ -27,7 +27,7 @@ it('says how long ago the latest set was taken', async () => {
 
 it('puts the time of a carried-over value beside its label', async () => {
   await renderNote({
-    seed: seedVitalSets(
+    seedDatabase: seedVitalSets(
       { takenAt: parseLocalTime('13:00'), spo2: 97 },
       { takenAt: parseLocalTime('13:30'), spo2: 92 },
       { hr: 80 },
@@ -38,29 +38,29 @@ it('puts the time of a carried-over value beside its label', async () => {
 });
 
 it('omits an orientation from before an AVPU level below Alert', async () => {
-  await renderNote({ seed: seedVitalSets({ avpu: 'A', orientation: 4 }, { avpu: 'P' }) });
+  await renderNote({ seedDatabase: seedVitalSets({ avpu: 'A', orientation: 4 }, { avpu: 'P' }) });
 
   expect(screen.queryByText(/A\+Ox4/)).toBeNull();
 });
 
 it('shows a change of orientation while AVPU is level', async () => {
   await renderNote({
-    seed: seedVitalSets({ avpu: 'A', orientation: 4 }, { avpu: 'A', orientation: 1 }),
+    seedDatabase: seedVitalSets({ avpu: 'A', orientation: 4 }, { avpu: 'A', orientation: 1 }),
   });
 
   expect(screen.getByText('A+Ox1 from A+Ox4')).toBeVisible();
 });
 
 it('joins a temperature to its unit with a no-break space', async () => {
-  await renderNote({ settings: { tempUnit: 'F' }, seed: seedVitalSets({ tempC: 40.11 }) });
+  await renderNote({ settings: { tempUnit: 'F' }, seedDatabase: seedVitalSets({ tempC: 40.11 }) });
 
   expect(screen.getByText('104.2\u00a0°F', { normalizer: (text) => text })).toBeVisible();
 });
 
 it('opens Vitals', async () => {
-  const app = await renderNote({ seed: seedVitalSets({ hr: 96 }) });
+  const app = await renderNote({ seedDatabase: seedVitalSets({ hr: 96 }) });
 
-  await press(/^Latest vitals/);
+  await pressControl(/^Latest vitals/);
 
   expect(app.getPathname()).toBe(`${app.notePath}/vitals`);
 });
@@ -68,7 +68,7 @@ it('opens Vitals', async () => {
 describe('after a clock that was a day ahead is corrected', () => {
   function renderFutureSet() {
     return renderNote({
-      async seed(repository, noteId, { clock }) {
+      async seedDatabase(repository, noteId, { clock }) {
         clock.advanceMinutes(minutesInDay);
         await seedVitalSets({ takenAt: clock.getNow(), hr: 70 })(repository, noteId);
         clock.advanceMinutes(-minutesInDay);

@@ -7,12 +7,12 @@ import {
   buildPendingVitalSet,
 } from '../../builders/entries';
 import { DEFAULT_NOW } from '../../fakes/fakeClock';
-import { enterDigits, getButton, press, queryButton } from '../../support/actions';
+import { enterDigits, getButton, pressControl, queryButton } from '../../support/actions';
 import { renderNote } from '../../support/renderApp';
 
 function renderPendingEntry(pendingEntry: PendingEntry) {
   return renderNote({
-    seed: (repository, noteId) =>
+    seedDatabase: (repository, noteId) =>
       repository.editNote(noteId, { type: 'savePendingEntry', pendingEntry }),
   });
 }
@@ -32,19 +32,19 @@ describe('a pending entry', () => {
   ])('that is a %s is resumed in its editor', async (_, entry, saveLabel, expectedName) => {
     await renderPendingEntry(entry);
 
-    await press('Resume');
-    await press('Resume at 14:00');
-    await press(saveLabel);
+    await pressControl('Resume');
+    await pressControl('Resume at 14:00');
+    await pressControl(saveLabel);
 
     expect(getButton(expectedName)).toBeVisible();
   });
 
   it('is offered when its editor is closed', async () => {
     await renderNote();
-    await press('Add vitals');
+    await pressControl('Add vitals');
     await enterDigits('88');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('Unsaved vitals, 14:00')).toBeVisible();
   });
@@ -83,8 +83,8 @@ describe('an unreadable value', () => {
     const app = await renderPendingEntry(buildPendingIntervention());
     await relaunchAfterSql(app, `UPDATE pending_entries SET entry = '{'`);
 
-    await press('Discard');
-    await press('Discard entry');
+    await pressControl('Discard');
+    await pressControl('Discard entry');
 
     expect(screen.queryByText(/Could not be read/)).toBeNull();
     expect(app.services.driver.countRows('pending_entries')).toBe(0);

@@ -7,11 +7,13 @@ import { buildHistoryEntry } from '../../builders/entries';
 import { seedInterventions } from '../../builders/storedEntries';
 import { fillRequiredFields } from '../../builders/storedNote';
 import { parseLocalTime } from '../../builders/time';
-import { getButton, press, pressElement } from '../../support/actions';
+import { getButton, pressControl, pressElement } from '../../support/actions';
 import { renderNote } from '../../support/renderApp';
 
 function renderEdits(...edits: NoteEdit[]) {
-  return renderNote({ seed: (repository, noteId) => repository.editNote(noteId, ...edits) });
+  return renderNote({
+    seedDatabase: (repository, noteId) => repository.editNote(noteId, ...edits),
+  });
 }
 
 function renderFields(patch: Partial<Fields>) {
@@ -78,7 +80,9 @@ it('shows the outcome with its time and party', async () => {
 });
 
 it('shows an ongoing treatment', async () => {
-  await renderNote({ seed: seedInterventions({ description: 'Tourniquet', isOngoing: true }) });
+  await renderNote({
+    seedDatabase: seedInterventions({ description: 'Tourniquet', isOngoing: true }),
+  });
 
   expect(getButton(/Tourniquet/)).toBeVisible();
 });
@@ -88,7 +92,7 @@ it.each([[/^Details/, 'details']])(
   async (name, expectedPage) => {
     const app = await renderNote();
 
-    await press(name);
+    await pressControl(name);
 
     expect(app.getPathname()).toBe(`${app.notePath}/${expectedPage}`);
   },
@@ -96,9 +100,9 @@ it.each([[/^Details/, 'details']])(
 
 it('returns to the list after the note is deleted', async () => {
   await renderNote();
-  await press('Delete');
+  await pressControl('Delete');
 
-  await press('Delete note');
+  await pressControl('Delete note');
 
   expect(screen.getByText('No notes yet')).toBeVisible();
 });
@@ -118,7 +122,7 @@ describe('the section tiles', () => {
   });
 
   it('tick the sections whose required fields are filled', async () => {
-    await renderNote({ seed: fillRequiredFields });
+    await renderNote({ seedDatabase: fillRequiredFields });
 
     expect(listTileNames()).toEqual([
       'Subjective, Recorded, done',

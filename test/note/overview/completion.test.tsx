@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { fillAndCompleteNote } from '../../builders/completedNote';
 import { buildPendingIntervention } from '../../builders/entries';
 import { fillRequiredFields } from '../../builders/storedNote';
-import { getButton, press, queryButton } from '../../support/actions';
+import { getButton, pressControl, queryButton } from '../../support/actions';
 import { addHeartRate, openSection } from '../../support/flows';
 import { renderNote } from '../../support/renderApp';
 
@@ -15,26 +15,26 @@ describe('Mark complete', () => {
     ['Evacuation, Urgency', 'evacuation'],
   ])('links the missing item "%s" to its section', async (name, expectedPage) => {
     const app = await renderNote();
-    await press('Mark complete');
+    await pressControl('Mark complete');
 
-    await press(name);
+    await pressControl(name);
 
     expect(app.getPathname()).toBe(`${app.notePath}/${expectedPage}`);
   });
 
   it('opens the handoff', async () => {
-    const app = await renderNote({ seed: fillRequiredFields });
+    const app = await renderNote({ seedDatabase: fillRequiredFields });
 
-    await press('Mark complete');
+    await pressControl('Mark complete');
 
     expect(app.getPathname()).toBe(`${app.notePath}/handoff`);
   });
 
   it('stays on the overview with a notice if the write fails', async () => {
-    const app = await renderNote({ seed: fillRequiredFields });
+    const app = await renderNote({ seedDatabase: fillRequiredFields });
     app.services.driver.injectFailure('write');
 
-    await press('Mark complete');
+    await pressControl('Mark complete');
 
     expect(app.getPathname()).toBe(app.notePath);
     expect(screen.getByText('Could not save, try again')).toBeVisible();
@@ -44,7 +44,7 @@ describe('Mark complete', () => {
 describe('Mark complete with a pending entry', () => {
   function renderPendingEntry() {
     return renderNote({
-      async seed(repository, noteId) {
+      async seedDatabase(repository, noteId) {
         await fillRequiredFields(repository, noteId);
         const pendingEntry = buildPendingIntervention();
         await repository.editNote(noteId, { type: 'savePendingEntry', pendingEntry });
@@ -55,16 +55,16 @@ describe('Mark complete with a pending entry', () => {
   it('first says that the entry is not included', async () => {
     await renderPendingEntry();
 
-    await press('Mark complete');
+    await pressControl('Mark complete');
 
     expect(screen.getByText('An unsaved intervention exists and is not included.')).toBeVisible();
   });
 
   it('completes the note on Mark complete anyway', async () => {
     const app = await renderPendingEntry();
-    await press('Mark complete');
+    await pressControl('Mark complete');
 
-    await press('Mark complete anyway');
+    await pressControl('Mark complete anyway');
 
     expect((await app.readNote()).status).toBe('Complete');
   });
@@ -72,28 +72,28 @@ describe('Mark complete with a pending entry', () => {
 
 describe('a Complete note', () => {
   it('does not offer Mark complete', async () => {
-    await renderNote({ seed: fillAndCompleteNote });
+    await renderNote({ seedDatabase: fillAndCompleteNote });
 
     expect(queryButton('Mark complete')).toBeNull();
   });
 
   it('does not count a visit to a section as an edit', async () => {
-    await renderNote({ seed: fillAndCompleteNote });
+    await renderNote({ seedDatabase: fillAndCompleteNote });
 
     await openSection('Subjective');
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.queryByText(/Edited after completion/)).toBeNull();
   });
 
   it('shows when it was completed', async () => {
-    await renderNote({ seed: fillAndCompleteNote });
+    await renderNote({ seedDatabase: fillAndCompleteNote });
 
     expect(screen.getByText('Completed 14:00')).toBeVisible();
   });
 
   it('shows the time of a later edit', async () => {
-    const app = await renderNote({ seed: fillAndCompleteNote });
+    const app = await renderNote({ seedDatabase: fillAndCompleteNote });
     await app.advanceMinutes(25);
 
     await addHeartRate('88');
@@ -103,7 +103,7 @@ describe('a Complete note', () => {
 
   it('lists required data that was removed', async () => {
     await renderNote({
-      async seed(repository, noteId) {
+      async seedDatabase(repository, noteId) {
         await fillAndCompleteNote(repository, noteId);
         await repository.editNote(noteId, { type: 'setFields', patch: { urgency: null } });
       },

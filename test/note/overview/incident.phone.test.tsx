@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { addIncidentPatient } from '../../builders/incident';
 import { fillRequiredFields } from '../../builders/storedNote';
-import { getButton, press, queryButton } from '../../support/actions';
+import { getButton, pressControl, queryButton } from '../../support/actions';
 import { addHeartRate, listReachableSheets } from '../../support/flows';
 import { renderNote } from '../../support/renderApp';
 import { advanceTimers } from '../../support/time';
@@ -13,14 +13,14 @@ const WRITE_DELAY_MS = 800;
 describe('Another patient', () => {
   it('opens a note with the incident time and location, and no other value', async () => {
     const app = await renderNote({
-      async seed(repository, noteId) {
+      async seedDatabase(repository, noteId) {
         await fillRequiredFields(repository, noteId);
         await repository.editNote(noteId, { type: 'setFields', patch: { locationText: 'Col' } });
       },
     });
     await app.advanceMinutes(10);
 
-    await press(ANOTHER_PATIENT);
+    await pressControl(ANOTHER_PATIENT);
 
     expect(getButton(/^Details, Add patient details, 14:00 · Col,/)).toBeVisible();
     expect(queryButton(/, done$/)).toBeNull();
@@ -28,7 +28,7 @@ describe('Another patient', () => {
 
   it('stores the next entry for the new patient only', async () => {
     const app = await renderNote();
-    await press(ANOTHER_PATIENT);
+    await pressControl(ANOTHER_PATIENT);
 
     await addHeartRate('120');
 
@@ -41,9 +41,9 @@ describe('Another patient', () => {
     async (name) => {
       const app = await renderNote();
       app.services.driver.setWriteDelay(WRITE_DELAY_MS);
-      await press(ANOTHER_PATIENT);
+      await pressControl(ANOTHER_PATIENT);
 
-      await press(name);
+      await pressControl(name);
 
       expect(listReachableSheets()).toEqual([]);
       expect(app.getPathname()).toBe(app.notePath);
@@ -53,7 +53,7 @@ describe('Another patient', () => {
   it('opens the new patient when the slow write ends', async () => {
     const app = await renderNote();
     app.services.driver.setWriteDelay(WRITE_DELAY_MS);
-    await press(ANOTHER_PATIENT);
+    await pressControl(ANOTHER_PATIENT);
 
     await advanceTimers(WRITE_DELAY_MS);
 
@@ -64,7 +64,7 @@ describe('Another patient', () => {
 describe('a note of an incident', () => {
   function renderIncident() {
     return renderNote({
-      seed: (repository, noteId) =>
+      seedDatabase: (repository, noteId) =>
         addIncidentPatient(repository, noteId, { patientLabel: 'Guide', urgency: 'Urgent' }),
     });
   }
@@ -72,7 +72,7 @@ describe('a note of an incident', () => {
   it('opens another patient, who is listed with their urgency', async () => {
     await renderIncident();
 
-    await press('Guide · Pt 2, Urgent');
+    await pressControl('Guide · Pt 2, Urgent');
 
     expect(screen.getByRole('heading', { name: 'Guide · Pt 2' })).toBeVisible();
   });
@@ -80,16 +80,16 @@ describe('a note of an incident', () => {
   it('opens the scene report', async () => {
     const app = await renderIncident();
 
-    await press('Scene report');
+    await pressControl('Scene report');
 
     expect(app.getPathname()).toBe(`${app.notePath}/scene`);
   });
 
   it('lists the new patient on return to the first', async () => {
     await renderNote();
-    await press(ANOTHER_PATIENT);
+    await pressControl(ANOTHER_PATIENT);
 
-    await press('Patient 1, Urgency not set');
+    await pressControl('Patient 1, Urgency not set');
 
     expect(getButton('Patient 2, Urgency not set')).toBeVisible();
   });

@@ -2,16 +2,22 @@ import { screen } from '@testing-library/react-native';
 
 import { parseLocalTime } from '../../builders/time';
 import { DEFAULT_NOW } from '../../fakes/fakeClock';
-import { enterDigits, enterText, getButton, press, selectRadio } from '../../support/actions';
+import {
+  enterDigits,
+  enterText,
+  getButton,
+  pressControl,
+  selectRadio,
+} from '../../support/actions';
 import { listTexts } from '../../ui/listTexts';
 import { DOSE, renderPlan, SPLINT, TEA } from './renderPlan';
 
 it('logs a treatment at the current time by default', async () => {
   const { readNote } = await renderPlan();
-  await press('Add');
+  await pressControl('Add');
 
   await enterText('Description', 'Splint');
-  await press('Save');
+  await pressControl('Save');
 
   expect((await readNote()).interventions).toMatchObject([
     { at: DEFAULT_NOW, category: 'Treatment', description: 'Splint' },
@@ -20,10 +26,10 @@ it('logs a treatment at the current time by default', async () => {
 
 it('rejects an intervention without a description', async () => {
   const { readNote } = await renderPlan();
-  await press('Add');
+  await pressControl('Add');
   await enterText('Description', ' ');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert', { name: 'Describe the intervention.' })).toBeVisible();
   expect((await readNote()).interventions).toEqual([]);
@@ -31,13 +37,13 @@ it('rejects an intervention without a description', async () => {
 
 it('places an intervention with an earlier time under the others', async () => {
   await renderPlan(SPLINT);
-  await press('Add');
+  await pressControl('Add');
   await enterText('Description', 'Shelter');
-  await press('Time, 14:00');
+  await pressControl('Time, 14:00');
   await enterDigits('1315');
-  await press('Set time');
+  await pressControl('Set time');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(listTexts(/^(\d\d:\d\d|Splint|Shelter)$/)).toEqual([
     '13:30',
@@ -49,10 +55,10 @@ it('places an intervention with an earlier time under the others', async () => {
 
 it('leaves an edited entry without a category until one is chosen', async () => {
   const { readNote } = await renderPlan({ ...DOSE, category: null });
-  await press(/^13:18/);
+  await pressControl(/^13:18/);
 
   await enterText('Description', 'Fentanyl 25 mcg');
-  await press('Save');
+  await pressControl('Save');
 
   expect((await readNote()).interventions).toMatchObject([
     { at: DOSE.at, category: null, description: 'Fentanyl 25 mcg' },
@@ -61,11 +67,11 @@ it('leaves an edited entry without a category until one is chosen', async () => 
 
 it('deletes an intervention after confirmation, with its pending edit', async () => {
   const { readNote } = await renderPlan(SPLINT);
-  await press(/^13:30/);
+  await pressControl(/^13:30/);
   await enterText('Response', 'Toes warm');
 
-  await press('Delete intervention');
-  await press('Delete intervention');
+  await pressControl('Delete intervention');
+  await pressControl('Delete intervention');
 
   expect(await readNote()).toMatchObject({ interventions: [], pendingEntries: [] });
 });
@@ -73,31 +79,31 @@ it('deletes an intervention after confirmation, with its pending edit', async ()
 describe('a volume', () => {
   it('is keyed for a fluid', async () => {
     await renderPlan();
-    await press('Add');
+    await pressControl('Add');
     await enterText('Description', 'Urine');
     await selectRadio('Fluid out');
 
-    await press('Volume, Not set');
+    await pressControl('Volume, Not set');
     await enterDigits('250');
-    await press('Save');
-    await press('Save');
+    await pressControl('Save');
+    await pressControl('Save');
 
     expect(getButton('14:00, Urine, Fluid out, 250 mL')).toBeVisible();
   });
 
   it('is not stored under another category', async () => {
     const { readNote } = await renderPlan(TEA);
-    await press(/^13:45/);
+    await pressControl(/^13:45/);
 
     await selectRadio('Event');
-    await press('Save');
+    await pressControl('Save');
 
     expect((await readNote()).interventions).toMatchObject([{ category: 'Event', volumeMl: null }]);
   });
 
   it('returns when a fluid category is chosen again', async () => {
     await renderPlan(TEA);
-    await press(/^13:45/);
+    await pressControl(/^13:45/);
 
     await selectRadio('Event');
     await selectRadio('Fluid out');
@@ -109,7 +115,7 @@ describe('a volume', () => {
 describe('a rewritten response', () => {
   async function rewriteResponse() {
     const app = await renderPlan(SPLINT);
-    await press(/^13:30/);
+    await pressControl(/^13:30/);
     await enterText('Response', 'Toes warm');
     return app;
   }
@@ -117,7 +123,7 @@ describe('a rewritten response', () => {
   it('takes the current time, and leaves the time of the entry', async () => {
     const { readNote } = await rewriteResponse();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect((await readNote()).interventions).toMatchObject([
       { at: SPLINT.at, response: 'Toes warm', responseAt: DEFAULT_NOW },
@@ -127,8 +133,8 @@ describe('a rewritten response', () => {
   it('can keep its stored time', async () => {
     await rewriteResponse();
 
-    await press('Keep 13:40');
-    await press('Save');
+    await pressControl('Keep 13:40');
+    await pressControl('Save');
 
     expect(screen.getByText('13:40: Toes warm')).toBeVisible();
   });
@@ -136,10 +142,10 @@ describe('a rewritten response', () => {
   it('takes a keyed time', async () => {
     const { readNote } = await rewriteResponse();
 
-    await press('Response time, Today 14:00');
+    await pressControl('Response time, Today 14:00');
     await enterDigits('1350');
-    await press('Set time');
-    await press('Save');
+    await pressControl('Set time');
+    await pressControl('Save');
 
     expect((await readNote()).interventions).toMatchObject([
       { responseAt: parseLocalTime('13:50') },
@@ -150,10 +156,10 @@ describe('a rewritten response', () => {
 describe('an earlier entry', () => {
   it('prefills only its description and category', async () => {
     const { readNote } = await renderPlan({ ...TEA, isOngoing: true, response: 'Warmer' });
-    await press('Add');
+    await pressControl('Add');
 
-    await press('Tea, Fluid in, 1 time, last 13:45, 15 min ago');
-    await press('Save');
+    await pressControl('Tea, Fluid in, 1 time, last 13:45, 15 min ago');
+    await pressControl('Save');
 
     expect((await readNote()).interventions[1]).toMatchObject({
       at: DEFAULT_NOW,
@@ -167,9 +173,9 @@ describe('an earlier entry', () => {
 
   it('beyond the first three is listed on request', async () => {
     await renderPlan({ at: parseLocalTime('13:00'), description: 'Shelter' }, DOSE, SPLINT, TEA);
-    await press('Add');
+    await pressControl('Add');
 
-    await press('Show 1 more');
+    await pressControl('Show 1 more');
 
     expect(getButton(/^Shelter, Treatment/)).toBeVisible();
   });
@@ -179,7 +185,7 @@ describe('Repeat', () => {
   it('shows the count and the last time', async () => {
     await renderPlan(DOSE);
 
-    await press('Repeat');
+    await pressControl('Repeat');
 
     expect(screen.getByText('1 time, last 13:18, 42 min ago')).toBeVisible();
   });
@@ -187,8 +193,8 @@ describe('Repeat', () => {
   it('logs the description and category alone, at the current time', async () => {
     const { readNote } = await renderPlan({ ...DOSE, response: 'Pain 9 to 6' });
 
-    await press('Repeat');
-    await press('Save');
+    await pressControl('Repeat');
+    await pressControl('Save');
 
     expect((await readNote()).interventions[1]).toMatchObject({
       ...DOSE,
@@ -200,8 +206,8 @@ describe('Repeat', () => {
   it('logs nothing until it is saved', async () => {
     const { readNote } = await renderPlan(SPLINT);
 
-    await press('Repeat');
-    await press('Close');
+    await pressControl('Repeat');
+    await pressControl('Close');
 
     expect((await readNote()).interventions).toHaveLength(1);
   });

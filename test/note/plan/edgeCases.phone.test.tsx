@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { parseLocalTime } from '../../builders/time';
-import { enterText, getInput, press, pressElement } from '../../support/actions';
+import { enterText, getInput, pressControl, pressElement } from '../../support/actions';
 import { DOSE, renderPlan } from './renderPlan';
 
 it('keeps an unchanged repeat as a pending entry after a force-quit', async () => {
   const app = await renderPlan(DOSE);
-  await press('Repeat');
+  await pressControl('Repeat');
 
   await app.relaunch(`${app.notePath}/plan`);
 
@@ -17,10 +17,10 @@ it('keeps an unchanged repeat as a pending entry after a force-quit', async () =
 it('keeps a repeat pending, with the failure notice, when Save fails and its sheet is closed', async () => {
   const { services } = await renderPlan(DOSE);
   services.driver.injectFailure('write');
-  await press('Repeat');
+  await pressControl('Repeat');
 
-  await press('Save');
-  await press('Close');
+  await pressControl('Save');
+  await pressControl('Close');
 
   expect(screen.getByText('Unsaved intervention, 14:00')).toBeVisible();
   expect(screen.getByRole('alert', { name: /^Could not save, try again/ })).toBeVisible();
@@ -28,12 +28,12 @@ it('keeps a repeat pending, with the failure notice, when Save fails and its she
 
 it('resumes a half-entered intervention after a force-quit', async () => {
   const app = await renderPlan();
-  await press('Add');
+  await pressControl('Add');
   await enterText('Description', 'Pelvic bin');
 
   await app.relaunch(`${app.notePath}/plan`);
-  await press('Resume');
-  await press('Resume at 14:00');
+  await pressControl('Resume');
+  await pressControl('Resume at 14:00');
 
   expect(getInput('Description')).toHaveDisplayValue('Pelvic bin');
 });
@@ -45,7 +45,7 @@ it('scrolls to the new first row after Repeat in a log of 28', async () => {
   const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
   await pressElement(screen.getAllByRole('button', { name: 'Repeat' }).at(-1));
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(scrollTo).toHaveBeenLastCalledWith({ y: 0, animated: false });
 });

@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../../src/ui/DoubleTapGuard';
 import { parseLocalTime } from '../../builders/time';
 import { DEFAULT_NOW } from '../../fakes/fakeClock';
-import { enterDigits, enterText, getButton, press, queryButton } from '../../support/actions';
+import {
+  enterDigits,
+  enterText,
+  getButton,
+  pressControl,
+  queryButton,
+} from '../../support/actions';
 import { advanceTimers } from '../../support/time';
 import { renderPlan } from './renderPlan';
 
@@ -12,10 +18,10 @@ const STOPPED_TOURNIQUET = { ...TOURNIQUET, stoppedAt: parseLocalTime('13:50') }
 
 it('shows the elapsed time of an entry that was saved as Ongoing', async () => {
   const app = await renderPlan();
-  await press('Add');
+  await pressControl('Add');
   await enterText('Description', 'Oxygen');
-  await press('Ongoing', 'switch');
-  await press('Save');
+  await pressControl('Ongoing', 'switch');
+  await pressControl('Save');
 
   await app.advanceMinutes(5);
 
@@ -34,9 +40,9 @@ it('freezes the elapsed time at a handover', async () => {
 
 it('opens Plan from its row on the overview', async () => {
   const app = await renderPlan(TOURNIQUET);
-  await press('Back');
+  await pressControl('Back');
 
-  await press('Ongoing: Tourniquet, 1 h 00 min');
+  await pressControl('Ongoing: Tourniquet, 1 h 00 min');
 
   expect(app.getPathname()).toBe(`${app.notePath}/plan`);
 });
@@ -45,17 +51,17 @@ describe('Stop', () => {
   it('stores the current time', async () => {
     const { readNote } = await renderPlan(TOURNIQUET);
 
-    await press('Stop');
+    await pressControl('Stop');
 
     expect((await readNote()).interventions).toMatchObject([{ stoppedAt: DEFAULT_NOW }]);
   });
 
   it('can be undone', async () => {
     const { readNote } = await renderPlan(TOURNIQUET);
-    await press('Stop');
+    await pressControl('Stop');
     await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect((await readNote()).interventions).toMatchObject([{ isOngoing: true, stoppedAt: null }]);
   });
@@ -63,19 +69,19 @@ describe('Stop', () => {
   it('is not undone by the second tap of a double tap', async () => {
     const { readNote } = await renderPlan(TOURNIQUET);
 
-    await press('Stop');
-    await press('Undo');
+    await pressControl('Stop');
+    await pressControl('Undo');
 
     expect((await readNote()).interventions).toMatchObject([{ stoppedAt: DEFAULT_NOW }]);
   });
 
   it('keeps a pending edit of the entry, with the stop time', async () => {
     const { readNote } = await renderPlan(TOURNIQUET);
-    await press(/^\d\d:\d\d, Tourniquet/);
+    await pressControl(/^\d\d:\d\d, Tourniquet/);
     await enterText('Response', 'No bleeding');
-    await press('Close');
+    await pressControl('Close');
 
-    await press('Stop');
+    await pressControl('Stop');
 
     expect((await readNote()).pendingEntries).toMatchObject([
       { record: { response: 'No bleeding', stoppedAt: DEFAULT_NOW } },
@@ -84,12 +90,12 @@ describe('Stop', () => {
 });
 
 describe('a stopped entry', () => {
-  async function keyStopTime(digits: string) {
-    await press(/^\d\d:\d\d, Tourniquet/);
-    await press('Stop time, Today 13:50');
+  async function enterStopTime(digits: string) {
+    await pressControl(/^\d\d:\d\d, Tourniquet/);
+    await pressControl('Stop time, Today 13:50');
     await enterDigits(digits);
-    await press('Set time');
-    await press('Save');
+    await pressControl('Set time');
+    await pressControl('Save');
   }
 
   it('has no card', async () => {
@@ -101,7 +107,7 @@ describe('a stopped entry', () => {
   it('takes another stop time', async () => {
     await renderPlan(STOPPED_TOURNIQUET);
 
-    await keyStopTime('1340');
+    await enterStopTime('1340');
 
     expect(screen.getByText('Stopped at 13:40')).toBeVisible();
   });
@@ -109,18 +115,18 @@ describe('a stopped entry', () => {
   it('rejects a stop time before its start', async () => {
     await renderPlan({ ...STOPPED_TOURNIQUET, at: parseLocalTime('13:30') });
 
-    await keyStopTime('1320');
+    await enterStopTime('1320');
 
     expect(screen.getByRole('alert', { name: 'The stop time is before the start.' })).toBeVisible();
   });
 
   it('runs again when its stop time is cleared', async () => {
     await renderPlan(STOPPED_TOURNIQUET);
-    await press(/^\d\d:\d\d, Tourniquet/);
+    await pressControl(/^\d\d:\d\d, Tourniquet/);
 
-    await press('Stop time, Today 13:50');
-    await press('Clear time');
-    await press('Save');
+    await pressControl('Stop time, Today 13:50');
+    await pressControl('Clear time');
+    await pressControl('Save');
 
     expect(getButton('Stop')).toBeVisible();
   });

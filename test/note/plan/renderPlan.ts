@@ -24,5 +24,5 @@ export const TEA = {
 } as const;
 
 export function renderPlan(...interventions: Partial<Intervention>[]): Promise<NoteApp> {
-  return renderNote({ page: 'plan', seed: seedInterventions(...interventions) });
+  return renderNote({ page: 'plan', seedDatabase: seedInterventions(...interventions) });
 }

@@ -4,7 +4,7 @@ import {
   blurInput,
   enterText,
   getInput,
-  press,
+  pressControl,
   pressElement,
   queryButton,
   selectRadio,
@@ -79,7 +79,7 @@ describe('the mechanism of a linked note', () => {
   const OFFER_NAME = 'Same as Patient 1: Avalanche';
 
   async function renderSecondPatient(firstMechanism) {
-    const app = await renderNote({ seed: seedFields({ mechanism: firstMechanism }) });
+    const app = await renderNote({ seedDatabase: seedFields({ mechanism: firstMechanism }) });
     const repository = await app.services.getRepository();
     const { id } = await repository.createNote({ providerName: '', sameIncidentAs: app.noteId });
     await app.relaunch(`/note/${id}/subjective`);
@@ -89,7 +89,7 @@ describe('the mechanism of a linked note', () => {
   it('takes that of the first patient with one tap', async () => {
     const { readNote } = await renderSecondPatient('Avalanche');
 
-    await press(OFFER_NAME);
+    await pressControl(OFFER_NAME);
 
     expect((await readNote()).subjective.mechanism).toBe('Avalanche');
   });

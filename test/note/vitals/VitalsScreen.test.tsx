@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { parseLocalTime } from '../../builders/time';
-import { enterDigits, press } from '../../support/actions';
+import { enterDigits, pressControl } from '../../support/actions';
 import { listTexts } from '../../ui/listTexts';
 import { renderVitals } from './renderVitals';
 
 async function renderSetList(valuesList) {
   const app = await renderVitals(valuesList);
-  await press(`Sets (${valuesList.length})`, 'tab');
+  await pressControl(`Sets (${valuesList.length})`, 'tab');
   return app;
 }
 
@@ -40,9 +40,9 @@ it('scrolls to a set that was just saved', async () => {
   await renderSetList([{ hr: 80 }, { hr: 96 }]);
   const scrollToIndex = jest.spyOn(FlatList.prototype, 'scrollToIndex');
 
-  await press('Add set');
+  await pressControl('Add set');
   await enterDigits('70');
-  await press('Save set');
+  await pressControl('Save set');
 
   expect(scrollToIndex).toHaveBeenCalledWith(expect.objectContaining({ index: 0 }));
 });
@@ -52,9 +52,9 @@ it.each([
   ['Cancel', 1],
 ])('after "%s" on the confirmation leaves %i sets', async (buttonLabel, expectedCount) => {
   const { readNote } = await renderSetList([{ hr: 80 }]);
-  await press('Delete set');
+  await pressControl('Delete set');
 
-  await press(buttonLabel);
+  await pressControl(buttonLabel);
 
   expect((await readNote()).vitalSets).toHaveLength(expectedCount);
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { seedVitalSets } from '../../builders/storedEntries';
 import { parseLocalTime } from '../../builders/time';
 import { createFakeServices } from '../../fakes/fakeServices';
-import { enterDigits, getButton, getRadio, press, selectRadio } from '../../support/actions';
+import { enterDigits, getButton, getRadio, pressControl, selectRadio } from '../../support/actions';
 import { renderNote } from '../../support/renderApp';
 import { advanceTimers } from '../../support/time';
 import { listTexts } from '../../ui/listTexts';
@@ -21,10 +21,10 @@ describe('while writes are slow', () => {
     const { services, readNote } = await openNewSet();
     services.driver.setWriteDelay(WRITE_DELAY_MS);
     await enterDigits('12');
-    await press('Save set');
+    await pressControl('Save set');
 
     await enterDigits('0');
-    await press('Save set');
+    await pressControl('Save set');
 
     expect(getButton('HR, 12')).toBeVisible();
     await advanceTimers(ALL_WRITES_MS);
@@ -35,14 +35,14 @@ describe('while writes are slow', () => {
     const { services, readNote } = await openNewSet();
     services.driver.setWriteDelay(WRITE_DELAY_MS);
     await enterDigits('80');
-    await press('Save set');
-    await press('Close');
+    await pressControl('Save set');
+    await pressControl('Close');
     expect(getButton('HR, 80')).toBeVisible();
     await advanceTimers(ALL_WRITES_MS);
 
-    await press('Add set');
+    await pressControl('Add set');
     await enterDigits('130');
-    await press('Save set');
+    await pressControl('Save set');
     await advanceTimers(ALL_WRITES_MS);
 
     expect(listHeartRates(await readNote())).toEqual([80, 130]);
@@ -54,7 +54,7 @@ describe('a finished count', () => {
     await finishCount(15);
     await enterDigits('24');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(getButton('HR, 96')).toBeVisible();
   });
@@ -62,7 +62,7 @@ describe('a finished count', () => {
   it('is dropped by Cancel', async () => {
     await finishCount(15, 3);
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(getButton('HR')).toBeVisible();
   });
@@ -83,7 +83,7 @@ describe('a double tap', () => {
     'on "60 seconds" does not reach "%s"',
     async (secondName) => {
       await openNewSet();
-      await press('Count');
+      await pressControl('Count');
 
       await doubleTapButtons('60 seconds', secondName);
 
@@ -103,17 +103,17 @@ describe('a double tap', () => {
 
 describe('a correction', () => {
   it('replaces the value of a tapped cell', async () => {
-    const { readNote } = await openStoredSet({ seed: seedVitalSets({ rr: 6 }) });
+    const { readNote } = await openStoredSet({ seedDatabase: seedVitalSets({ rr: 6 }) });
 
-    await press('RR, 6');
+    await pressControl('RR, 6');
     await enterDigits('8');
-    await press('Save set');
+    await pressControl('Save set');
 
     expect((await readNote()).vitalSets[0].rr).toBe(8);
   });
 
   it('replaces the value of the cell that is active when the set opens', async () => {
-    await openStoredSet({ seed: seedVitalSets({ hr: 8 }) });
+    await openStoredSet({ seedDatabase: seedVitalSets({ hr: 8 }) });
 
     await enterDigits('90');
 
@@ -125,7 +125,7 @@ describe('Trends', () => {
   it('puts the time of a carried-over value before both values', async () => {
     await renderNote({
       page: 'vitals',
-      seed: seedVitalSets(
+      seedDatabase: seedVitalSets(
         { takenAt: parseLocalTime('13:00'), spo2: 97 },
         { takenAt: parseLocalTime('13:30'), spo2: 92 },
         { hr: 80 },
@@ -141,7 +141,7 @@ describe('Trends', () => {
     const newYearsEve = parseLocalTime('23:00', 1) - 24 * 3_600_000;
     await renderNote({
       page: 'vitals',
-      seed: seedVitalSets({ takenAt: newYearsEve, hr: 70 }, { hr: 80 }),
+      seedDatabase: seedVitalSets({ takenAt: newYearsEve, hr: 70 }, { hr: 80 }),
     });
 
     const dateLabel = screen.getByText('31 Dec 2026');
@@ -156,11 +156,11 @@ describe('Trends', () => {
       services.clock.advanceMinutes(24 * 60);
       await openNewSet({ services });
       await enterDigits('70');
-      await press('Save set');
+      await pressControl('Save set');
       services.clock.advanceMinutes(-24 * 60);
-      await press('Add set');
+      await pressControl('Add set');
       await enterDigits('140');
-      await press('Save set');
+      await pressControl('Save set');
     }
 
     it('takes the set that was saved last as the latest', async () => {

@@ -28,7 +28,7 @@ export function renderVitals(
   );
   return renderNote({
     page: 'vitals',
-    seed: (repository, noteId) => repository.editNote(noteId, ...edits),
+    seedDatabase: (repository, noteId) => repository.editNote(noteId, ...edits),
     ...options,
   });
 }

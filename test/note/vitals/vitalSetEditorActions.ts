@@ -2,28 +2,28 @@ import { screen } from '@testing-library/react-native';
 
 import { createBlankVitalSet, type VitalSet } from '../../../src/domain/vitalSet';
 import { DEFAULT_NOW } from '../../fakes/fakeClock';
-import { enterDigits, press } from '../../support/actions';
+import { enterDigits, pressControl } from '../../support/actions';
 import { renderNote, type NoteApp, type RenderNoteOptions } from '../../support/renderApp';
 import { advanceTimers } from '../../support/time';
 
 export async function openNewSet(options: RenderNoteOptions = {}): Promise<NoteApp> {
   const app = await renderNote({ page: 'vitals', ...options });
-  await press('Add set');
+  await pressControl('Add set');
   return app;
 }
 
-/** `options.seed` must store exactly one set. */
+/** `options.seedDatabase` must store exactly one set. */
 export async function openStoredSet(options: RenderNoteOptions): Promise<NoteApp> {
   const app = await renderNote({ page: 'vitals', ...options });
-  await press('Sets (1)', 'tab');
-  await press('Edit set');
+  await pressControl('Sets (1)', 'tab');
+  await pressControl('Edit set');
   return app;
 }
 
 /** `textsByCell` maps the start of a cell's label to the keys to press in it. */
 export async function enterValues(textsByCell: Record<string, string>): Promise<void> {
   for (const [label, text] of Object.entries(textsByCell)) {
-    await press(new RegExp(`^${label}`));
+    await pressControl(new RegExp(`^${label}`));
     await enterDigits(text);
   }
 }
@@ -36,8 +36,8 @@ export function buildExpectedSet(values: Partial<VitalSet>): VitalSet {
 /** Presses `firstName`, and 120 ms later `secondName` unless an overlay absorbs that touch. */
 export async function doubleTapButtons(firstName: string, secondName: string): Promise<void> {
   await advanceTimers(1000);
-  await press(firstName);
+  await pressControl(firstName);
   await advanceTimers(120);
   const guards = screen.queryAllByTestId('double-tap-guard', { includeHiddenElements: true });
-  if (guards.length === 0) await press(secondName);
+  if (guards.length === 0) await pressControl(secondName);
 }

@@ -55,7 +55,7 @@ export class RandomNote {
 
   applyEdit(edit): void {
     this.now += millisecondsInMinute;
-    this.note = applyEdit(this.note, edit, { editedAt: this.now, visitId: `v${this.now}` });
+    this.note = applyEdit(this.note, edit, { editedAt: this.now, editSessionId: `v${this.now}` });
   }
 }
 

@@ -22,14 +22,14 @@ export function useKeypadNotice(): ReactElement | null {
   const message = useEditorState(({ issue, entry }) => issue && describeEntryIssue(issue, entry));
   const isTemperatureKept = useEditorState(isKeptTemperatureActive);
   // On a short phone a notice leaves one row of cells, so this one ends at the first digit.
-  const hasRoomForClockNotice = useEditorState(
+  const canShowClockNotice = useEditorState(
     ({ entry }) => !isShort || Object.keys(entry.typedText).length === 0,
   );
   const clockNotice = useClockSetBackNotice();
 
   if (message === null) {
     if (isTemperatureKept) return <Notice message={vitals.keptOutOfRange} />;
-    return hasRoomForClockNotice ? clockNotice : null;
+    return canShowClockNotice ? clockNotice : null;
   }
   if (issueCode === 'keepableTemperature') {
     const action = { label: vitals.keep, onPress: () => dispatch({ type: 'keepTemperature' }) };

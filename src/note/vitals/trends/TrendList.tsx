@@ -63,7 +63,7 @@ export function TrendList({ vitalSets, header, footer }: TrendListProps): ReactE
         <View className="bg-background">
           <GroupedListRow isFirst isLast={false}>
             <TimeAxisHeader axis={axis} setTimes={setTimes} markers={markers} />
-            {/* Lies on the next row's divider, and is the edge of the axis once rows scroll under it. */}
+            {/* Overlaps the next row's divider, and is the edge of the axis once rows scroll under it. */}
             <View className="absolute inset-x-4 -bottom-px h-px bg-divider" />
           </GroupedListRow>
         </View>

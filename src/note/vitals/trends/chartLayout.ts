@@ -79,7 +79,7 @@ function listLabeledPoints(points: ChartPoint[], isDense: boolean): ChartPoint[]
 }
 
 /**
- * `seriesList` has one or two series, none of them empty. The values of the first stand above its
+ * `seriesList` has one or two series, none of them empty. The values of the first are drawn above its
  * points, and those of the second below. A label that would cover a point or a label is omitted.
  */
 export function layOutChart(

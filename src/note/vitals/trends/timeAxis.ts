@@ -25,7 +25,7 @@ export interface TimeLabel {
   box: LabelBox;
 }
 
-/** Stands for consecutive interventions that are too close together for a marker each. */
+/** Represents consecutive interventions that are too close together for a marker each. */
 export interface Marker {
   markerNumber: number;
   /** The position of the first of `interventions`. */

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, queryButton } from '../../../support/actions';
+import { pressControl, queryButton } from '../../../support/actions';
 import type { NoteApp } from '../../../support/renderApp';
 import { LONG_CONDITIONS, renderRadioTab, reopenRadioTab } from './radioScreen';
 
 /** Opens the two messages of a report and shares the first, at 14:00. */
 async function shareFirstOfTwo(): Promise<NoteApp> {
   const app = await renderRadioTab({ conditions: LONG_CONDITIONS });
-  await press('Messages');
-  await press('Share 1 of 2');
+  await pressControl('Messages');
+  await pressControl('Share 1 of 2');
   return app;
 }
 
@@ -23,11 +23,11 @@ describe('sharing', () => {
 
   it('shares the update when the update is on screen', async () => {
     const app = await renderRadioTab();
-    await press('Mark reported');
+    await pressControl('Mark reported');
     await app.advanceMinutes(20);
 
-    await press('Messages');
-    await press('Share 1 of 1');
+    await pressControl('Messages');
+    await pressControl('Share 1 of 1');
 
     expect(app.services.share.messages).toEqual([
       'Pt1 14:20 (1/1) Update. Urgent, by air. Nothing new since 14:00',
@@ -38,7 +38,7 @@ describe('sharing', () => {
     const app = await renderRadioTab();
     app.services.clock.advanceMinutes(20);
 
-    await press('Messages');
+    await pressControl('Messages');
 
     expect(screen.getByText(/^Pt1 14:20 \(1/)).toBeVisible();
   });
@@ -47,9 +47,9 @@ describe('sharing', () => {
     const app = await renderRadioTab({ conditions: LONG_CONDITIONS });
     app.services.driver.injectFailure('write');
 
-    await press('Messages');
-    await press('Share 1 of 2');
-    await press('Share 2 of 2');
+    await pressControl('Messages');
+    await pressControl('Share 1 of 2');
+    await pressControl('Share 2 of 2');
 
     expect(app.services.share.messages).toHaveLength(2);
   });
@@ -58,8 +58,8 @@ describe('sharing', () => {
     const app = await renderRadioTab({ conditions: LONG_CONDITIONS });
     app.services.share.injectFailure();
 
-    await press('Messages');
-    await press('Share 1 of 2');
+    await pressControl('Messages');
+    await pressControl('Share 1 of 2');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Could not open the share sheet');
     expect((await app.readNote()).messageBatch).toBeNull();
@@ -72,8 +72,8 @@ describe('the batch', () => {
     await app.advanceMinutes(40);
     await reopenRadioTab(app, { allergies: 'Nuts' });
 
-    await press('Messages');
-    await press('Share 2 of 2');
+    await pressControl('Messages');
+    await pressControl('Share 2 of 2');
 
     expect(app.services.share.messages.at(-1)).toMatch(/^Pt1 14:00 \(2\/2\) .*Allergies: Bees/);
   });
@@ -83,7 +83,7 @@ describe('the batch', () => {
     await app.advanceMinutes(40);
     await reopenRadioTab(app, { allergies: 'Nuts' });
 
-    await press('Messages');
+    await pressControl('Messages');
 
     expect(
       screen.getByText(/^Messages of 14:00, 40 min ago\. 1 of 2 opened\. They lack later changes/),
@@ -94,7 +94,7 @@ describe('the batch', () => {
     const app = await shareFirstOfTwo();
     await app.advanceMinutes(40);
 
-    await press('Discard');
+    await pressControl('Discard');
 
     expect(screen.getByText(/^Pt1 14:40 \(1\/2\)/)).toBeVisible();
     expect(screen.queryByText('Opened')).toBeNull();
@@ -104,10 +104,10 @@ describe('the batch', () => {
 describe('marking the batch', () => {
   it('leaves a change made after sharing for the next update', async () => {
     const app = await shareFirstOfTwo();
-    await press('Share 2 of 2');
+    await pressControl('Share 2 of 2');
     await reopenRadioTab(app, { medications: 'Warfarin' });
 
-    await press('Mark reported');
+    await pressControl('Mark reported');
 
     expect(screen.getByText('Own medications: Warfarin.')).toBeVisible();
     expect(screen.queryByText('Allergies: Bees.')).toBeNull();
@@ -116,8 +116,8 @@ describe('marking the batch', () => {
   it('marks nothing while a message is unopened and the provider has not answered', async () => {
     const app = await shareFirstOfTwo();
 
-    await press('Mark reported');
-    await press('Do not mark yet');
+    await pressControl('Mark reported');
+    await pressControl('Do not mark yet');
 
     expect((await app.readNote()).reportCheckpoints).toEqual([]);
   });
@@ -125,8 +125,8 @@ describe('marking the batch', () => {
   it('covers unopened messages if the provider says that they were given', async () => {
     await shareFirstOfTwo();
 
-    await press('Mark reported');
-    await press('All 2 messages were given');
+    await pressControl('Mark reported');
+    await pressControl('All 2 messages were given');
 
     expect(screen.getByText('Nothing new since 14:00.')).toBeVisible();
   });
@@ -136,18 +136,18 @@ describe('marking the batch', () => {
     await app.advanceMinutes(10);
     await reopenRadioTab(app, { medications: 'Warfarin' });
 
-    await press('Mark reported');
-    await press('I read the report aloud');
+    await pressControl('Mark reported');
+    await pressControl('I read the report aloud');
 
     expect(screen.getByText('Nothing new since 14:10.')).toBeVisible();
   });
 
   it('restores the batch on Undo', async () => {
     await shareFirstOfTwo();
-    await press('Share 2 of 2');
-    await press('Mark reported');
+    await pressControl('Share 2 of 2');
+    await pressControl('Mark reported');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByText(/2 of 2 opened/)).toBeVisible();
     expect(queryButton('Undo')).toBeNull();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, queryButton } from '../../../support/actions';
+import { pressControl, queryButton } from '../../../support/actions';
 import { renderRadioTab, reopenRadioTab } from './radioScreen';
 
 it('opens on the whole report before any report was given', async () => {
@@ -18,7 +18,7 @@ it("separates the lines of the provider's text", async () => {
 
 it('opens on the update after a report was marked', async () => {
   const app = await renderRadioTab();
-  await press('Mark reported');
+  await pressControl('Mark reported');
   await app.advanceMinutes(30);
 
   await reopenRadioTab(app, { medications: 'Warfarin' });
@@ -30,18 +30,18 @@ it('opens on the update after a report was marked', async () => {
 
 it('shows the whole report in one tap from the update', async () => {
   await renderRadioTab();
-  await press('Mark reported');
+  await pressControl('Mark reported');
 
-  await press('Whole report', 'tab');
+  await pressControl('Whole report', 'tab');
 
   expect(screen.getByText('Allergies: Bees.')).toBeVisible();
 });
 
 it('undoes Mark reported', async () => {
   const app = await renderRadioTab();
-  await press('Mark reported');
+  await pressControl('Mark reported');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText('Patient 1, report at 14:00')).toBeVisible();
   expect((await app.readNote()).reportCheckpoints).toEqual([]);
@@ -49,11 +49,11 @@ it('undoes Mark reported', async () => {
 
 it('no longer offers Undo once the next message batch exists', async () => {
   await renderRadioTab();
-  await press('Mark reported');
+  await pressControl('Mark reported');
 
-  await press('Messages');
-  await press('Share 1 of 1');
-  await press('Close');
+  await pressControl('Messages');
+  await pressControl('Share 1 of 1');
+  await pressControl('Close');
 
   expect(queryButton('Undo')).toBeNull();
 });
@@ -62,7 +62,7 @@ it('keeps the whole report and shows the failure if the mark cannot be saved', a
   const app = await renderRadioTab();
   app.services.driver.injectFailure('write');
 
-  await press('Mark reported');
+  await pressControl('Mark reported');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Could not save/);
   expect(screen.getByText('Patient 1, report at 14:00')).toBeVisible();

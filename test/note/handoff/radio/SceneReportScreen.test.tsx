@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { NoteRepository } from '../../../../src/domain/repository';
-import { press } from '../../../support/actions';
+import { pressControl } from '../../../support/actions';
 import { renderNote } from '../../../support/renderApp';
 
 async function seedIncident(repository: NoteRepository, noteId: string): Promise<void> {
@@ -17,16 +17,16 @@ async function seedIncident(repository: NoteRepository, noteId: string): Promise
 }
 
 it('has a line for another patient of the incident', async () => {
-  await renderNote({ page: 'scene', seed: seedIncident });
+  await renderNote({ page: 'scene', seedDatabase: seedIncident });
 
   expect(screen.getByText('Urgent. Knee pain.')).toBeVisible();
 });
 
 it('shares the report as a short message', async () => {
-  const app = await renderNote({ page: 'scene', seed: seedIncident });
+  const app = await renderNote({ page: 'scene', seedDatabase: seedIncident });
 
-  await press('Messages');
-  await press('Share 1 of 1');
+  await pressControl('Messages');
+  await pressControl('Share 1 of 1');
 
   expect(app.services.share.messages).toEqual([
     'Scene 14:00 (1/1) North bowl. 2 patients. Pt1: Emergent. Buried. Pt2: Urgent. Knee pain.',
@@ -34,32 +34,32 @@ it('shares the report as a short message', async () => {
 });
 
 it('returns to the overview that opened it', async () => {
-  const app = await renderNote({ seed: seedIncident });
-  await press('Scene report');
+  const app = await renderNote({ seedDatabase: seedIncident });
+  await pressControl('Scene report');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(app.getPathname()).toBe(app.notePath);
 });
 
 it('shows no partial report if another note cannot be read, and offers Retry', async () => {
-  const app = await renderNote({ seed: seedIncident });
+  const app = await renderNote({ seedDatabase: seedIncident });
   app.services.driver.injectFailure('read');
-  await press('Scene report');
+  await pressControl('Scene report');
   expect(screen.queryByText(/^Scene report at/)).toBeNull();
   app.services.driver.clearFailures();
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText('2 patients.')).toBeVisible();
 });
 
 describe('messages that were opened 5 minutes ago', () => {
   async function renderOpenedMessages(): Promise<void> {
-    const app = await renderNote({ page: 'scene', seed: seedIncident });
-    await press('Messages');
-    await press('Share 1 of 1');
-    await press('Close');
+    const app = await renderNote({ page: 'scene', seedDatabase: seedIncident });
+    await pressControl('Messages');
+    await pressControl('Share 1 of 1');
+    await pressControl('Close');
     await app.advanceMinutes(5);
   }
 
@@ -72,7 +72,7 @@ describe('messages that were opened 5 minutes ago', () => {
   it('keep their text and Opened mark when the sheet opens again', async () => {
     await renderOpenedMessages();
 
-    await press('Messages');
+    await pressControl('Messages');
 
     expect(screen.getByText(/^Scene 14:00/)).toBeVisible();
     expect(screen.getByText('Opened')).toBeVisible();
@@ -80,9 +80,9 @@ describe('messages that were opened 5 minutes ago', () => {
 
   it('are replaced by current ones on Discard', async () => {
     await renderOpenedMessages();
-    await press('Messages');
+    await pressControl('Messages');
 
-    await press('Discard');
+    await pressControl('Discard');
 
     expect(screen.getByText(/^Scene 14:05/)).toBeVisible();
   });

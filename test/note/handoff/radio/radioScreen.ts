@@ -1,5 +1,5 @@
 import type { NoteEdit } from '../../../../src/domain/noteEdit';
-import { press } from '../../../support/actions';
+import { pressControl } from '../../../support/actions';
 import { renderNote, type NoteApp } from '../../../support/renderApp';
 
 /** Long enough to need two messages. */
@@ -20,9 +20,9 @@ export async function renderRadioTab(patch: object = {}): Promise<NoteApp> {
   };
   const app = await renderNote({
     page: 'handoff',
-    seed: (repository, noteId) => repository.editNote(noteId, edit),
+    seedDatabase: (repository, noteId) => repository.editNote(noteId, edit),
   });
-  await press('Radio', 'tab');
+  await pressControl('Radio', 'tab');
   return app;
 }
 
@@ -31,5 +31,5 @@ export async function reopenRadioTab(app: NoteApp, patch: object = {}): Promise<
   const repository = await app.services.getRepository();
   await repository.editNote(app.noteId, { type: 'setFields', patch });
   await app.relaunch(`${app.notePath}/handoff`);
-  await press('Radio', 'tab');
+  await pressControl('Radio', 'tab');
 }

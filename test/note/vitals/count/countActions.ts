@@ -1,4 +1,4 @@
-import { press } from '../../../support/actions';
+import { pressControl } from '../../../support/actions';
 import type { NoteApp } from '../../../support/renderApp';
 import { advanceTimers } from '../../../support/time';
 import { openNewSet } from '../vitalSetEditorActions';
@@ -8,14 +8,14 @@ export const TAP_PAUSE_MS = 1800;
 
 export async function startCount(durationSeconds: number, cellLabel = 'HR'): Promise<NoteApp> {
   const app = await openNewSet();
-  await press(cellLabel);
-  await press('Count');
-  await press(`${durationSeconds} seconds`);
+  await pressControl(cellLabel);
+  await pressControl('Count');
+  await pressControl(`${durationSeconds} seconds`);
   return app;
 }
 
 export async function tapDial(tapCount: number): Promise<void> {
-  for (let index = 0; index < tapCount; index++) await press(/^Tap to count/);
+  for (let index = 0; index < tapCount; index++) await pressControl(/^Tap to count/);
 }
 
 /** Moves the clock with a single timer tick, as when the JavaScript thread was suspended. */

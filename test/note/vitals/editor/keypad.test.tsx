@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { KeypadCell } from '../../../../src/ui/KeypadCell';
 import { seedVitalSets } from '../../../builders/storedEntries';
 import { parseLocalTime } from '../../../builders/time';
-import { enterDigits, getButton, press, queryButton, selectRadio } from '../../../support/actions';
+import {
+  enterDigits,
+  getButton,
+  pressControl,
+  queryButton,
+  selectRadio,
+} from '../../../support/actions';
 import { listAnnouncements } from '../../../support/device';
 import { renderNote } from '../../../support/renderApp';
 import { buildExpectedSet, enterValues, openNewSet, openStoredSet } from '../vitalSetEditorActions';
@@ -19,7 +25,7 @@ describe('a new set', () => {
     await selectRadio('V');
     services.clock.advanceMinutes(3);
 
-    await press('Save set');
+    await pressControl('Save set');
 
     expect((await readNote()).vitalSets).toEqual([
       buildExpectedSet({ hr: 96, rr: 0, spo2: 97, sbp: 118, dbp: 78, tempC: 36.4, avpu: 'V' }),
@@ -29,7 +35,7 @@ describe('a new set', () => {
   it('announces the metric that Next moves to', async () => {
     await openNewSet();
 
-    await press('Next');
+    await pressControl('Next');
 
     expect(listAnnouncements().at(-1)).toBe('Respiratory rate');
   });
@@ -47,24 +53,27 @@ describe('a new set', () => {
     await openNewSet();
     await enterValues({ HR: '96', SpO: '97' });
 
-    await press('Clear');
+    await pressControl('Clear');
 
     expect(getButton('SpO₂ %')).toBeSelected();
     expect(getButton('HR, 96')).toBeVisible();
   });
 
   it('shows the last value without filling it in', async () => {
-    await openNewSet({ seed: seedVitalSets({ hr: 80, takenAt: parseLocalTime('13:30') }) });
+    await openNewSet({ seedDatabase: seedVitalSets({ hr: 80, takenAt: parseLocalTime('13:30') }) });
 
     expect(screen.getByText('Last: 80 at 13:30')).toBeVisible();
     expect(getButton('HR')).toBeSelected();
   });
 
   it('says when the clock is earlier than the newest entry', async () => {
-    const { services } = await renderNote({ page: 'vitals', seed: seedVitalSets({ hr: 80 }) });
+    const { services } = await renderNote({
+      page: 'vitals',
+      seedDatabase: seedVitalSets({ hr: 80 }),
+    });
     services.clock.advanceMinutes(-60);
 
-    await press('Add set');
+    await pressControl('Add set');
 
     expect(screen.getByText(/clock is earlier than the newest entry/)).toBeVisible();
   });
@@ -80,7 +89,7 @@ describe('a rejected set', () => {
     const { readNote } = await openNewSet();
     await enterValues(textsByCell);
 
-    await press('Save set');
+    await pressControl('Save set');
 
     expect(screen.getByRole('alert', { name: expectedMessage })).toBeVisible();
     expect((await readNote()).vitalSets).toEqual([]);
@@ -90,7 +99,7 @@ describe('a rejected set', () => {
     await openNewSet({ settings: { tempUnit: 'F' } });
     await enterValues({ Temp: '37' });
 
-    await press('Save set');
+    await pressControl('Save set');
 
     expect(listAnnouncements().at(-1)).toBe('Temperature must be 77.0 to 113.0 °F.');
   });
@@ -98,9 +107,9 @@ describe('a rejected set', () => {
   it('keeps everything typed, and returns to the invalid cell', async () => {
     await openNewSet();
     await enterValues({ HR: '310', RR: '18' });
-    await press('More signs');
+    await pressControl('More signs');
 
-    await press('Save set');
+    await pressControl('Save set');
 
     expect(getButton('HR, 310')).toBeSelected();
     expect(getButton('RR, 18')).toBeVisible();
@@ -111,11 +120,11 @@ describe('a temperature outside its range', () => {
   it('is stored as an out-of-range reading after Keep', async () => {
     const { readNote, advanceMinutes } = await openNewSet();
     await enterValues({ Temp: '16.9' });
-    await press('Save set');
+    await pressControl('Save set');
     await advanceMinutes(0.1);
 
-    await press('Keep');
-    await press('Save set');
+    await pressControl('Keep');
+    await pressControl('Save set');
 
     expect((await readNote()).vitalSets).toEqual([buildExpectedSet({ outOfRangeTempC: 16.9 })]);
   });
@@ -124,7 +133,7 @@ describe('a temperature outside its range', () => {
     await openNewSet();
     await enterValues({ Temp: '3.7' });
 
-    await press('Save set');
+    await pressControl('Save set');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Temperature must be 25.0 to 45.0 °C.');
     expect(queryButton('Keep')).toBeNull();
@@ -136,18 +145,18 @@ describe('a stored set', () => {
 
   it('keeps its time and its temperature when another value is edited', async () => {
     const { readNote } = await openStoredSet({
-      seed: seedVitalSets(storedValues),
+      seedDatabase: seedVitalSets(storedValues),
       settings: { tempUnit: 'F' },
     });
 
     await enterValues({ RR: '18' });
-    await press('Save set');
+    await pressControl('Save set');
 
     expect((await readNote()).vitalSets).toEqual([buildExpectedSet({ ...storedValues, rr: 18 })]);
   });
 
   it('does not show its own value as the last one', async () => {
-    await openStoredSet({ seed: seedVitalSets(storedValues) });
+    await openStoredSet({ seedDatabase: seedVitalSets(storedValues) });
 
     expect(screen.queryByText(/^Last:/)).toBeNull();
   });

@@ -7,7 +7,7 @@ import {
   enterText,
   getButton,
   getRadio,
-  press,
+  pressControl,
   selectRadio,
 } from '../../../support/actions';
 import { advanceTimers } from '../../../support/time';
@@ -15,7 +15,7 @@ import { buildExpectedSet, enterValues, openNewSet, openStoredSet } from '../vit
 
 async function openMoreSigns(options?) {
   const app = await openNewSet(options);
-  await press('More signs');
+  await pressControl('More signs');
   return app;
 }
 
@@ -23,12 +23,12 @@ it('stores a reassessment without a change of group', async () => {
   const { readNote } = await openNewSet();
 
   await enterDigits('112');
-  await press('Next');
+  await pressControl('Next');
   await enterDigits('22');
-  await press('More signs');
+  await pressControl('More signs');
   await selectRadio('A+Ox3');
   await selectRadio('Unequal');
-  await press('Save set');
+  await pressControl('Save set');
 
   expect((await readNote()).vitalSets).toEqual([
     buildExpectedSet({ hr: 112, rr: 22, orientation: 3, pupils: 'Unequal' }),
@@ -37,11 +37,11 @@ it('stores a reassessment without a change of group', async () => {
 
 it('stores breathing that is both labored and shallow', async () => {
   const { readNote } = await openMoreSigns();
-  await press('Breath', 'tab');
+  await pressControl('Breath', 'tab');
 
   await selectRadio('Labored');
   await selectRadio('Shallow');
-  await press('Save set');
+  await pressControl('Save set');
 
   expect((await readNote()).vitalSets).toEqual([
     buildExpectedSet({ breathingEffort: 'Labored', breathingDepth: 'Shallow' }),
@@ -51,11 +51,11 @@ it('stores breathing that is both labored and shallow', async () => {
 it('stores the skin description and the note beside the choices', async () => {
   const { readNote } = await openMoreSigns();
   await enterText('Note', 'After the move');
-  await press('Skin', 'tab');
+  await pressControl('Skin', 'tab');
 
   await enterText('Skin description', 'Hives on chest');
   await selectRadio('Pale');
-  await press('Save set');
+  await pressControl('Save set');
 
   expect((await readNote()).vitalSets).toEqual([
     buildExpectedSet({ note: 'After the move', skin: 'Hives on chest', skinColor: 'Pale' }),
@@ -73,13 +73,13 @@ it('clears a choice on a later tap', async () => {
 });
 
 describe('last values', () => {
-  const seed = seedVitalSets(
+  const seedDatabase = seedVitalSets(
     { takenAt: parseLocalTime('13:00'), orientation: 4, pupils: 'Perrl', gcs: 15, painScore: 6 },
     { takenAt: parseLocalTime('13:30'), orientation: 3, painScore: 4 },
   );
 
   it('each have their own time', async () => {
-    await openMoreSigns({ seed });
+    await openMoreSigns({ seedDatabase });
 
     expect(screen.getAllByText(/^Last:/).map(({ props }) => props.children)).toEqual([
       'Last: A+Ox3 at 13:30',
@@ -89,7 +89,7 @@ describe('last values', () => {
   });
 
   it('select nothing', async () => {
-    await openMoreSigns({ seed });
+    await openMoreSigns({ seedDatabase });
 
     expect(screen.queryAllByRole('radio', { checked: true })).toEqual([]);
   });
@@ -100,7 +100,7 @@ describe('keyed signs', () => {
     const { readNote } = await openMoreSigns();
 
     await enterValues({ GCS: '14', Pain: '0' });
-    await press('Save set');
+    await pressControl('Save set');
 
     expect((await readNote()).vitalSets).toEqual([buildExpectedSet({ gcs: 14, painScore: 0 })]);
   });
@@ -108,9 +108,9 @@ describe('keyed signs', () => {
   it('returns to a GCS below 3', async () => {
     await openMoreSigns();
     await enterValues({ GCS: '2' });
-    await press('More signs');
+    await pressControl('More signs');
 
-    await press('Save set');
+    await pressControl('Save set');
 
     expect(screen.getByRole('alert', { name: 'GCS must be 3 to 15.' })).toBeVisible();
     expect(getButton('GCS, 2')).toBeSelected();
@@ -121,24 +121,24 @@ describe('keyed signs', () => {
 
     await enterValues({ Glucose: '5.4' });
     await selectRadio('mmol/L');
-    await press('Save set');
+    await pressControl('Save set');
 
     expect((await readNote()).vitalSets[0].glucose).toEqual({ value: 5.4, unit: 'mmol/L' });
   });
 
   it('asks for the glucose unit, although an earlier set has one', async () => {
-    await openMoreSigns({ seed: seedVitalSets({ glucose: { value: 90, unit: 'mg/dL' } }) });
+    await openMoreSigns({ seedDatabase: seedVitalSets({ glucose: { value: 90, unit: 'mg/dL' } }) });
     await enterValues({ Glucose: '60' });
 
-    await press('Save set');
+    await pressControl('Save set');
 
     expect(screen.getByRole('alert', { name: 'Choose the glucose unit.' })).toBeVisible();
   });
 
   it('clears a stored glucose when another unit is chosen', async () => {
-    await openStoredSet({ seed: seedVitalSets({ glucose: { value: 90, unit: 'mg/dL' } }) });
-    await press('More signs');
-    await press('Glucose mg/dL, 90');
+    await openStoredSet({ seedDatabase: seedVitalSets({ glucose: { value: 90, unit: 'mg/dL' } }) });
+    await pressControl('More signs');
+    await pressControl('Glucose mg/dL, 90');
 
     await selectRadio('mmol/L');
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
 import { parseLocalTime } from '../../../builders/time';
-import { press, renderAllListRows } from '../../../support/actions';
+import { pressControl, renderAllListRows } from '../../../support/actions';
 import { listTexts } from '../../../ui/listTexts';
 import { renderVitals } from '../renderVitals';
 
@@ -123,7 +123,7 @@ describe('the legend', () => {
     await renderVitals([{ rr: 16 }], { interventions });
     await renderAllListRows();
 
-    await press('Show all 4');
+    await pressControl('Show all 4');
 
     expect(screen.getByText('14:00 Blanket')).toBeVisible();
   });

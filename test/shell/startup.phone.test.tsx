@@ -5,7 +5,7 @@ import { SETTINGS_KEY } from '../../src/stores/settingsStore';
 import { createLabeledNotes } from '../builders/labeledNotes';
 import { DEFAULT_NOW } from '../fakes/fakeClock';
 import { createFakeServices } from '../fakes/fakeServices';
-import { getButton, getRadio, press, queryButton } from '../support/actions';
+import { getButton, getRadio, pressControl, queryButton } from '../support/actions';
 import { listNoteTitles } from '../support/flows';
 import { renderApp, renderNote } from '../support/renderApp';
 import { advanceTimers, runAndFlush } from '../support/time';
@@ -18,7 +18,7 @@ describe('the disclaimer', () => {
   it('stores the time of acceptance and appears only once', async () => {
     const app = await renderApp({ settings: null });
 
-    await press('I understand');
+    await pressControl('I understand');
     await app.relaunch();
 
     expect(readStoredSettings(app).disclaimerAcceptedAt).toBe(DEFAULT_NOW);
@@ -28,7 +28,7 @@ describe('the disclaimer', () => {
   it('is not left in the back stack', async () => {
     await renderApp({ settings: null });
 
-    await press('I understand');
+    await pressControl('I understand');
 
     expect(router.canGoBack()).toBe(false);
   });
@@ -36,10 +36,10 @@ describe('the disclaimer', () => {
   it('lets the provider continue, and offers Retry, if acceptance cannot be stored', async () => {
     const app = await renderApp({ settings: null });
     app.services.keyValueStorage.injectFailure('write');
-    await press('I understand');
+    await pressControl('I understand');
     app.services.keyValueStorage.clearFailures();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(readStoredSettings(app).disclaimerAcceptedAt).toBe(DEFAULT_NOW);
   });
@@ -71,7 +71,7 @@ describe('stored settings', () => {
     return renderApp({
       initialUrl,
       settings: { theme: 'Light', tempUnit: 'F' },
-      async seed(repository, { keyValueStorage }) {
+      async seedDatabase(repository, { keyValueStorage }) {
         await createLabeledNotes(repository, ['Ridge']);
         corruptSettings(keyValueStorage);
       },
@@ -89,7 +89,7 @@ describe('stored settings', () => {
     async (_, corruptSettings) => {
       const app = await renderWithSettings(corruptSettings);
 
-      await press('I understand');
+      await pressControl('I understand');
 
       expect(app.services.systemAppearances.at(-1)).toMatchObject({ isDark: true });
       expect(listNoteTitles()).toEqual(['Ridge · Pt 1']);
@@ -111,7 +111,7 @@ describe('stored settings', () => {
   it('are not overwritten while they cannot be read', async () => {
     const app = await renderWithSettings(failReads);
 
-    await press('I understand');
+    await pressControl('I understand');
 
     expect(readStoredSettings(app)).toMatchObject({ theme: 'Light', tempUnit: 'F' });
   });
@@ -119,10 +119,10 @@ describe('stored settings', () => {
   it('are merged with the changes once they can be read', async () => {
     const app = await renderWithSettings(failReads);
     await app.advanceMinutes(1);
-    await press('I understand');
+    await pressControl('I understand');
     app.services.keyValueStorage.clearFailures();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(readStoredSettings(app)).toMatchObject({
       tempUnit: 'F',

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterDigits, getButton, press, queryButton } from '../../../support/actions';
+import { enterDigits, getButton, pressControl, queryButton } from '../../../support/actions';
 import { listAnnouncements } from '../../../support/device';
 import { advanceTimers } from '../../../support/time';
 import { finishCount, skipSeconds, startCount, TAP_PAUSE_MS, tapDial } from './countActions';
@@ -44,7 +44,7 @@ describe('a running count', () => {
     const { services } = await startCount(60);
     expect(services.getWakeLockCount()).toBe(1);
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(services.getWakeLockCount()).toBe(0);
   });
@@ -71,7 +71,7 @@ describe('the end of a count', () => {
     await skipSeconds(app, 15);
 
     await advanceTimers(1000);
-    await press('Time is up');
+    await pressControl('Time is up');
     await advanceTimers(1000);
 
     expect(queryButton('Delete digit')).toBeNull();
@@ -82,7 +82,7 @@ describe('the end of a count', () => {
     await tapDial(5);
     await skipSeconds(app, 15);
 
-    await press('Time is up');
+    await pressControl('Time is up');
     await advanceTimers(TAP_PAUSE_MS);
 
     expect(screen.getByText('5 in 15 s = 20 per min')).toBeVisible();
@@ -98,7 +98,7 @@ describe('a finished count', () => {
     await finishCount(seconds, 0, cellLabel);
     await enterDigits(count);
 
-    await press('Accept');
+    await pressControl('Accept');
 
     expect(getButton(`${cellLabel}, ${rate}`)).toBeVisible();
   });
@@ -118,7 +118,7 @@ describe('a finished count', () => {
     await finishCount(15, 0, 'RR');
     await enterDigits(count);
 
-    await press('Accept');
+    await pressControl('Accept');
 
     expect(screen.getByRole('alert', { name: expectedMessage })).toBeVisible();
   });
@@ -126,7 +126,7 @@ describe('a finished count', () => {
   it('leaves the cell blank when it is closed with no taps and no digits', async () => {
     await finishCount(15);
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(getButton('HR')).toBeVisible();
   });
@@ -134,8 +134,8 @@ describe('a finished count', () => {
   it('starts over with a full duration and no taps', async () => {
     await finishCount(15, 2);
 
-    await press('Start over');
-    await press('30 seconds');
+    await pressControl('Start over');
+    await pressControl('30 seconds');
 
     expect(screen.getByRole('timer')).toHaveTextContent('30 seconds left');
     expect(getButton('Tap to count')).toBeVisible();
