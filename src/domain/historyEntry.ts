@@ -26,3 +26,39 @@ export const HISTORY_ENTRY_SCHEMA = v.variant('kind', [
 ]);
 
 export type HistoryEntry = v.InferOutput<typeof HISTORY_ENTRY_SCHEMA>;
+
+export interface EntryText {
+  /** Selects the text's length limit and its label. */
+  field: 'findingText' | 'locationText' | 'providerName';
+  value: string;
+  createEntry(text: string): HistoryEntry;
+}
+
+/** The one text that `entry` requires. Null for a kind of which only the time can be edited. */
+export function getEntryText(entry: HistoryEntry): EntryText | null {
+  switch (entry.kind) {
+    case 'recheck':
+      return {
+        field: 'findingText',
+        value: entry.text,
+        createEntry: (text) => ({ ...entry, text }),
+      };
+    case 'move':
+      return {
+        field: 'locationText',
+        value: entry.locationText,
+        createEntry: (locationText) => ({ ...entry, locationText }),
+      };
+    case 'providerChange':
+      return {
+        field: 'providerName',
+        value: entry.providerName,
+        createEntry: (providerName) => ({ ...entry, providerName }),
+      };
+    case 'resolution':
+    case 'urgencyChange':
+    case 'modeChange':
+    case 'earlierOutcome':
+      return null;
+  }
+}

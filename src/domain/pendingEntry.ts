@@ -1,7 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 
-import { HISTORY_ENTRY_SCHEMA, type HistoryEntry } from './historyEntry';
+import { getEntryText, HISTORY_ENTRY_SCHEMA, type HistoryEntry } from './historyEntry';
 import { INTERVENTION_SCHEMA } from './intervention';
 import { KEYED_SIGN_NAMES } from './metrics';
 import { GLUCOSE_UNITS } from './quantity';
@@ -59,17 +59,8 @@ function hasRecordContent(record: TimedEntry): boolean {
       return !isDeepEqual(record, createBlankVitalSet(record.id, record.takenAt));
     case 'intervention':
       return hasContent(record.description + record.response) || record.volumeMl !== null;
-    case 'recheck':
-      return hasContent(record.text);
-    case 'move':
-      return hasContent(record.locationText);
-    case 'providerChange':
-      return hasContent(record.providerName);
-    case 'resolution':
-    case 'urgencyChange':
-    case 'modeChange':
-    case 'earlierOutcome':
-      return false;
+    default:
+      return hasContent(getEntryText(record)?.value ?? '');
   }
 }
 

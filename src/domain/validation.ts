@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { listMissingRequirements } from './completion';
 import { EXAM_FINDING_SCHEMA } from './exam';
 import { FIELDS_SCHEMA, type Fields } from './fields';
+import { getEntryText, type HistoryEntry } from './historyEntry';
 import type { Intervention } from './intervention';
 import { MAX_DIFFERENTIAL_COUNT, TEXT_LIMITS, VOLUME_RANGE_ML, type TextFieldName } from './limits';
 import { KEYED_SIGN_NAMES, KEYED_SIGNS } from './metrics';
@@ -73,6 +74,11 @@ function validateIntervention(
   }
 }
 
+function validateHistoryEntry(entry: HistoryEntry): void {
+  const text = getEntryText(entry);
+  if (text) validateRequiredText(text.field, text.value);
+}
+
 /** An unchanged time is not checked, so that `stored` stays editable after the clock is set back. */
 export function validateEntry(
   entry: TimedEntry,
@@ -87,19 +93,8 @@ export function validateEntry(
       return validateVitalSet(entry);
     case 'intervention':
       return validateIntervention(entry, stored, now);
-    case 'recheck':
-      return validateRequiredText('findingText', entry.text);
-    case 'move':
-      return validateRequiredText('locationText', entry.locationText);
-    case 'providerChange':
-      return validateRequiredText('providerName', entry.providerName);
-    case 'resolution':
-    case 'urgencyChange':
-    case 'modeChange':
-    case 'earlierOutcome':
-      return;
     default:
-      return entry satisfies never;
+      return validateHistoryEntry(entry);
   }
 }
 

@@ -59,7 +59,7 @@ function describePendingValues(entry: PendingEntry): string {
 
 export function describePendingEntry(entry: PendingEntry): PendingEntryDescription {
   return {
-    title: strings.entryText.pendingTitles[entry.record.kind],
+    title: strings.unsaved.titles[entry.record.kind],
     text: describePendingValues(entry),
   };
 }

@@ -40,7 +40,7 @@ export function listNoteNotices(
     notices.push({ kind: 'editedAfterCompletion', message });
   }
   for (const entryKind of new Set(note.pendingEntries.map(({ record }) => record.kind))) {
-    const message = noteNotices.pendingEntry(noteNotices.pendingNames[entryKind]);
+    const message = noteNotices.pendingEntry(strings.unsaved.names[entryKind]);
     notices.push({ kind: 'pendingEntry', message });
   }
   if (hasFailedSave) notices.push({ kind: 'failedSave', message: noteNotices.failedSave });

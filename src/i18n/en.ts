@@ -1,5 +1,6 @@
 import { APP_STRINGS } from './en/app';
 import { COMMON_STRINGS } from './en/common';
+import { ENTRIES_STRINGS } from './en/entries';
 import { EXAM_STRINGS } from './en/exam';
 import { FORMS_STRINGS } from './en/forms';
 import { NOTE_STRINGS } from './en/note';
@@ -16,6 +17,7 @@ import { VITALS_STRINGS } from './en/vitals';
 export const strings = {
   ...APP_STRINGS,
   ...COMMON_STRINGS,
+  ...ENTRIES_STRINGS,
   ...EXAM_STRINGS,
   ...FORMS_STRINGS,
   ...NOTE_STRINGS,

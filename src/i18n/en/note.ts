@@ -70,28 +70,6 @@ export const NOTE_STRINGS = {
     outcomeParty: 'Received or witnessed by',
   },
 
-  entryKinds: {
-    vitalSet: 'Vitals',
-    intervention: 'Intervention',
-    recheck: 'Recheck',
-    resolution: 'Resolved',
-    move: 'Patient moved',
-    providerChange: 'Provider changed',
-    urgencyChange: 'Urgency',
-    modeChange: 'Mode',
-    earlierOutcome: 'Earlier outcome',
-  },
-
-  entries: {
-    edit: 'Edit entry',
-    delete: 'Delete entry',
-    choiceUnaffected: 'Editing or deleting this entry does not change the current choice.',
-    deleteTitle: (time: string) => `Delete the ${time} entry?`,
-    recheckText: 'Findings now',
-    newLocation: 'New location',
-    newProvider: 'New provider',
-  },
-
   validation: {
     outOfRange: (name: string, min: string, max: string) => `${name} must be ${min} to ${max}.`,
     notANumber: (name: string) => `${name} must be a number.`,
@@ -108,15 +86,5 @@ export const NOTE_STRINGS = {
     glucoseUnitMissing: 'Choose the glucose unit.',
     volumeName: 'Volume in mL',
     unitMissing: 'Choose a unit.',
-  },
-
-  unsaved: {
-    startedAt: (time: string) => `Started ${time}`,
-    changesTo: (time: string) => `Changes to the ${time} entry`,
-    resume: 'Resume',
-    resumeAt: (time: string) => `Resume at ${time}`,
-    resumeNow: 'Resume at the current time',
-    startNew: 'Keep it and start another',
-    discard: 'Discard',
   },
 } as const;

@@ -1,46 +1,6 @@
-import { formatCount } from '../formatCount';
-
 export const REPORTS_STRINGS = {
-  /** The wording of an entry wherever it is shown. */
-  entryText: {
-    volume: (volumeMl: number) => `${volumeMl} mL`,
-    ongoing: 'Ongoing',
-    stoppedAt: (time: string) => `Stopped at ${time}`,
-    responseAt: (time: string) => `Response at ${time}`,
-    recheck: (region: string) => `${region} recheck`,
-    cleared: 'Cleared',
-    changedFrom: (value: string, previousValue: string) =>
-      `${value}, changed from ${previousValue}`,
-    fluidIn: (volume: string) => `in ${volume}`,
-    fluidOut: (volume: string) => `out ${volume}`,
-    unmeasured: (count: number) => `${formatCount(count, 'entry', 'entries')} with no volume`,
-    shortPatientNumber: (patientNumber: number) => `Pt\u00a0${patientNumber}`,
-    pendingTitles: {
-      vitalSet: 'Unsaved vitals',
-      intervention: 'Unsaved intervention',
-      recheck: 'Unsaved recheck',
-      resolution: 'Unsaved resolution',
-      move: 'Unsaved move',
-      providerChange: 'Unsaved provider change',
-      urgencyChange: 'Unsaved urgency change',
-      modeChange: 'Unsaved mode change',
-      earlierOutcome: 'Unsaved outcome time',
-    },
-  },
-
   noteNotices: {
     pendingEntry: (name: string) => `An unsaved ${name} exists and is not included.`,
-    pendingNames: {
-      vitalSet: 'vital set',
-      intervention: 'intervention',
-      recheck: 'recheck',
-      resolution: 'resolution',
-      move: 'move',
-      providerChange: 'provider change',
-      urgencyChange: 'urgency change',
-      modeChange: 'mode change',
-      earlierOutcome: 'outcome time',
-    },
     failedSave: 'Includes a change that is not saved on the phone.',
     clockChanged: "The phone's clock changed during this note. Some times may be wrong.",
     unreadable: (names: string) => `Could not be read from the phone: ${names}.`,

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { DeleteEntrySheet } from './DeleteEntrySheet';
 import { EntryTimeButton } from './EntryTimeButton';
 import { useEntryPersistence } from './useEntryPersistence';
-import type { HistoryEntry } from '../../domain/historyEntry';
+import { getEntryText, type HistoryEntry } from '../../domain/historyEntry';
 import { TEXT_LIMITS } from '../../domain/limits';
 import type { PendingHistoryEntry } from '../../domain/pendingEntry';
 import { setEntryTime } from '../../domain/timedEntry';
@@ -23,45 +23,6 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useClockSetBackNotice } from '../fields/useClockSetBackNotice';
 import { usePatientHeader } from '../useNoteFormat';
-
-interface EntryText {
-  label: string;
-  value: string;
-  maxLength: number;
-  createRecord(text: string): HistoryEntry;
-}
-
-/** Null for a kind of which only the time can be edited. */
-function getEntryText(record: HistoryEntry): EntryText | null {
-  switch (record.kind) {
-    case 'recheck':
-      return {
-        label: strings.entries.recheckText,
-        value: record.text,
-        maxLength: TEXT_LIMITS.findingText,
-        createRecord: (text) => ({ ...record, text }),
-      };
-    case 'move':
-      return {
-        label: strings.entries.newLocation,
-        value: record.locationText,
-        maxLength: TEXT_LIMITS.locationText,
-        createRecord: (locationText) => ({ ...record, locationText }),
-      };
-    case 'providerChange':
-      return {
-        label: strings.entries.newProvider,
-        value: record.providerName,
-        maxLength: TEXT_LIMITS.providerName,
-        createRecord: (providerName) => ({ ...record, providerName }),
-      };
-    case 'resolution':
-    case 'urgencyChange':
-    case 'modeChange':
-    case 'earlierOutcome':
-      return null;
-  }
-}
 
 /** Edits an entry that consists of a time and at most one text. */
 export function HistoryEntryEditor({
@@ -102,10 +63,10 @@ export function HistoryEntryEditor({
             autoFocus={!isStored}
             isSingleLine={record.kind !== 'recheck'}
             isInvalid={issue?.code === 'empty'}
-            label={entryText.label}
+            label={strings.entries.textLabels[entryText.field]}
             value={entryText.value}
-            maxLength={entryText.maxLength}
-            onChangeText={(text) => setRecord(entryText.createRecord(text))}
+            maxLength={TEXT_LIMITS[entryText.field]}
+            onChangeText={(text) => setRecord(entryText.createEntry(text))}
           />
         ) : (
           <Card tone="subtle" className="p-4">

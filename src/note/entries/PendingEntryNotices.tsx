@@ -29,7 +29,7 @@ export function PendingEntryNotices<Entry extends PendingEntry>({
       <Notice
         key={entry.record.id}
         icon={History}
-        message={`${strings.entryText.pendingTitles[entry.record.kind]}, ${formatRecentTime(getEntryTime(entry.record))}`}
+        message={`${strings.unsaved.titles[entry.record.kind]}, ${formatRecentTime(getEntryTime(entry.record))}`}
         action={{
           label: strings.unsaved.resume,
           onPress: () => openSheet(<ResumeSheet entry={entry} Editor={Editor} />),
