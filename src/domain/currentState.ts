@@ -1,6 +1,6 @@
 import type { Evacuation } from './fields';
 import type { Note } from './note';
-import { findLatestEntry } from './timedEntry';
+import { findLatestEntry, listEntries } from './timedEntry';
 
 /** `since` is null for a value that no timed entry set. */
 export interface CurrentValue<Value> {
@@ -31,9 +31,12 @@ export function getCurrentMode(note: Note): CurrentValue<Evacuation['mode']> {
 }
 
 /**
- * Where the elapsed time of an Ongoing entry ends. A patient who declined is still in care. Null if
- * care ended at a time that was not recorded.
+ * Where the elapsed time of an Ongoing entry ends. A patient who declined is still in care, and no
+ * outcome after a death extends it. Null if care ended at a time that was not recorded.
  */
-export function getOngoingEndTime({ outcome, outcomeAt }: Evacuation, now: number): number | null {
+export function getOngoingEndTime(note: Note, now: number): number | null {
+  const death = listEntries(note, 'earlierOutcome').find(({ outcome }) => outcome === 'Died');
+  if (death) return death.at;
+  const { outcome, outcomeAt } = note.evacuation;
   return outcome === null || outcome === 'Declined' ? now : outcomeAt;
 }

@@ -54,7 +54,7 @@ export function listOngoingFields(
   { note, now }: ReportInput,
   { formatInstant }: ReportFormat,
 ): HandoffField[] {
-  const endTime = getOngoingEndTime(note.evacuation, now);
+  const endTime = getOngoingEndTime(note, now);
   return listRunningInterventions(note.interventions).map((intervention) => ({
     label: handoff.ongoingSince(formatInstant(intervention.at)),
     value: formatInterventionText(intervention),

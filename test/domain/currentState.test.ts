@@ -89,7 +89,22 @@ it.each([
   ['Released', 30],
   ['Died', 30],
 ])('with the outcome %s, ongoing time ends at minute %d', (outcome, expectedMinute) => {
-  const { evacuation } = buildNote({ evacuation: { outcome, outcomeAt: getInstant(30) } });
+  const note = buildNote({ evacuation: { outcome, outcomeAt: getInstant(30) } });
 
-  expect(getOngoingEndTime(evacuation, getInstant(90))).toBe(getInstant(expectedMinute));
+  expect(getOngoingEndTime(note, getInstant(90))).toBe(getInstant(expectedMinute));
+});
+
+it.each([
+  ['Died', 30],
+  ['Released', 60],
+])('after %s and a later handover, ongoing time ends at minute %d', (outcome, expectedMinute) => {
+  const at = getInstant(30);
+  const note = buildNote({
+    evacuation: { outcome: 'HandedOver', outcomeAt: getInstant(60) },
+    historyEntries: [
+      { kind: 'earlierOutcome', id: 'a', at, sortAt: at, outcome, outcomeParty: '' },
+    ],
+  });
+
+  expect(getOngoingEndTime(note, getInstant(90))).toBe(getInstant(expectedMinute));
 });

@@ -7,6 +7,6 @@ import { useNow } from '../../stores/StoresContext';
 /** How long an Ongoing entry has run: "1 h 41 min", with no-break spaces. Null if unknown. */
 export function useElapsedText({ at }: Intervention): string | null {
   const now = useNow();
-  const endTime = useNote((note) => getOngoingEndTime(note.evacuation, now));
+  const endTime = useNote((note) => getOngoingEndTime(note, now));
   return endTime === null ? null : formatElapsed(at, endTime).replace(/ /g, '\u00a0');
 }

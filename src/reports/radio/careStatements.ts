@@ -104,7 +104,7 @@ function formatOngoingDuration(
 
 export function listOngoingStatements(context: RadioContext): Statement[] {
   const { note, now, wording, formatInstant } = context;
-  const endTime = getOngoingEndTime(note.evacuation, now);
+  const endTime = getOngoingEndTime(note, now);
   return listRunningInterventions(note.interventions).map((intervention) => {
     const time = formatInstant(intervention.at);
     const start =
