@@ -39,6 +39,7 @@ module.exports = {
   // The default leaves one core idle, which halves the speed of a two-core machine.
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testTimeout: 60_000,
+  testSequencer: '<rootDir>/test/setup/sequencer.js',
   projects: [
     {
       displayName: 'logic',
