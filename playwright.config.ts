@@ -36,7 +36,7 @@ export default defineConfig({
     { name: 'screenshots', testMatch: SCREENSHOT_SPECS },
   ],
   webServer: {
-    command: `serve --single --no-clipboard --no-port-switching --listen tcp://${PREVIEW_HOST} dev/dist`,
+    command: `serve --single --no-compression --no-clipboard --no-port-switching --listen tcp://${PREVIEW_HOST} dev/dist`,
     url: PREVIEW_URL,
     env: { NO_UPDATE_CHECK: '1' },
     reuseExistingServer: Boolean(customPort),

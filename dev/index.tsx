@@ -8,8 +8,9 @@ import { MIGRATIONS } from '../src/database/migrations';
 import { createNoteStorage } from '../src/database/noteStorage';
 import { createDeviceServices } from '../src/services/device/deviceServices';
 import { sqliteDriver } from '../src/services/device/sqliteDriver';
+import { createStores } from '../src/stores/StoresContext';
 import { BROWSER_STAND_INS } from './browserStandIns';
-import { exposeConnections, previewControls } from './previewControls';
+import { exposeConnections, exposeSettings, previewControls } from './previewControls';
 import { createSampleStorage } from './sampleNotes';
 
 const isBrowser = Platform.OS === 'web';
@@ -29,7 +30,9 @@ const services = {
     migrations: MIGRATIONS,
   }),
 };
+const stores = createStores(services);
 
+exposeSettings(stores.settingsStore);
 Object.assign(globalThis, { talusPreview: previewControls });
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => <App services={services} stores={stores} />);

@@ -1,4 +1,6 @@
 import type { SqlConnection, SqlDriver } from '../src/database/connection';
+import type { Settings } from '../src/domain/settings';
+import type { Stores } from '../src/stores/StoresContext';
 
 /** Every statement that contains `sqlFragment` rejects with `message`, as SQLite words it. */
 export interface SqlFailure {
@@ -10,6 +12,8 @@ export interface SqlFailure {
 export interface PreviewControls {
   /** Runs a script on the app's own connection, since a browser allows no second one. */
   executeSql(script: string): Promise<void>;
+  /** Shows `theme` on whichever screen is open, without storing it. */
+  showTheme(theme: Settings['theme']): void;
   /** While true, the share stand-in rejects. */
   isShareFailing: boolean;
   /** While true, the stand-in for Android's Back button throws, and so every sheet does. */
@@ -21,6 +25,7 @@ export interface PreviewControls {
 
 /** The first is that of the active file. Another is open only while a file is being checked. */
 const openConnections: SqlConnection[] = [];
+let settingsStore: Stores['settingsStore'];
 
 export const previewControls: PreviewControls = {
   isShareFailing: false,
@@ -32,7 +37,13 @@ export const previewControls: PreviewControls = {
     if (!connection) throw new Error('executeSql was called while no database is open');
     return connection.execute(script);
   },
+  showTheme: (theme) =>
+    settingsStore.setState(({ settings }) => ({ settings: { ...settings, theme } })),
 };
+
+export function exposeSettings(store: Stores['settingsStore']): void {
+  settingsStore = store;
+}
 
 function throwInjectedFailure(sql: string): void {
   const { sqlFailure } = previewControls;

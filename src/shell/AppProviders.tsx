@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -6,16 +6,18 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { StartupLoader } from './StartupLoader';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/ServicesContext';
-import { createStores, StoresContext } from '../stores/StoresContext';
+import { StoresContext, type Stores } from '../stores/StoresContext';
+
+export interface AppDependencies {
+  services: Services;
+  stores: Stores;
+}
 
 export function AppProviders({
   services,
+  stores,
   children,
-}: {
-  services: Services;
-  children: ReactNode;
-}): ReactElement {
-  const [stores] = useState(() => createStores(services));
+}: AppDependencies & { children: ReactNode }): ReactElement {
   return (
     <ServicesContext value={services}>
       <StoresContext value={stores}>

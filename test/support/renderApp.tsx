@@ -7,6 +7,7 @@ import { DEFAULT_SETTINGS, type Settings } from '../../src/domain/settings';
 import type { NotePage } from '../../src/shell/navigation';
 import { AppProviders } from '../../src/shell/AppProviders';
 import { SETTINGS_KEY } from '../../src/stores/settingsStore';
+import { createStores } from '../../src/stores/StoresContext';
 import { DEFAULT_NOW } from '../fakes/fakeClock';
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { configureDevice, type DeviceOptions } from './device';
@@ -51,9 +52,14 @@ export interface NoteApp extends App {
 
 async function launchApp(services: FakeServices, initialUrl: string, device: DeviceOptions) {
   configureDevice(device);
+  const stores = createStores(services);
   const rendering = renderRouter('./app', {
     initialUrl,
-    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+    wrapper: ({ children }) => (
+      <AppProviders services={services} stores={stores}>
+        {children}
+      </AppProviders>
+    ),
   });
   await flushPendingWork();
   return rendering;

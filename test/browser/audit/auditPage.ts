@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import axe from 'axe-core';
 
 import { getTopLayer, forEachScrollPosition } from '../support/scrolling';
 import {
@@ -31,18 +31,23 @@ interface AuditOptions {
 /** A list renders 3 pages on each side of the visible one, so this step skips no row. */
 const PAGES_PER_STEP = 3;
 
+const AXE_OPTIONS: axe.RunOptions = {
+  resultTypes: ['violations'],
+  rules: {
+    // findLowContrast requires 7:1, where this rule requires 4.5:1.
+    'color-contrast': { enabled: false },
+    // The rule concerns a browser's Tab key. A phone's screen reader scrolls any scroll view.
+    'scrollable-region-focusable': { enabled: false },
+  },
+};
+
 async function findAxeViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    // Legacy mode avoids opening a second page for each run. It only lacks cross-origin frames.
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .disableRules([
-      // findLowContrast requires 7:1, where this rule requires 4.5:1.
-      'color-contrast',
-      // The rule concerns a browser's Tab key. A phone's screen reader scrolls any scroll view.
-      'scrollable-region-focusable',
-    ])
-    .analyze();
+  // Evaluating axe-core takes longer than running it, so each document does that once.
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const violations = await page.evaluate(
+    async (options) => (await window.axe.run(options)).violations,
+    AXE_OPTIONS,
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `axe ${id}: ${html.slice(0, 160)}`));

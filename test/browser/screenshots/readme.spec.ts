@@ -1,3 +1,4 @@
+import { THEMES } from '../../../src/domain/settings';
 import { defineScenarioTests } from '../support/defineScenarioTests';
 import { test } from '../support/fixtures';
 import { defineState, type Scenario } from '../support/scenario';
@@ -33,7 +34,9 @@ const STATE_NAMES_BY_THEME = {
 
 test.use({ deviceScaleFactor: 2 });
 
-defineScenarioTests([README_SCENARIO], async ({ app, theme, stateName }) => {
-  if (!STATE_NAMES_BY_THEME[theme].includes(stateName)) return;
-  await app.page.screenshot({ path: `docs/images/${stateName}-${theme.toLowerCase()}.png` });
+defineScenarioTests([README_SCENARIO], async ({ app, stateName }) => {
+  for (const theme of THEMES.filter((name) => STATE_NAMES_BY_THEME[name].includes(stateName))) {
+    await app.showTheme(theme);
+    await app.page.screenshot({ path: `docs/images/${stateName}-${theme.toLowerCase()}.png` });
+  }
 });

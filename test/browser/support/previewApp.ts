@@ -1,6 +1,8 @@
 import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
 
 import type { PreviewControls } from '../../../dev/previewControls';
+import type { Settings } from '../../../src/domain/settings';
+import COLORS from '../../../src/ui/colors.json';
 import { setFixedTime, START_TIME } from './fixedClock';
 import type { Phone } from './phones';
 import { waitForStableLayout } from './waitForStableLayout';
@@ -31,6 +33,14 @@ export class PreviewApp {
     await this.session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
     await this.page.setViewportSize(phone.viewport);
     await waitForStableLayout(this.page);
+  }
+
+  async showTheme(theme: Settings['theme']) {
+    await this.page.evaluate((name) => talusPreview.showTheme(name), theme);
+    await expect(this.page.locator('#root [style*="--background"]')).toHaveCSS(
+      '--background',
+      COLORS[theme].background,
+    );
   }
 
   async advanceClock(seconds: number) {
