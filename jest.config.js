@@ -29,6 +29,7 @@ function createPlatformProject(platform, testPattern) {
     globalSetup: '<rootDir>/test/setup/compileStyles.js',
     setupFilesAfterEnv: [
       '<rootDir>/test/setup/failOnConsole.ts',
+      '<rootDir>/test/setup/reduceOverhead.ts',
       '<rootDir>/test/setup/nativeModules.ts',
       '<rootDir>/test/setup/registerStyles.ts',
     ],

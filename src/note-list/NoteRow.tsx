@@ -16,7 +16,7 @@ import { strings } from '../i18n/en';
 import { DeleteNoteSheet } from '../note/DeleteNoteSheet';
 import { openNote } from '../shell/navigation';
 import { useHasFailedSave } from '../stores/NoteContext';
-import { useDeviceUtcOffset, useNow } from '../stores/StoresContext';
+import { useCommands, useDeviceUtcOffset, useNow } from '../stores/StoresContext';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { useSheets } from '../ui/SheetHost';
@@ -59,6 +59,7 @@ function SplitLine({ children }: { children: ReactNode }): ReactElement {
 
 export function NoteRow({ note }: { note: NoteSummary }): ReactElement {
   const { openSheet } = useSheets();
+  const { preloadNote } = useCommands();
   const now = useNow();
   const deviceUtcOffsetMinutes = useDeviceUtcOffset();
   const hasFailedSave = useHasFailedSave(note.id);
@@ -76,6 +77,7 @@ export function NoteRow({ note }: { note: NoteSummary }): ReactElement {
           nativeEvent.actionName === 'delete' && confirmDeletion()
         }
         className="gap-0.5 py-3"
+        onPressIn={() => preloadNote(note.id)}
         onPress={() => openNote(note.id)}
         onLongPress={confirmDeletion}
       >

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { startTransition, useRef, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { NoteLoader } from './NoteLoader';
@@ -20,9 +20,10 @@ export function ScreenFrame({ route, navigation, children }: ScreenFrameProps): 
 
   /** The back swipe of iOS must not close the screen under an open sheet. */
   function updateBackSwipe(hasOpenSheet: boolean): void {
-    // setOptions re-renders the navigator, so it is not called for the initial state.
+    // setOptions re-renders the navigator, so it is not called for the initial state, and
+    // it does not delay the sheet's first frame.
     if (hasOpenSheet !== hadOpenSheet.current)
-      navigation.setOptions({ gestureEnabled: !hasOpenSheet });
+      startTransition(() => navigation.setOptions({ gestureEnabled: !hasOpenSheet }));
     hadOpenSheet.current = hasOpenSheet;
   }
 

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Clock } from '../domain/time';
+import { isInSameMinute, type Clock } from '../domain/time';
 
 /** The time for display. Code that records a time reads the Clock service instead. */
 export interface ClockState {
@@ -24,10 +24,12 @@ export function createClockStore(clock: Clock): StoreApi<ClockState> {
 
     startTicking() {
       clearTimeout(timer);
-      set(readClock());
+      const reading = readClock();
+      // Every mounted screen renders again when `now` changes, so it changes once a minute at most.
+      set(isInSameMinute(reading.now, get().now) ? { ...reading, now: get().now } : reading);
       timer = setTimeout(
         get().startTicking,
-        millisecondsInMinute - (get().now % millisecondsInMinute),
+        millisecondsInMinute - (reading.now % millisecondsInMinute),
       );
     },
 

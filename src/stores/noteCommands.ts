@@ -5,11 +5,16 @@ import type { Note } from '../domain/note';
 import type { NoteRepository } from '../domain/repository';
 import type { Services } from '../services/services';
 
+/** Longer than a tap, and too short for another patient of the note's incident to be edited. */
+export const PRELOAD_RETENTION_MS = 1000;
+
 export interface NoteCommands extends NoteWriter {
   /** Keeps the note in memory, once it is loaded, until the returned function is called. */
   retainNote(noteId: string): () => void;
   /** Reads the note into memory. Resolves with whether it exists. */
   loadNote(noteId: string): Promise<boolean>;
+  /** Starts to load a note that is likely to be opened, and retains it for PRELOAD_RETENTION_MS. */
+  preloadNote(noteId: string): void;
   /** The note as screens show it, or undefined if it is not in memory. */
   getOpenNote(noteId: string): Note | undefined;
   /** Reads the notes that exist, each with its staged edits, without keeping them in memory. */
@@ -26,7 +31,10 @@ export function createNoteCommands(stores: StateStores, services: Services): Not
   const { updateOpenNote, removeOpenNote } = openNotesStore.getState();
   const { refreshList, showNewestNotes } = noteListStore.getState();
   const getRepository = (): NoteRepository => databaseStore.getState().getRepository();
+  const getOpenNote = (noteId: string): Note | undefined =>
+    openNotesStore.getState().openNotes[noteId]?.note;
   const retainCounts = new Map<string, number>();
+  const pendingLoads = new Map<string, Promise<boolean>>();
 
   function removeIfUnused(noteId: string): void {
     const hasStagedEdits = openNotesStore.getState().openNotes[noteId]?.stagedEdits.length;
@@ -43,29 +51,46 @@ export function createNoteCommands(stores: StateStores, services: Services): Not
     },
   });
 
+  function retainNote(noteId: string): () => void {
+    retainCounts.set(noteId, (retainCounts.get(noteId) ?? 0) + 1);
+    return () => {
+      const retainCount = (retainCounts.get(noteId) ?? 0) - 1;
+      if (retainCount > 0) return void retainCounts.set(noteId, retainCount);
+      retainCounts.delete(noteId);
+      // A screen that replaces this one retains the note later in the same React commit.
+      void Promise.resolve().then(() => removeIfUnused(noteId));
+    };
+  }
+
+  async function readNoteIntoMemory(noteId: string): Promise<boolean> {
+    const storedNote = await getRepository().getNote(noteId);
+    if (storedNote) updateOpenNote(noteId, { storedNote });
+    // The screen that requested the note can have closed during the read.
+    removeIfUnused(noteId);
+    return storedNote !== null;
+  }
+
+  function loadNote(noteId: string): Promise<boolean> {
+    const load =
+      pendingLoads.get(noteId) ??
+      readNoteIntoMemory(noteId).finally(() => pendingLoads.delete(noteId));
+    pendingLoads.set(noteId, load);
+    return load;
+  }
+
   return {
     ...writer,
-    getOpenNote: (noteId) => openNotesStore.getState().openNotes[noteId]?.note,
+    retainNote,
+    loadNote,
+    getOpenNote,
     listNoteIds: (createdSince) => getRepository().listNoteIds(createdSince),
     countNotes: () => getRepository().countNotes(),
 
-    retainNote(noteId) {
-      retainCounts.set(noteId, (retainCounts.get(noteId) ?? 0) + 1);
-      return () => {
-        const retainCount = (retainCounts.get(noteId) ?? 0) - 1;
-        if (retainCount > 0) return void retainCounts.set(noteId, retainCount);
-        retainCounts.delete(noteId);
-        // A screen that replaces this one retains the note later in the same React commit.
-        void Promise.resolve().then(() => removeIfUnused(noteId));
-      };
-    },
-
-    async loadNote(noteId) {
-      const storedNote = await getRepository().getNote(noteId);
-      if (storedNote) updateOpenNote(noteId, { storedNote });
-      // The screen that requested the note can have closed during the read.
-      removeIfUnused(noteId);
-      return storedNote !== null;
+    preloadNote(noteId) {
+      if (getOpenNote(noteId)) return;
+      setTimeout(retainNote(noteId), PRELOAD_RETENTION_MS);
+      // If the note is then opened, its screen repeats a failed read and shows the failure.
+      loadNote(noteId).catch(() => undefined);
     },
 
     async readNotes(noteIds) {

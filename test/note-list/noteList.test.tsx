@@ -1,12 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PAGE_SIZE } from '../../src/stores/noteListStore';
 import COLORS from '../../src/ui/colors.json';
 import { createBlankNotes } from '../builders/labeledNotes';
-import { enterText, pressControl, renderAllListRows, selectRadio } from '../support/actions';
+import {
+  enterText,
+  getButton,
+  pressControl,
+  renderAllListRows,
+  selectRadio,
+} from '../support/actions';
 import { listNoteTitles, openSection } from '../support/flows';
 import { renderApp } from '../support/renderApp';
-import { advanceTimers } from '../support/time';
+import { advanceTimers, runAndFlush } from '../support/time';
 import { renderOneNote, renderThreeNotes, SEARCH_LABEL } from './renderNoteList';
 
 describe('the list', () => {
@@ -25,6 +31,16 @@ describe('the list', () => {
     expect(listNoteTitles()).toEqual(
       Array.from({ length: noteCount }, (_, index) => `Patient ${noteCount - index}`),
     );
+  });
+
+  it('reads a note while the finger is down on its row', async () => {
+    const app = await renderOneNote();
+    await runAndFlush(() => fireEvent(getButton(/^Ridge/), 'pressIn'));
+    app.services.driver.injectFailure('read');
+
+    await pressControl(/^Ridge/);
+
+    expect(getButton('Add vitals')).toBeVisible();
   });
 
   it('shows an edit whose save finishes after returning to it', async () => {

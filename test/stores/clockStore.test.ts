@@ -27,3 +27,22 @@ it('keeps one timer when it is started twice', () => {
 
   expect(jest.getTimerCount()).toBe(1);
 });
+
+it('keeps `now` when it is restarted in the same minute', () => {
+  const { store } = startClockStore();
+  jest.advanceTimersByTime(5000);
+
+  store.getState().startTicking();
+
+  expect(store.getState().now).toBe(DEFAULT_NOW + 45_000);
+});
+
+it('updates at the start of the next minute after a restart', () => {
+  const { store } = startClockStore();
+  jest.advanceTimersByTime(5000);
+  store.getState().startTicking();
+
+  jest.advanceTimersByTime(10_000);
+
+  expect(store.getState().now).toBe(DEFAULT_NOW + 60_000);
+});

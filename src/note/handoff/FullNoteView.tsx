@@ -11,6 +11,8 @@ import { ListContent } from '../../ui/ScrollContent';
 
 /** Enough blocks to fill the first screen. */
 const INITIAL_BLOCK_COUNT = 6;
+/** A vitals table mounts about 100 views, and a tap waits for the batch that is rendering. */
+const BLOCKS_PER_BATCH = 2;
 
 /** Only the first table can have fewer sets, so that the latest sets are side by side. */
 function splitVitalsTables(blocks: HandoffBlock[], setsPerTable: number): HandoffBlock[] {
@@ -35,6 +37,7 @@ export function FullNoteView(): ReactElement {
       gap={0}
       data={blocks}
       initialNumToRender={INITIAL_BLOCK_COUNT}
+      maxToRenderPerBatch={BLOCKS_PER_BATCH}
       renderItem={({ item, index }) => (
         <View className={index === 0 || continuesCard(index) ? '' : 'pt-2.5'}>
           <HandoffBlockView

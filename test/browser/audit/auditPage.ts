@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 
-import { getTopLayer, forEachScrollPosition } from '../support/scrolling';
+import { forEachScrollPosition, LAYER_SELECTOR } from '../support/scrolling';
 import {
   createAuditScope,
   findLowContrast,
@@ -60,10 +60,14 @@ export async function auditPage(
 ) {
   const checks = isGeometryOnly ? GEOMETRY_CHECKS : [...GEOMETRY_CHECKS, findLowContrast];
   const findings = isGeometryOnly ? [] : await findAxeViolations(page);
+  // One evaluation runs all the checks, because a round trip to the page takes longer than a check.
+  const script = `(() => {
+    const layer = [...document.querySelectorAll(${JSON.stringify(LAYER_SELECTOR)})].at(-1);
+    const scope = (${createAuditScope})(layer, ${truncatableText});
+    return [${checks}].flatMap((check) => check(scope));
+  })()`;
   await forEachScrollPosition(page, { pagesPerStep: PAGES_PER_STEP }, async () => {
-    const scope = await getTopLayer(page).evaluateHandle(createAuditScope, truncatableText);
-    findings.push(...(await Promise.all(checks.map((check) => scope.evaluate(check)))).flat());
-    await scope.dispose();
+    findings.push(...(await page.evaluate<string[]>(script)));
   });
   return [...new Set(findings)];
 }
