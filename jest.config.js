@@ -3,7 +3,14 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const MAX_WORKER_COUNT = 4;
 
+/** The preset would transform these, although they are published as plain CommonJS. */
+const PRECOMPILED_PATTERNS = [
+  '/node_modules/react-native-css-interop/dist/(?!doctor)',
+  '/node_modules/react-native-(screens|svg)/lib/commonjs/',
+];
+
 function createPlatformProject(platform, testPattern) {
+  const caller = { name: 'metro', bundler: 'jest', platform };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -15,17 +22,25 @@ function createPlatformProject(platform, testPattern) {
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
-    // As in Metro, the React Compiler runs on the project's files and not on node_modules.
     transform: {
+      // As in Metro, the React Compiler runs on the project's files and not on node_modules.
       '^(?!.*node_modules).+\\.tsx?$': [
         'babel-jest',
-        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+        { caller: { ...caller, supportsReactCompiler: true } },
+      ],
+      // Reanimated's mock imports the whole library, of which lazy imports load a small part.
+      '/node_modules/react-native-reanimated/.+\\.tsx?$': [
+        'babel-jest',
+        { caller, plugins: [['@babel/plugin-transform-modules-commonjs', { lazy: () => true }]] },
       ],
     },
-    // The chart libraries are published as ES modules.
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(gifted-charts-core|'),
-    ),
+    transformIgnorePatterns: [
+      // The chart libraries are published as ES modules.
+      ...transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', '(?!(gifted-charts-core|'),
+      ),
+      ...PRECOMPILED_PATTERNS,
+    ],
     globalSetup: '<rootDir>/test/setup/compileStyles.js',
     setupFilesAfterEnv: [
       '<rootDir>/test/setup/failOnConsole.ts',

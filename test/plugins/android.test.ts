@@ -10,33 +10,37 @@ const DEBUG_MANIFEST = 'app/src/debug/AndroidManifest.xml';
 const RELEASE_MANIFEST = 'app/src/release/AndroidManifest.xml';
 const EXTRACTION_RULES = 'app/src/main/res/xml/data_extraction_rules.xml';
 
+let generatedProject: NativeProject;
+
+beforeAll(() => {
+  generatedProject = new NativeProject('android');
+});
+afterAll(() => generatedProject.remove());
+
 describe('the generated Android project', () => {
-  let project: NativeProject;
   let libraryManifestPaths: string[];
 
   beforeAll(() => {
-    project = new NativeProject('android');
     libraryManifestPaths = listLibraryFiles('android', /AndroidManifest\w*\.xml$/);
   });
-  afterAll(() => project.remove());
 
   function listVariantPermissions(variantManifest: string) {
     return listMergedPermissions([
       ...libraryManifestPaths,
-      project.resolvePath(MAIN_MANIFEST),
-      project.resolvePath(variantManifest),
+      generatedProject.resolvePath(MAIN_MANIFEST),
+      generatedProject.resolvePath(variantManifest),
     ]);
   }
 
   async function readApplicationAttributes() {
-    const manifestPath = project.resolvePath(MAIN_MANIFEST);
+    const manifestPath = generatedProject.resolvePath(MAIN_MANIFEST);
     const manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
     return AndroidConfig.Manifest.getMainApplicationOrThrow(manifest).$;
   }
 
   async function readColors(resourceDirectory: string) {
     const resources = await AndroidConfig.Resources.readResourcesXMLAsync({
-      path: project.resolvePath(`app/src/main/res/${resourceDirectory}/colors.xml`),
+      path: generatedProject.resolvePath(`app/src/main/res/${resourceDirectory}/colors.xml`),
     });
     return AndroidConfig.Colors.getColorsAsObject(resources);
   }
@@ -74,7 +78,7 @@ describe('the generated Android project', () => {
         ...['device_root', 'device_file', 'device_database', 'device_sharedpref'],
       ];
 
-      const rules = await XML.parseXMLAsync(project.readFile(EXTRACTION_RULES));
+      const rules = await XML.parseXMLAsync(generatedProject.readFile(EXTRACTION_RULES));
 
       expect(rules).toHaveProperty(
         ['data-extraction-rules', section],
@@ -111,7 +115,7 @@ describe('a repeated Android prebuild', () => {
   let project: NativeProject;
 
   beforeEach(() => {
-    project = new NativeProject('android');
+    project = new NativeProject('android', generatedProject);
   });
   afterEach(() => project.remove());
 

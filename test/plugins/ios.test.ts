@@ -38,29 +38,29 @@ function formatHexColor(components: Record<'red' | 'green' | 'blue', string>) {
   return `#${hexDigits.join('').toUpperCase()}`;
 }
 
+let generatedProject: NativeProject;
+
+beforeAll(() => {
+  generatedProject = new NativeProject('ios');
+});
+afterAll(() => generatedProject.remove());
+
 describe('the generated iOS project', () => {
-  let project: NativeProject;
-
-  beforeAll(() => {
-    project = new NativeProject('ios');
-  });
-  afterAll(() => project.remove());
-
   it('declares the scene delegate that iOS 27 requires at launch', () => {
-    expect(readPlist(project.resolvePath(INFO_PLIST))).toHaveProperty(
+    expect(readPlist(generatedProject.resolvePath(INFO_PLIST))).toHaveProperty(
       'UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication',
       [expect.objectContaining({ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' })],
     );
   });
 
   it('provides the React Native factory to the scene delegate', () => {
-    expect(project.readFile(APP_DELEGATE)).toMatch(
+    expect(generatedProject.readFile(APP_DELEGATE)).toMatch(
       /class AppDelegate:.*ExpoReactNativeFactoryProvider/,
     );
   });
 
   it('does not start React Native in the app delegate', () => {
-    expect(project.readFile(APP_DELEGATE)).not.toContain('startReactNative');
+    expect(generatedProject.readFile(APP_DELEGATE)).not.toContain('startReactNative');
   });
 
   it('creates the database directory and excludes it from backup before React Native starts', () => {
@@ -73,7 +73,7 @@ describe('the generated iOS project', () => {
       'databaseDirectory.setResourceValues(resourceValues)',
       'reactNativeFactory = factory',
     ];
-    const source = project.readFile(APP_DELEGATE);
+    const source = generatedProject.readFile(APP_DELEGATE);
 
     const actualOrder = expectedOrder
       .filter((fragment) => source.includes(fragment))
@@ -83,23 +83,23 @@ describe('the generated iOS project', () => {
   });
 
   it('does not opt AsyncStorage into backup', () => {
-    expect(readPlist(project.resolvePath(INFO_PLIST))).not.toHaveProperty(
+    expect(readPlist(generatedProject.resolvePath(INFO_PLIST))).not.toHaveProperty(
       'RCTAsyncStorageExcludeFromBackup',
     );
   });
 
   it('has no usage description', () => {
-    const keys = Object.keys(readPlist(project.resolvePath(INFO_PLIST)));
+    const keys = Object.keys(readPlist(generatedProject.resolvePath(INFO_PLIST)));
 
     expect(keys.filter((key) => key.includes('UsageDescription'))).toEqual([]);
   });
 
   it('has no entitlement', () => {
-    expect(readPlist(project.resolvePath('Talus/Talus.entitlements'))).toEqual({});
+    expect(readPlist(generatedProject.resolvePath('Talus/Talus.entitlements'))).toEqual({});
   });
 
   it('declares no tracking and no data collection', () => {
-    expect(readPlist(project.resolvePath(PRIVACY_MANIFEST))).toMatchObject({
+    expect(readPlist(generatedProject.resolvePath(PRIVACY_MANIFEST))).toMatchObject({
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
       NSPrivacyCollectedDataTypes: [],
@@ -109,14 +109,14 @@ describe('the generated iOS project', () => {
   it('declares exactly the required-reason APIs that the libraries declare', () => {
     const expectedReasons = listLibraryFiles('ios', /\.xcprivacy$/).flatMap(listApiReasons);
 
-    const declaredReasons = listApiReasons(project.resolvePath(PRIVACY_MANIFEST));
+    const declaredReasons = listApiReasons(generatedProject.resolvePath(PRIVACY_MANIFEST));
 
     expect(new Set(declaredReasons)).toEqual(new Set(expectedReasons));
   });
 
   it('draws the splash screen on the Dark background in every system appearance', () => {
     const variants: { color: { components: Record<'red' | 'green' | 'blue', string> } }[] =
-      JSON.parse(project.readFile(SPLASH_COLOR_SET)).colors;
+      JSON.parse(generatedProject.readFile(SPLASH_COLOR_SET)).colors;
 
     expect(variants.map(({ color }) => formatHexColor(color.components))).toEqual([
       colors.Dark.background,
@@ -126,7 +126,7 @@ describe('the generated iOS project', () => {
   it('gives the root view the Dark background', () => {
     const expectedArgb = Number.parseInt(colors.Dark.background.replace('#', 'FF'), 16);
 
-    expect(readPlist(project.resolvePath(INFO_PLIST))).toHaveProperty(
+    expect(readPlist(generatedProject.resolvePath(INFO_PLIST))).toHaveProperty(
       'RCTRootViewBackgroundColor',
       expectedArgb,
     );
@@ -155,7 +155,7 @@ describe('a repeated iOS prebuild', () => {
   let project: NativeProject;
 
   beforeEach(() => {
-    project = new NativeProject('ios');
+    project = new NativeProject('ios', generatedProject);
   });
   afterEach(() => project.remove());
 

@@ -11,7 +11,11 @@ const PREBUILD_INPUTS = ['app.json', 'package.json', 'plugins', 'assets/images']
 export class NativeProject {
   private readonly projectRoot = fs.mkdtempSync(path.join(os.tmpdir(), 'talus-prebuild-'));
 
-  constructor(private readonly platform: 'android' | 'ios') {
+  /** Copies the native directory of `original` if it is given, which is faster than a prebuild. */
+  constructor(
+    private readonly platform: 'android' | 'ios',
+    original?: NativeProject,
+  ) {
     for (const input of PREBUILD_INPUTS) {
       fs.cpSync(path.join(REPOSITORY_ROOT, input), path.join(this.projectRoot, input), {
         recursive: true,
@@ -22,7 +26,8 @@ export class NativeProject {
       path.join(this.projectRoot, 'node_modules'),
       'junction',
     );
-    this.runPrebuild();
+    if (original) fs.cpSync(original.resolvePath('.'), this.resolvePath('.'), { recursive: true });
+    else this.runPrebuild();
   }
 
   /** Applies the config plugins to the existing native directory. Throws with the CLI's stderr. */
