@@ -10,7 +10,6 @@ const PRECOMPILED_PATTERNS = [
 ];
 
 function createPlatformProject(platform, testPattern) {
-  const caller = { name: 'metro', bundler: 'jest', platform };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -26,12 +25,7 @@ function createPlatformProject(platform, testPattern) {
       // As in Metro, the React Compiler runs on the project's files and not on node_modules.
       '^(?!.*node_modules).+\\.tsx?$': [
         'babel-jest',
-        { caller: { ...caller, supportsReactCompiler: true } },
-      ],
-      // Reanimated's mock imports the whole library, of which lazy imports load a small part.
-      '/node_modules/react-native-reanimated/.+\\.tsx?$': [
-        'babel-jest',
-        { caller, plugins: [['@babel/plugin-transform-modules-commonjs', { lazy: () => true }]] },
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
       ],
     },
     transformIgnorePatterns: [

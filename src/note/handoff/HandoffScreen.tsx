@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { FullNoteView } from './FullNoteView';
-import { RadioTab } from './radio/RadioTab';
+import { INITIAL_RADIO_TAB_STATE, RadioTabContent, RadioTabFooter } from './radio/RadioTab';
 import { ShareTextButton } from './ShareTextButton';
 import { TimelineView } from './TimelineView';
 import { strings } from '../../i18n/en';
@@ -17,36 +17,50 @@ const { handoff } = strings;
 const TABS = ['fullNote', 'radio', 'timeline'] as const;
 const TAB_CHOICES = createChoices(TABS, handoff.tabs);
 
-/** Each of these tabs shares the text form of what it shows. */
-const TEXT_TABS = {
-  fullNote: { Content: FullNoteView, formatText: formatHandoffText },
-  timeline: { Content: TimelineView, formatText: formatTimelineText },
-};
+type HandoffTab = (typeof TABS)[number];
 
+/** The tabs share one NoteScreen, so that the header and a screen reader's focus in it persist. */
 export function HandoffScreen(): ReactElement {
-  const [selectedTab, setSelectedTab] = useState<(typeof TABS)[number]>('fullNote');
+  const [selectedTab, setSelectedTab] = useState<HandoffTab>('fullNote');
+  const [radioState, setRadioState] = useState(INITIAL_RADIO_TAB_STATE);
   useWakeLock();
 
-  const tabs = (
-    <SegmentedControl
-      kind="tab"
-      label={handoff.view}
-      choices={TAB_CHOICES}
-      selectedValue={selectedTab}
-      onSelect={setSelectedTab}
-    />
-  );
-  if (selectedTab === 'radio') return <RadioTab tabs={tabs} />;
+  function selectTab(tab: HandoffTab): void {
+    setSelectedTab(tab);
+    if (tab !== 'radio') setRadioState(INITIAL_RADIO_TAB_STATE);
+  }
 
-  const { Content, formatText } = TEXT_TABS[selectedTab];
+  const { content, footer } = {
+    fullNote: {
+      content: <FullNoteView />,
+      footer: <ShareTextButton formatText={formatHandoffText} />,
+    },
+    radio: {
+      content: <RadioTabContent state={radioState} onChange={setRadioState} />,
+      footer: <RadioTabFooter state={radioState} onChange={setRadioState} />,
+    },
+    timeline: {
+      content: <TimelineView />,
+      footer: <ShareTextButton formatText={formatTimelineText} />,
+    },
+  }[selectedTab];
+
   return (
     <NoteScreen
-      title={handoff.title}
-      tabs={tabs}
       isHandoff
-      footer={<ShareTextButton formatText={formatText} />}
+      title={handoff.title}
+      tabs={
+        <SegmentedControl
+          kind="tab"
+          label={handoff.view}
+          choices={TAB_CHOICES}
+          selectedValue={selectedTab}
+          onSelect={selectTab}
+        />
+      }
+      footer={footer}
     >
-      <Content />
+      {content}
     </NoteScreen>
   );
 }

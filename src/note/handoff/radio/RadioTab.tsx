@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Satellite from 'lucide-react-native/icons/satellite';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { BatchNotice } from './BatchNotice';
 import { MarkReportedButton } from './MarkReportedButton';
@@ -17,7 +17,6 @@ import { useCommand } from '../../../ui/CommandRunner';
 import { ButtonPair } from '../../../ui/Grid';
 import { Notice } from '../../../ui/Notice';
 import { useSheets } from '../../../ui/SheetHost';
-import { NoteScreen } from '../../NoteScreen';
 import { useNoteTimeFormat } from '../../useNoteFormat';
 
 const { radio } = strings;
@@ -42,55 +41,61 @@ function UndoNotice({ mark }: { mark: ReportMark }): ReactElement {
   );
 }
 
-/** `tabs` is the handoff's tab control. */
-export function RadioTab({ tabs }: { tabs: ReactElement }): ReactElement {
-  const input = useRadioInput();
+export interface RadioTabState {
+  scope: ReportScope;
+  /** The last report that was marked while the tab was open. */
+  mark: ReportMark | null;
+}
+
+export const INITIAL_RADIO_TAB_STATE: RadioTabState = { scope: 'update', mark: null };
+
+interface RadioTabProps {
+  state: RadioTabState;
+  onChange(state: RadioTabState): void;
+}
+
+export function RadioTabFooter({ state, onChange }: RadioTabProps): ReactElement {
   const { openSheet } = useSheets();
-  const { formatRecentTime } = useNoteTimeFormat();
-  const [scope, setScope] = useState<ReportScope>('update');
-  const [mark, setMark] = useState<ReportMark | null>(null);
-  const { messageBatch, reportCheckpoints } = input.note;
-  const lastCheckpoint = reportCheckpoints.at(-1);
-  // A later batch holds only the changes since this checkpoint, so it ends the offer of Undo.
-  const canUndo = mark !== null && mark.checkpoint.id === lastCheckpoint?.id && !messageBatch;
-
-  function handleMarked(newMark: ReportMark): void {
-    setMark(newMark);
-    setScope('update');
-  }
-
-  const footer = (
+  const handleMarked = (mark: ReportMark): void => onChange({ scope: 'update', mark });
+  return (
     <ButtonPair>
       <MarkReportedButton variant="outline" onMarked={handleMarked} />
       <Button
         label={radio.messages}
         variant="accent"
         icon={Satellite}
-        onPress={() => openSheet(<MessagesSheet scope={scope} onMarked={handleMarked} />)}
+        onPress={() => openSheet(<MessagesSheet scope={state.scope} onMarked={handleMarked} />)}
       />
     </ButtonPair>
   );
+}
+
+export function RadioTabContent({ state: { scope, mark }, onChange }: RadioTabProps): ReactElement {
+  const input = useRadioInput();
+  const { formatRecentTime } = useNoteTimeFormat();
+  const { messageBatch, reportCheckpoints } = input.note;
+  const lastCheckpoint = reportCheckpoints.at(-1);
+  // A later batch holds only the changes since this checkpoint, so it ends the offer of Undo.
+  const canUndo = mark !== null && mark.checkpoint.id === lastCheckpoint?.id && !messageBatch;
 
   return (
-    <NoteScreen isHandoff title={strings.handoff.title} tabs={tabs} footer={footer}>
-      {/* The key returns the list to its top after a report is marked, where Undo is. */}
-      <ScriptView key={lastCheckpoint?.id} script={buildScript(input, scope)}>
-        {canUndo && <UndoNotice mark={mark} />}
-        {messageBatch && <BatchNotice batch={messageBatch} />}
-        {lastCheckpoint && (
-          <ChoiceGroup<ReportScope>
-            kind="tab"
-            label={radio.scope}
-            choices={[
-              { value: 'update', label: radio.since(formatRecentTime(lastCheckpoint.at)) },
-              { value: 'whole', label: radio.wholeReport },
-            ]}
-            minColumnWidth={SCOPE_COLUMN_WIDTH}
-            selectedValue={scope}
-            onSelect={setScope}
-          />
-        )}
-      </ScriptView>
-    </NoteScreen>
+    // The key returns the list to its top after a report is marked, where Undo is.
+    <ScriptView key={lastCheckpoint?.id} script={buildScript(input, scope)}>
+      {canUndo && <UndoNotice mark={mark} />}
+      {messageBatch && <BatchNotice batch={messageBatch} />}
+      {lastCheckpoint && (
+        <ChoiceGroup<ReportScope>
+          kind="tab"
+          label={radio.scope}
+          choices={[
+            { value: 'update', label: radio.since(formatRecentTime(lastCheckpoint.at)) },
+            { value: 'whole', label: radio.wholeReport },
+          ]}
+          minColumnWidth={SCOPE_COLUMN_WIDTH}
+          selectedValue={scope}
+          onSelect={(selectedScope) => onChange({ scope: selectedScope, mark })}
+        />
+      )}
+    </ScriptView>
   );
 }
