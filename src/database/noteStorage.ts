@@ -25,10 +25,13 @@ const INITIAL_FILES: DatabaseFiles = { fileNumbers: [1], activeFileNumber: 1 };
 // many numbers above the highest recorded one.
 const UNRECORDED_FILE_COUNT = 32;
 
+/** At SQLite's default of 2,000, a search of 10,000 notes evicts the pages of the notes list. */
+export const PAGE_CACHE_KIB = 8000;
+
 // secure_delete overwrites deleted text. It requires the default DELETE journal: a WAL retains it.
 // temp_store keeps the copy of the database that VACUUM makes out of temporary files.
-const CONNECTION_PRAGMAS =
-  'PRAGMA secure_delete = ON; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY';
+const CONNECTION_PRAGMAS = `PRAGMA secure_delete = ON; PRAGMA synchronous = FULL;
+  PRAGMA temp_store = MEMORY; PRAGMA cache_size = -${PAGE_CACHE_KIB}`;
 
 export interface NoteStorageOptions {
   driver: SqlDriver;
