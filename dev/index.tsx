@@ -10,7 +10,7 @@ import { createDeviceServices } from '../src/services/device/deviceServices';
 import { sqliteDriver } from '../src/services/device/sqliteDriver';
 import { createStores } from '../src/stores/StoresContext';
 import { BROWSER_STAND_INS } from './browserStandIns';
-import { exposeConnections, exposeSettings, previewControls } from './previewControls';
+import { exposeConnections, exposeSettingsStore, previewControls } from './previewControls';
 import { createSampleStorage } from './sampleNotes';
 
 const isBrowser = Platform.OS === 'web';
@@ -32,7 +32,7 @@ const services = {
 };
 const stores = createStores(services);
 
-exposeSettings(stores.settingsStore);
+exposeSettingsStore(stores.settingsStore);
 Object.assign(globalThis, { talusPreview: previewControls });
 
 registerRootComponent(() => <App services={services} stores={stores} />);

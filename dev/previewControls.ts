@@ -41,7 +41,7 @@ export const previewControls: PreviewControls = {
     settingsStore.setState(({ settings }) => ({ settings: { ...settings, theme } })),
 };
 
-export function exposeSettings(store: Stores['settingsStore']): void {
+export function exposeSettingsStore(store: Stores['settingsStore']): void {
   settingsStore = store;
 }
 

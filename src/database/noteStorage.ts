@@ -25,7 +25,7 @@ const INITIAL_FILES: DatabaseFiles = { fileNumbers: [1], activeFileNumber: 1 };
 // many numbers above the highest recorded one.
 const UNRECORDED_FILE_COUNT = 32;
 
-/** At SQLite's default of 2,000, a search of 10,000 notes evicts the pages of the notes list. */
+/** At the default cache_size of 2,000 KiB, a search of 10,000 notes evicts the list's pages. */
 export const PAGE_CACHE_KIB = 8000;
 
 // secure_delete overwrites deleted text. It requires the default DELETE journal: a WAL retains it.

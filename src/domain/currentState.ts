@@ -31,12 +31,13 @@ export function getCurrentMode(note: Note): CurrentValue<Evacuation['mode']> {
 }
 
 /**
- * Where the elapsed time of an Ongoing entry ends. A patient who declined is still in care, and no
- * outcome after a death extends it. Null if care ended at a time that was not recorded.
+ * Where the elapsed time of an Ongoing entry ends. A patient who declined is still in care, and a
+ * handover or release after a death does not extend it. Null if the time of the end is not recorded.
  */
 export function getOngoingEndTime(note: Note, now: number): number | null {
-  const death = listEntries(note, 'earlierOutcome').find(({ outcome }) => outcome === 'Died');
-  if (death) return death.at;
   const { outcome, outcomeAt } = note.evacuation;
-  return outcome === null || outcome === 'Declined' ? now : outcomeAt;
+  if (outcome === null || outcome === 'Declined') return now;
+  if (outcome === 'Died') return outcomeAt;
+  const death = listEntries(note, 'earlierOutcome').find((entry) => entry.outcome === 'Died');
+  return death?.at ?? outcomeAt;
 }

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { setMinuteOfDay, type Clock } from '../domain/time';
 
-export const EXPORT_PERIODS = ['today', 'week', 'month', 'all'] as const;
+const EXPORT_PERIODS = ['today', 'week', 'month', 'all'] as const;
 
 export type ExportPeriod = (typeof EXPORT_PERIODS)[number];
 

@@ -19,7 +19,7 @@ export interface OpenNote {
 }
 
 export interface OpenNotesState {
-  /** The notes that a screen shows or that have staged edits, by id. */
+  /** The notes that are preloaded, that a screen shows or that have staged edits, by id. */
   openNotes: Record<string, OpenNote>;
   updateOpenNote(noteId: string, patch: Partial<Omit<OpenNote, 'note'>>): void;
   removeOpenNote(noteId: string): void;

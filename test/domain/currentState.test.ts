@@ -95,16 +95,28 @@ it.each([
 });
 
 it.each([
-  ['Died', 30],
-  ['Released', 60],
-])('after %s and a later handover, ongoing time ends at minute %d', (outcome, expectedMinute) => {
-  const at = getInstant(30);
-  const note = buildNote({
-    evacuation: { outcome: 'HandedOver', outcomeAt: getInstant(60) },
-    historyEntries: [
-      { kind: 'earlierOutcome', id: 'a', at, sortAt: at, outcome, outcomeParty: '' },
-    ],
-  });
+  ['Died', 'HandedOver', 30],
+  ['Died', 'Declined', 90],
+  ['Died', null, 90],
+  ['Released', 'HandedOver', 60],
+])(
+  'after %s and then %s, ongoing time ends at minute %d',
+  (earlierOutcome, outcome, expectedMinute) => {
+    const at = getInstant(30);
+    const note = buildNote({
+      evacuation: { outcome, outcomeAt: getInstant(60) },
+      historyEntries: [
+        {
+          kind: 'earlierOutcome',
+          id: 'a',
+          at,
+          sortAt: at,
+          outcome: earlierOutcome,
+          outcomeParty: '',
+        },
+      ],
+    });
 
-  expect(getOngoingEndTime(note, getInstant(90))).toBe(getInstant(expectedMinute));
-});
+    expect(getOngoingEndTime(note, getInstant(90))).toBe(getInstant(expectedMinute));
+  },
+);

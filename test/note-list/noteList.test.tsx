@@ -33,7 +33,7 @@ describe('the list', () => {
     );
   });
 
-  it('reads a note while the finger is down on its row', async () => {
+  it('preloads a note on pressIn of its row', async () => {
     const app = await renderOneNote();
     await runAndFlush(() => fireEvent(getButton(/^Ridge/), 'pressIn'));
     app.services.driver.injectFailure('read');

@@ -11,10 +11,10 @@ const PREBUILD_INPUTS = ['app.json', 'package.json', 'plugins', 'assets/images']
 export class NativeProject {
   private readonly projectRoot = fs.mkdtempSync(path.join(os.tmpdir(), 'talus-prebuild-'));
 
-  /** Copies the native directory of `original` if it is given, which is faster than a prebuild. */
+  /** Copies the native directory of `sourceProject` if it is given, which is faster than a prebuild. */
   constructor(
     private readonly platform: 'android' | 'ios',
-    original?: NativeProject,
+    sourceProject?: NativeProject,
   ) {
     for (const input of PREBUILD_INPUTS) {
       fs.cpSync(path.join(REPOSITORY_ROOT, input), path.join(this.projectRoot, input), {
@@ -26,7 +26,8 @@ export class NativeProject {
       path.join(this.projectRoot, 'node_modules'),
       'junction',
     );
-    if (original) fs.cpSync(original.resolvePath('.'), this.resolvePath('.'), { recursive: true });
+    if (sourceProject)
+      fs.cpSync(sourceProject.resolvePath('.'), this.resolvePath('.'), { recursive: true });
     else this.runPrebuild();
   }
 

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '../../src/ui/DoubleTapGuard';
+import { skipSeconds, startCount, tapDial } from '../note/vitals/count/countActions';
 import { enterDigits, enterText, getButton, pressControl, queryButton } from '../support/actions';
 import {
   isKeyboardVisible,
@@ -102,6 +103,18 @@ describe('going back by the system', () => {
     expect(app.getPathname()).toBe('/');
   });
 });
+
+if (Platform.OS === 'android') {
+  it("goes from the end of a count to its result on Android's Back", async () => {
+    const app = await startCount(15);
+    await tapDial(2);
+    await skipSeconds(app, 15);
+
+    await pressAndroidBack();
+
+    expect(screen.getByText('2 in 15 s = 8 per min')).toBeVisible();
+  });
+}
 
 describe('the back swipe', () => {
   async function openSheetOverNote() {

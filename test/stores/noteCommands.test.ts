@@ -15,7 +15,7 @@ async function createStoredNote() {
 afterEach(() => jest.useRealTimers());
 
 describe('a preloaded note', () => {
-  it('leaves memory if no screen opens it', async () => {
+  it('is evicted if no screen retains it', async () => {
     const { commands, noteId } = await createStoredNote();
     commands.preloadNote(noteId);
 
@@ -24,7 +24,7 @@ describe('a preloaded note', () => {
     expect(commands.getOpenNote(noteId)).toBeUndefined();
   });
 
-  it('stays in memory while a screen retains it', async () => {
+  it('is not evicted while a screen retains it', async () => {
     const { commands, noteId } = await createStoredNote();
     commands.preloadNote(noteId);
     commands.retainNote(noteId);

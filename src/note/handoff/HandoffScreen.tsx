@@ -30,10 +30,11 @@ export function HandoffScreen(): ReactElement {
     if (tab !== 'radio') setRadioState(INITIAL_RADIO_TAB_STATE);
   }
 
+  // Without its key, one button's Retry would share the text of the other tab.
   const { content, footer } = {
     fullNote: {
       content: <FullNoteView />,
-      footer: <ShareTextButton formatText={formatHandoffText} />,
+      footer: <ShareTextButton key="fullNote" formatText={formatHandoffText} />,
     },
     radio: {
       content: <RadioTabContent state={radioState} onChange={setRadioState} />,
@@ -41,7 +42,7 @@ export function HandoffScreen(): ReactElement {
     },
     timeline: {
       content: <TimelineView />,
-      footer: <ShareTextButton formatText={formatTimelineText} />,
+      footer: <ShareTextButton key="timeline" formatText={formatTimelineText} />,
     },
   }[selectedTab];
 

@@ -3,7 +3,7 @@ import { collapseWhitespace, straightenQuotes } from '../../domain/text';
 /** An SMS holds 160, but older inReach units count the recipient against that. */
 export const GSM_MESSAGE_LIMIT = 140;
 /** The limit, in UTF-16 code units, of a message with a character outside the GSM alphabet. */
-export const UNICODE_MESSAGE_LIMIT = 70;
+const UNICODE_MESSAGE_LIMIT = 70;
 
 /** The GSM 03.38 basic character set and its extension table. */
 const GSM_TEXT =

@@ -126,6 +126,16 @@ describe('Share as text', () => {
     expect(screen.getByRole('alert', { name: SHARE_FAILURE })).toBeVisible();
   });
 
+  it('does not offer Retry on another tab', async () => {
+    const { services } = await renderHandoff();
+    services.share.injectFailure();
+    await pressControl('Share as text');
+
+    await pressControl('Timeline', 'tab');
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
   it('shares the displayed note when the database cannot be read', async () => {
     const { services } = await renderHandoff({ seedDatabase: seedVitalSets({ hr: 143 }) });
     services.driver.injectFailure('read');

@@ -14,7 +14,7 @@ import { parseLocalTime } from '../../builders/time';
 import { buildEntryAt, editNoteAt } from '../editedNote';
 
 /** The time of every report that these helpers build. */
-export const REPORT_TIME = '19:00';
+const REPORT_TIME = '19:00';
 
 export function setFields(patch: Partial<Fields>): NoteEdit {
   return { type: 'setFields', patch };

@@ -58,6 +58,16 @@ it('no longer offers Undo once the next message batch exists', async () => {
   expect(queryButton('Undo')).toBeNull();
 });
 
+it('no longer offers Undo after another tab was open', async () => {
+  await renderRadioTab();
+  await pressControl('Mark reported');
+
+  await pressControl('Timeline', 'tab');
+  await pressControl('Radio', 'tab');
+
+  expect(queryButton('Undo')).toBeNull();
+});
+
 it('keeps the whole report and shows the failure if the mark cannot be saved', async () => {
   const app = await renderRadioTab();
   app.services.driver.injectFailure('write');
