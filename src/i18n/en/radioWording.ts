@@ -108,6 +108,7 @@ export const SPOKEN_WORDING = {
 
   careAt: (category: string, time: string): string => `${category} at ${time}`,
   timeSpan: (start: string, end: string): string => `${start} to ${end}`,
+  timeToday: (time: string): string => `${time} today`,
   stillOngoing: (start: string): string => `${start}, ongoing`,
   stopped: 'Stopped',
   started: (text: string, time: string): string => `${text}, started ${time}`,

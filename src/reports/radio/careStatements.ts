@@ -160,13 +160,24 @@ function listFluidStatements(
   });
 }
 
+/** "9 Jan 19:23, 07:23 today". After a dated time, a bare time would be heard as of that date. */
+function formatGroupTimes(group: Intervention[], context: RadioContext): string {
+  const isToday = (instant: number): boolean => context.isSameDay(instant, context.now);
+  const hasDatedTime = group.some(({ at }) => !isToday(at));
+  const formatInstant = (instant: number): string => {
+    const time = context.formatInstant(instant);
+    return hasDatedTime && isToday(instant) ? context.wording.timeToday(time) : time;
+  };
+  return group.map((entry) => formatCareTime(entry, { ...context, formatInstant })).join(', ');
+}
+
 function listGroupStatements(group: Intervention[], context: RadioContext): Statement[] {
   const latestEntry = group.at(-1);
   const responseEntry = findLatestResponseEntry(group);
   // The ongoing part has already read these entries, other than a response.
   if (!latestEntry || (!responseEntry && group.every(isRunning))) return [];
   if (isFluid(latestEntry)) return listFluidStatements(group, responseEntry, context);
-  const times = group.map((entry) => formatCareTime(entry, context)).join(', ');
+  const times = formatGroupTimes(group, context);
   const text = formatCareText(latestEntry);
   return [createCareStatement(latestEntry, { times, text, responseEntry }, context)];
 }

@@ -70,3 +70,14 @@ it('gives notice of a clock change for a stop time before the start', () => {
 
   expect(listLines({ ...note, interventions }, /clock/)).toHaveLength(1);
 });
+
+it('names the day of a dose on the day of the report that follows a dated one', () => {
+  const note = buildEditedNote(
+    saveCare('19:23', 'Nifedipine', { category: 'Medication', at: parseLocalTime('19:23', 9) }),
+    saveCare('07:23', 'Nifedipine', { category: 'Medication' }),
+  );
+
+  expect(listLines(note, /Nifedipine/)).toEqual([
+    'Medication at 9 Jan 19:23, 07:23 today | Nifedipine.',
+  ]);
+});
